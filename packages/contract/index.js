@@ -1,0 +1,2 @@
+export * from './fields.js';
+export * as routes from './routes/index.js';

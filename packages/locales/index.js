@@ -1,0 +1,2 @@
+export { createFormat } from './format.js';
+export { LANGUAGES, LANGUAGE_NAMES, createI18n } from './languages.js';
