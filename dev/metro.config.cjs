@@ -1,0 +1,3 @@
+const createMetroConfig = require('@tachomira/mobile/create-metro-config.cjs');
+
+module.exports = createMetroConfig(__dirname);
