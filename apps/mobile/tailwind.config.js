@@ -1,0 +1,58 @@
+const path = require('node:path');
+const { platformSelect } = require('nativewind/theme');
+const tokens = require('./components/design-system/tokens.cjs');
+
+const mapEntries = (object, change) =>
+    Object.fromEntries(Object.entries(object).map(change));
+
+const channels = (hex) =>
+    hex
+        .match(/\w\w/g)
+        .map((pair) => parseInt(pair, 16))
+        .join(' ');
+
+const variables = (palette) => ({
+    ':root': mapEntries(palette, ([name, hex]) => [
+        `--color-${name}`,
+        channels(hex),
+    ]),
+});
+
+module.exports = {
+    content: [path.join(__dirname, '{app,components,lib}/**/*.js')],
+    presets: [require('nativewind/preset')],
+    theme: {
+        // Each colour is a variable that follows the system's theme, so no class needs `dark:`.
+        colors: {
+            transparent: 'transparent',
+            black: '#000000',
+            ...mapEntries(tokens.COLORS.light, ([name]) => [
+                name,
+                `rgb(var(--color-${name}) / <alpha-value>)`,
+            ]),
+        },
+        fontFamily: mapEntries(tokens.FONTS, ([name, family]) => [
+            name,
+            platformSelect({
+                ios: family,
+                android: family,
+                default: `${family}, system-ui, sans-serif`,
+            }),
+        ]),
+        borderRadius: {
+            none: '0px',
+            full: '9999px',
+            ...mapEntries(tokens.RADII, ([name, size]) => [name, `${size}px`]),
+        },
+        extend: { screens: { wide: `${tokens.WIDE_SCREEN}px` } },
+    },
+    plugins: [
+        ({ addBase }) =>
+            addBase({
+                ...variables(tokens.COLORS.light),
+                '@media (prefers-color-scheme: dark)': variables(
+                    tokens.COLORS.dark,
+                ),
+            }),
+    ],
+};

@@ -1,0 +1,129 @@
+const MINUTE_MS = 60_000;
+const CALENDAR_DATE = /^\d{4}-\d\d-\d\d$/;
+
+// Plain "en" would put the month first.
+const LOCALES = { en: 'en-GB' };
+
+const DATE = { day: 'numeric', month: 'short' };
+const PATTERNS = {
+    date: DATE,
+    day: { ...DATE, weekday: 'short' },
+    longDay: { day: 'numeric', month: 'long', weekday: 'long' },
+    weekday: { weekday: 'short' },
+    time: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
+    digits: { day: '2-digit', month: '2-digit' },
+};
+
+const formatters = new Map();
+
+/** Making a formatter costs far more than using one, so each is made once. */
+function formatter(locale, timeZone, pattern, withYear) {
+    const key = `${locale} ${timeZone} ${pattern} ${withYear}`;
+    if (!formatters.has(key)) {
+        const options = { ...PATTERNS[pattern], timeZone };
+        if (withYear) options.year = 'numeric';
+        formatters.set(key, new Intl.DateTimeFormat(locale, options));
+    }
+    return formatters.get(key);
+}
+
+const isCalendarDate = (value) =>
+    typeof value === 'string' && CALENDAR_DATE.test(value);
+
+const toDate = (value) =>
+    new Date(typeof value === 'number' ? value * MINUTE_MS : value);
+
+/**
+ * Dates, durations and names as people read them. A moment is a Date, an ISO instant, minutes
+ * since 1970, or 'YYYY-MM-DD', which is the same day in every zone. Dates in the year of `now`
+ * leave their year out. Hermes has no DisplayNames or formatRange, so those come from the texts.
+ */
+export function createFormat({ language, timeZone = 'UTC', t, now }) {
+    const locale = LOCALES[language] ?? language;
+
+    function write(value, pattern, withYear = false, inLocale = locale) {
+        const zone = isCalendarDate(value) ? 'UTC' : timeZone;
+        return formatter(inLocale, zone, pattern, withYear).format(
+            toDate(value),
+        );
+    }
+
+    const isoDate = (value) =>
+        write(value, 'digits', true, 'en-GB').split('/').reverse().join('-');
+    const yearOf = (value) => isoDate(value).slice(0, 4);
+    const thisYear = now == null ? null : yearOf(now);
+    const dated = (pattern) => (value) =>
+        write(value, pattern, yearOf(value) !== thisYear);
+
+    const date = dated('date');
+    const day = dated('day');
+    const time = (value) => write(value, 'time');
+    const dateTime = (value) => `${date(value)}, ${time(value)}`;
+    const timeRange = (start, end) => `${time(start)}–${time(end)}`;
+    const number = (value, maximumFractionDigits = 0) =>
+        value.toLocaleString(locale, { maximumFractionDigits });
+
+    return {
+        date,
+        dateTime,
+        day,
+        isoDate,
+        number,
+        time,
+        timeRange,
+        longDay: dated('longDay'),
+        fullDate: (value) => write(value, 'date', true),
+        dayTime: (value) => `${day(value)}, ${time(value)}`,
+        weekdayTime: (value) => `${write(value, 'weekday')} ${time(value)}`,
+        shortDate: (value) => write(value, 'date'),
+
+        range(from, to) {
+            if (isoDate(from) === isoDate(to)) return date(to);
+            return yearOf(from) === yearOf(to)
+                ? `${write(from, 'date')} – ${date(to)}`
+                : `${write(from, 'date', true)} – ${date(to)}`;
+        },
+
+        period: (start, end) =>
+            isoDate(start) === isoDate(end)
+                ? `${date(start)}, ${timeRange(start, end)}`
+                : `${dateTime(start)} – ${dateTime(end)}`,
+
+        duration(total) {
+            const hours = Math.floor(total / 60);
+            const minutes = total % 60;
+            if (hours === 0) return t('format.minutes', { minutes });
+            if (minutes === 0) return t('format.hours', { hours });
+            return t('format.hoursAndMinutes', { hours, minutes });
+        },
+
+        hours: (total) =>
+            `${Math.floor(total / 60)}:${String(total % 60).padStart(2, '0')}`,
+
+        fileSize: (bytes) =>
+            bytes < 1024 ** 2
+                ? t('format.kilobytes', {
+                      size: number(Math.ceil(bytes / 1024)),
+                  })
+                : t('format.megabytes', { size: number(bytes / 1024 ** 2, 1) }),
+
+        zoneName(zone = timeZone) {
+            const place = zone.split('/').pop();
+            if (place === zone || zone.startsWith('Etc/')) {
+                return place === 'UTC' ? place : zone;
+            }
+            const city = t(`format.cities.${place}`, {
+                defaultValue: place.replaceAll('_', ' '),
+            });
+            return t('format.zone', { city });
+        },
+
+        country: (code) =>
+            t(`format.countries.${code}`, { defaultValue: code }),
+
+        countries: () =>
+            Object.entries(t('format.countries', { returnObjects: true }))
+                .map(([value, label]) => ({ value, label }))
+                .sort((a, b) => a.label.localeCompare(b.label, locale)),
+    };
+}
