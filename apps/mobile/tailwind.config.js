@@ -1,5 +1,4 @@
 const path = require('node:path');
-const { platformSelect } = require('nativewind/theme');
 const tokens = require('./components/design-system/tokens.cjs');
 
 const mapEntries = (object, change) =>
@@ -33,18 +32,26 @@ module.exports = {
         },
         fontFamily: mapEntries(tokens.FONTS, ([name, family]) => [
             name,
-            platformSelect({
-                ios: family,
-                android: family,
-                default: `${family}, system-ui, sans-serif`,
-            }),
+            [family, 'system-ui', 'sans-serif'],
         ]),
         borderRadius: {
             none: '0px',
             full: '9999px',
             ...mapEntries(tokens.RADII, ([name, size]) => [name, `${size}px`]),
         },
-        extend: { screens: { wide: `${tokens.WIDE_SCREEN}px` } },
+        extend: {
+            screens: { wide: `${tokens.WIDE_SCREEN}px` },
+            keyframes: {
+                fade: { from: { opacity: 0 } },
+                rise: { from: { transform: 'translateY(24px)' } },
+                grow: { from: { transform: 'scaleY(0)' } },
+            },
+            animation: {
+                fade: 'fade 160ms ease-out',
+                rise: 'rise 160ms ease-out',
+                grow: 'grow 350ms ease-out',
+            },
+        },
     },
     plugins: [
         ({ addBase }) =>

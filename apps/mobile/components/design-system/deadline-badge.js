@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { Badge } from './badge';
+import { useFormat } from './use-format';
+
+const STATES = {
+    ok: { tone: 'ok', icon: 'check' },
+    due_soon: { tone: 'soon', icon: 'clock' },
+    overdue: { tone: 'bad', icon: 'circle-alert' },
+};
+
+const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / 864e5;
+
+function wording(dueAt, today, t) {
+    if (!dueAt) return t('common.due.overdue');
+    const days = daysBetween(today, dueAt);
+    if (days < 0) return t('common.due.daysOverdue', { count: -days });
+    if (days === 0) return t('common.due.today');
+    return t('common.due.daysLeft', { count: days });
+}
+
+/** Days to a due date, counted in the company's `timeZone`. */
+export function DeadlineBadge({ deadline, timeZone }) {
+    const { t } = useTranslation();
+    const today = useFormat(timeZone).isoDate(new Date());
+
+    return (
+        <Badge {...STATES[deadline.state]}>
+            {wording(deadline.dueAt, today, t)}
+        </Badge>
+    );
+}

@@ -1,0 +1,31 @@
+import { FormikContext, useFormikContext } from 'formik';
+import { useContext } from 'react';
+import { Button } from './button';
+
+/** A field with a `name` takes its value and error from the form around it. */
+export function useFormField({ name, ...props }) {
+    const form = useContext(FormikContext);
+    if (!name) return props;
+    const { value, error, touched } = form.getFieldMeta(name);
+
+    return {
+        value,
+        error: touched ? error : undefined,
+        onChange: (next) => form.setFieldValue(name, next),
+        // Passing through an empty field is not a mistake until the form is sent.
+        onBlur: () => value && form.setFieldTouched(name),
+        onSubmit: () => form.handleSubmit(),
+        ...props,
+    };
+}
+
+export function SubmitButton(props) {
+    const form = useFormikContext();
+    return (
+        <Button
+            loading={form.isSubmitting}
+            onPress={form.handleSubmit}
+            {...props}
+        />
+    );
+}

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { errorMessage } from '../../lib/api';
+import { Banner } from './banner';
+import { Button } from './button';
+import { EmptyState } from './empty-state';
+import { Spinner } from './spinner';
+import { useFormat } from './use-format';
+
+/** Dates the saved data that shows while the server cannot be reached. */
+export function AsOfBanner({ query }) {
+    const { t } = useTranslation();
+    const format = useFormat();
+    if (!query.asOf) return null;
+
+    return (
+        <Banner icon="wifi-off" tone="soon">
+            {t('common.asOf', { time: format.dateTime(new Date(query.asOf)) })}
+        </Banner>
+    );
+}
+
+function LoadFailure({ query: { error, isFetching, refetch } }) {
+    const { t } = useTranslation();
+
+    return (
+        <EmptyState
+            icon={error.isUnreachable ? 'wifi-off' : 'circle-alert'}
+            message={errorMessage(error, t)}
+            title={t('common.loadFailed')}
+            tone={error.isUnreachable ? 'soon' : 'bad'}
+        >
+            <Button
+                icon="refresh-cw"
+                loading={isFetching}
+                onPress={refetch}
+                variant="secondary"
+            >
+                {t('common.retry')}
+            </Button>
+        </EmptyState>
+    );
+}
+
+/** The loading, error and offline states of a query. `children(data)` draws the rest. */
+export function QueryState({ query, children }) {
+    if (query.data === undefined) {
+        return query.error ? <LoadFailure query={query} /> : <Spinner />;
+    }
+    return (
+        <>
+            <AsOfBanner query={query} />
+            {children(query.data)}
+        </>
+    );
+}

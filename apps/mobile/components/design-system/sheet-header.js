@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from './button';
+import { Text } from './text';
+
+export function SheetHeader({ eyebrow, title, action, onClose }) {
+    const { t } = useTranslation();
+
+    return (
+        <View className="flex-row items-center gap-1 pb-2 pl-[18px] pr-2">
+            <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+                <View className="min-w-[55%] flex-1">
+                    {eyebrow ? <Text variant="eyebrow">{eyebrow}</Text> : null}
+                    <Text level={2} variant="heading">
+                        {title}
+                    </Text>
+                </View>
+                {action}
+            </View>
+            <IconButton
+                icon="x"
+                label={t('common.close')}
+                onPress={onClose}
+                variant="ghost"
+            />
+        </View>
+    );
+}

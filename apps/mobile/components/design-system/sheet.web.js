@@ -1,0 +1,37 @@
+import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { SheetHeader } from './sheet-header';
+
+/**
+ * A dialog, at the bottom of a narrow window and in the middle of a wide one. Modal keeps the
+ * focus inside, closes on Escape and returns the focus to where it was.
+ */
+export function Sheet({ open, onClose, footer, children, ...header }) {
+    if (!open) return null;
+
+    return (
+        <Modal aria-label={header.title} onRequestClose={onClose} transparent>
+            <View className="flex-1 items-center justify-end sm:justify-center">
+                <View
+                    className="border-line bg-card motion-safe:animate-rise z-10 max-h-[92%] w-full rounded-t-xl pb-4 pt-4 !outline-none sm:max-w-[520px] sm:rounded-xl sm:border"
+                    tabIndex={-1}
+                >
+                    <SheetHeader {...header} onClose={onClose} />
+                    <ScrollView className="!-outline-offset-2" tabIndex={0}>
+                        <View className="gap-3 px-[18px] py-1">{children}</View>
+                    </ScrollView>
+                    {footer ? (
+                        <View className="gap-2 px-[18px] pb-1 pt-3">
+                            {footer}
+                        </View>
+                    ) : null}
+                </View>
+                <Pressable
+                    aria-hidden
+                    className="motion-safe:animate-fade absolute inset-0 cursor-default bg-black/50"
+                    onPress={() => onClose()}
+                    tabIndex={-1}
+                />
+            </View>
+        </Modal>
+    );
+}
