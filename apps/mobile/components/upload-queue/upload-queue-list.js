@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../lib/connection';
+import {
+    discardUpload,
+    retryUploads,
+    useUploads,
+} from '../../lib/upload-queue';
+import {
+    Button,
+    ButtonRow,
+    ConfirmSheet,
+    RowCard,
+    Text,
+} from '../design-system';
+import { titleOf, UploadRow } from './upload-row';
+
+const FIRST_ROWS = 3;
+const MORE_ROWS = 25;
+
+/** The files that are only on this device, refused ones first. */
+export function UploadQueueList() {
+    const { t } = useTranslation();
+    const isOnline = useIsOnline();
+    const refused = useUploads((upload) => upload.refusal);
+    const waiting = useUploads((upload) => !upload.refusal);
+    const [rowCount, setRowCount] = useState(FIRST_ROWS);
+    const [chosen, setChosen] = useState([]);
+    const uploads = [...refused, ...waiting];
+
+    if (uploads.length === 0) {
+        return null;
+    }
+
+    const actions = [
+        uploads.length > rowCount && {
+            label: t('reader.queue.showMore'),
+            onPress: () => setRowCount(rowCount + MORE_ROWS),
+        },
+        isOnline &&
+            waiting.length > 0 && {
+                label: t('reader.queue.sendNow'),
+                onPress: retryUploads,
+            },
+        uploads.length > 1 && {
+            label: t(
+                refused.length > 1
+                    ? 'reader.queue.discardRefused'
+                    : 'reader.queue.discardAll',
+            ),
+            onPress: () => setChosen(refused.length > 1 ? refused : uploads),
+            variant: 'danger',
+        },
+    ].filter(Boolean);
+
+    return (
+        <>
+            <RowCard title={t('reader.queue.title', { count: uploads.length })}>
+                {uploads.slice(0, rowCount).map((upload) => (
+                    <UploadRow
+                        key={upload.id}
+                        onDiscard={() => setChosen([upload])}
+                        upload={upload}
+                    />
+                ))}
+                {actions.length > 0 && (
+                    <ButtonRow className="p-3.5">
+                        {actions.map(({ label, ...button }) => (
+                            <Button
+                                key={label}
+                                size="sm"
+                                variant="secondary"
+                                {...button}
+                            >
+                                {label}
+                            </Button>
+                        ))}
+                    </ButtonRow>
+                )}
+            </RowCard>
+            <ConfirmSheet
+                confirmLabel={t('reader.queue.discard')}
+                message={t('reader.queue.discardWarning', {
+                    count: chosen.length,
+                })}
+                onClose={() => setChosen([])}
+                onConfirm={() => Promise.all(chosen.map(discardUpload))}
+                open={chosen.length > 0}
+                title={t('reader.queue.discardTitle', { count: chosen.length })}
+            >
+                {chosen.length === 1 && (
+                    <Text variant="strong">{titleOf(chosen[0])}</Text>
+                )}
+            </ConfirmSheet>
+        </>
+    );
+}

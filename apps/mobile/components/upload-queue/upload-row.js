@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { errorMessage } from '../../lib/api';
+import { useMembership } from '../../lib/session';
+import { resendUpload } from '../../lib/upload-queue';
+import { Icon, IconButton, Text, useFormat } from '../design-system';
+
+export const titleOf = (upload) => upload.holderName || upload.name;
+
+export function UploadRow({ upload, onDiscard }) {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const { memberships } = useMembership();
+    const { refusal, companyId, createdAt } = upload;
+    const name = titleOf(upload);
+    const company =
+        memberships.length > 1 &&
+        memberships.find((each) => each.companyId === companyId)?.company;
+
+    return (
+        <View className="flex-row items-center gap-2.5 py-[11px] pl-3.5 pr-1.5">
+            <Icon
+                color={refusal ? 'bad' : 'soon'}
+                name={refusal ? 'circle-alert' : 'clock'}
+            />
+            <View className="flex-1">
+                <Text variant="strong">{name}</Text>
+                <Text tone={refusal ? 'bad' : 'muted'} variant="caption">
+                    {refusal
+                        ? errorMessage({ code: refusal }, t)
+                        : t('reader.queue.since', {
+                              time: format.dateTime(createdAt),
+                          })}
+                </Text>
+                {company && (
+                    <Text variant="caption">
+                        {t('reader.queue.forCompany', { name: company.name })}
+                    </Text>
+                )}
+            </View>
+            <View className="flex-row">
+                {refusal && (
+                    <IconButton
+                        icon="refresh-cw"
+                        label={t('reader.queue.resend', { name })}
+                        onPress={() => resendUpload(upload)}
+                        variant="ghost"
+                    />
+                )}
+                <IconButton
+                    icon="trash-2"
+                    label={t('reader.queue.discardFile', { name })}
+                    onPress={onDiscard}
+                    variant="ghost"
+                />
+            </View>
+        </View>
+    );
+}
