@@ -18,7 +18,7 @@ export {
 } from './calendar.js';
 export * from './deadlines.js';
 export { LIMITS } from './limits.js';
-export { mergeActivities } from './merge.js';
+export { compareSources, mergeActivities } from './merge.js';
 export * from './rule-table.js';
 export {
     DAY,

@@ -9,7 +9,7 @@ const contentOf = ({ activities, fields }) =>
     JSON.stringify([activities, fields]);
 
 /** The most trusted source first. Upload order plays no part. */
-const byTrust = (a, b) =>
+export const compareSources = (a, b) =>
     (b.signature === 'valid') - (a.signature === 'valid') ||
     (b.kind === 'card') - (a.kind === 'card') ||
     (b.downloadedAt ?? 0) - (a.downloadedAt ?? 0) ||
@@ -44,4 +44,4 @@ export function layerActivities(layers) {
  * A source's `fields` are added to each activity that it gives.
  */
 export const mergeActivities = (sources) =>
-    layerActivities([...sources].sort(byTrust));
+    layerActivities([...sources].sort(compareSources));
