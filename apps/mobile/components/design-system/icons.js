@@ -1,6 +1,7 @@
 // Imported one by one: Metro would otherwise bundle all of Lucide.
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Bed from 'lucide-react-native/icons/bed';
 import Bell from 'lucide-react-native/icons/bell';
@@ -12,10 +13,12 @@ import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Copy from 'lucide-react-native/icons/copy';
@@ -40,6 +43,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Scale from 'lucide-react-native/icons/scale';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
@@ -47,6 +51,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Ship from 'lucide-react-native/icons/ship';
 import SquareSlash from 'lucide-react-native/icons/square-slash';
+import Sunrise from 'lucide-react-native/icons/sunrise';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -63,6 +68,7 @@ import X from 'lucide-react-native/icons/x';
 export const ICONS = {
     archive: Archive,
     'arrow-left': ArrowLeft,
+    'arrow-left-right': ArrowLeftRight,
     'arrow-right': ArrowRight,
     bed: Bed,
     bell: Bell,
@@ -74,10 +80,12 @@ export const ICONS = {
     'check-check': CheckCheck,
     'chevron-down': ChevronDown,
     'chevron-right': ChevronRight,
+    circle: Circle,
     'circle-alert': CircleAlert,
     'circle-check': CircleCheck,
     'circle-dashed': CircleDashed,
     'circle-question-mark': CircleQuestionMark,
+    'circle-x': CircleX,
     clock: Clock,
     'cloud-download': CloudDownload,
     copy: Copy,
@@ -102,6 +110,7 @@ export const ICONS = {
     pencil: Pencil,
     plus: Plus,
     'refresh-cw': RefreshCw,
+    scale: Scale,
     search: Search,
     settings: Settings,
     share: Share,
@@ -109,6 +118,7 @@ export const ICONS = {
     'shield-check': ShieldCheck,
     ship: Ship,
     'square-slash': SquareSlash,
+    sunrise: Sunrise,
     timer: Timer,
     'trash-2': Trash2,
     'triangle-alert': TriangleAlert,

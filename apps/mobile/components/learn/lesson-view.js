@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+    Button,
+    Card,
+    Screen,
+    StatRow,
+    StatTile,
+    Text,
+    useFormat,
+} from '../design-system';
+import { TimelineLegend } from '../timeline';
+import { Illustration } from './illustrations';
+import { ModeSign } from './illustrations/mode-sign';
+import { LESSONS } from './lessons';
+import { Quiz } from './quiz';
+import { WorkedExample } from './worked-example';
+
+function Section({ lessonId, section: { id, mode, examples } }) {
+    const { t } = useTranslation();
+    const texts = `learn.lessons.${lessonId}.sections.${id}`;
+
+    return (
+        <Card>
+            <View className="flex-row items-center gap-2.5">
+                {mode && <ModeSign mode={mode} />}
+                <Text variant="heading" level={2} className="flex-1">
+                    {t(`${texts}.title`)}
+                </Text>
+            </View>
+            <Text>{t(`${texts}.text`)}</Text>
+            {examples?.map((example) => (
+                <WorkedExample key={example} id={example} />
+            ))}
+            {examples && <TimelineLegend />}
+        </Card>
+    );
+}
+
+export function LessonView({ lesson, onBack, onOpen }) {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const number = LESSONS.indexOf(lesson) + 1;
+    const next = LESSONS[number];
+
+    return (
+        <Screen
+            eyebrow={t('learn.position', { number, total: LESSONS.length })}
+            title={t(`learn.lessons.${lesson.id}.title`)}
+            onBack={onBack}
+        >
+            <Illustration lessonId={lesson.id} />
+            {lesson.figures && (
+                <StatRow>
+                    {Object.entries(lesson.figures).map(([name, minutes]) => (
+                        <StatTile
+                            key={name}
+                            label={t(
+                                `learn.lessons.${lesson.id}.figures.${name}`,
+                            )}
+                            value={format.duration(minutes)}
+                        />
+                    ))}
+                </StatRow>
+            )}
+            {lesson.sections.map((section) => (
+                <Section
+                    key={section.id}
+                    lessonId={lesson.id}
+                    section={section}
+                />
+            ))}
+            <Quiz lesson={lesson} />
+            <View className="px-1 py-1.5">
+                {Object.entries(lesson.sources).map(
+                    ([regulation, articles]) => (
+                        <Text key={regulation} variant="caption">
+                            {t('learn.source', { regulation, articles })}
+                        </Text>
+                    ),
+                )}
+            </View>
+            {next && (
+                <Button icon="arrow-right" onPress={() => onOpen(next.id)}>
+                    {t('learn.next')}
+                </Button>
+            )}
+        </Screen>
+    );
+}
