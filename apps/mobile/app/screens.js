@@ -1,0 +1,30 @@
+/**
+ * Every screen of the app. `load` gives a module whose default export is the screen, `path` is its
+ * address and `title` a text key. A name in lib/navigation's TAB_ICONS makes it a tab.
+ * `access` is one of the keys of ACCESS, and 'member' when left out.
+ */
+// prettier-ignore
+export const SCREENS = [
+    { name: 'SignIn', path: 'sign-in', title: 'auth.signIn.title', access: 'visitor', load: () => import('../components/auth/sign-in-screen') },
+    { name: 'Register', path: 'register', title: 'auth.register.title', access: 'visitor', load: () => import('../components/auth/register-screen') },
+    { name: 'ResetPassword', path: 'reset-password', title: 'auth.reset.title', access: 'visitor', load: () => import('../components/auth/reset-password-screen') },
+    { name: 'Onboarding', path: 'welcome', title: 'auth.onboarding.title', access: 'newcomer', load: () => import('../components/onboarding/onboarding-screen') },
+    { name: 'Files', path: 'files', title: 'common.tabs.files', load: () => import('../components/files/files-screen') },
+    { name: 'File', path: 'files/:fileId', title: 'files.file', load: () => import('../components/files/file-screen') },
+    { name: 'Upload', path: 'upload', title: 'files.upload.title', load: () => import('../components/upload/upload-screen') },
+    { name: 'Learn', path: 'learn', title: 'common.tabs.learn', load: () => import('../components/learn/learn-screen') },
+    { name: 'Lesson', path: 'learn/:lessonId', title: 'common.tabs.learn', load: () => import('../components/learn/lesson-screen') },
+    { name: 'Settings', path: 'settings', title: 'common.tabs.settings', load: () => import('../components/settings/settings-screen') },
+    { name: 'SettingsSection', path: 'settings/:section', title: 'common.tabs.settings', load: () => import('../components/settings/section-screen') },
+];
+
+const ACCESS = {
+    visitor: ({ user }) => !user,
+    newcomer: ({ user, company }) => user && !company,
+    member: ({ company }) => company,
+    manager: ({ isManager }) => isManager,
+    driver: ({ driverId }) => driverId,
+};
+
+export const screensFor = (membership) =>
+    SCREENS.filter(({ access = 'member' }) => ACCESS[access](membership));

@@ -1,0 +1,79 @@
+import { routes } from '@tachomira/contract';
+import { useTranslation } from 'react-i18next';
+import { useApiList } from '../../lib/api';
+import {
+    CardList,
+    EmptyState,
+    ListRow,
+    QueryState,
+    Text,
+} from '../design-system';
+import { iconOf, periodOf } from './describe-file';
+import { useCompanyFormat } from './use-company-format';
+
+function DeletionRow({ deletion }) {
+    const { t } = useTranslation();
+    const format = useCompanyFormat();
+    const { subjectName, fileName, deleterName, infractionsRemoved } = deletion;
+    const lines = [
+        subjectName && fileName,
+        periodOf(deletion, format),
+        t(
+            deleterName
+                ? 'files.deletions.by'
+                : 'files.deletions.byFormerMember',
+            {
+                name: deleterName,
+                time: format.dateTime(deletion.deletedAt),
+            },
+        ),
+    ];
+
+    return (
+        <ListRow
+            icon={iconOf(deletion)}
+            title={subjectName || fileName}
+            subtitle={
+                <>
+                    {lines.filter(Boolean).join('\n')}
+                    {infractionsRemoved > 0 && (
+                        <Text variant="caption" tone="bad">
+                            {'\n'}
+                            {t('files.deletions.infractions', {
+                                count: infractionsRemoved,
+                            })}
+                        </Text>
+                    )}
+                </>
+            }
+        />
+    );
+}
+
+export function DeletionLog() {
+    const { t } = useTranslation();
+    const deletions = useApiList(routes.listFileDeletions);
+
+    return (
+        <QueryState query={deletions}>
+            {() => (
+                <CardList
+                    query={deletions}
+                    items={deletions.items}
+                    renderItem={(deletion) => (
+                        <DeletionRow deletion={deletion} />
+                    )}
+                    empty={
+                        <EmptyState
+                            icon="trash-2"
+                            tone="neutral"
+                            title={t('files.deletions.none')}
+                        />
+                    }
+                    // No row takes the focus, so the keyboard scrolls the list itself.
+                    tabIndex={0}
+                />
+            )}
+        </QueryState>
+    );
+}

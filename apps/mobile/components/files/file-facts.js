@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useMembership } from '../../lib/session';
+import { RowCard, Text } from '../design-system';
+import { CorrectDownload } from './correct-download';
+import { periodOf } from './describe-file';
+import { useCompanyFormat } from './use-company-format';
+
+const CODES = new Set(['cardNumber', 'vin']);
+
+/** `facts` are values by name; those that the file lacks are left out. */
+function FactCard({ title, facts, actions = {} }) {
+    const { t } = useTranslation();
+    const known = Object.entries(facts).filter(([, value]) => value);
+    if (known.length === 0) return null;
+
+    return (
+        <RowCard title={title}>
+            {known.map(([name, value]) => (
+                <View
+                    key={name}
+                    className="min-h-11 flex-row items-center gap-x-3 px-3.5"
+                >
+                    <Text variant="caption" className="w-1/3 py-2">
+                        {t(`files.facts.${name}`)}
+                    </Text>
+                    <Text
+                        selectable
+                        variant={CODES.has(name) ? 'code' : 'body'}
+                        className="flex-1 py-2"
+                    >
+                        {value}
+                    </Text>
+                    {actions[name]}
+                </View>
+            ))}
+        </RowCard>
+    );
+}
+
+export function FileFacts({ file }) {
+    const { t } = useTranslation();
+    const format = useCompanyFormat();
+    const { isManager } = useMembership();
+    const isParsed = file.status === 'parsed';
+
+    return (
+        <>
+            <FactCard
+                title={t('files.facts.contents')}
+                facts={{
+                    holder: file.holderName,
+                    cardNumber: file.cardNumber,
+                    issuingState:
+                        file.issuingState && format.country(file.issuingState),
+                    cardExpiry:
+                        file.cardExpiry && format.fullDate(file.cardExpiry),
+                    plate: file.plate,
+                    vin: file.vin,
+                    cards: file.cards
+                        .map((card) => card.holderName || card.cardNumber)
+                        .join(', '),
+                    period:
+                        isParsed &&
+                        (periodOf(file, format) || t('files.noDays')),
+                    downloadedAt:
+                        file.downloadedAt && format.fullDate(file.downloadedAt),
+                }}
+                actions={{
+                    downloadedAt: isManager &&
+                        isParsed &&
+                        file.newestRecordAt && <CorrectDownload file={file} />,
+                }}
+            />
+            <FactCard
+                title={t('files.file')}
+                facts={{
+                    source: t(`files.source.${file.source}`),
+                    uploadedAt: format.dateTime(file.uploadedAt),
+                    uploader: file.uploaderName,
+                    name: file.name,
+                    generation:
+                        file.generation &&
+                        t(`files.generation.${file.generation}`),
+                    size: format.fileSize(file.sizeBytes),
+                }}
+            />
+        </>
+    );
+}

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Icon, ListRow, RowCard } from '../design-system';
+import { useRefusalText } from './use-refusal-text';
+
+const PAGE_SIZE = 20;
+
+export function FailedFiles({ outcomes }) {
+    const { t } = useTranslation();
+    const refusalText = useRefusalText();
+    const [shown, setShown] = useState(PAGE_SIZE);
+    if (outcomes.length === 0) return null;
+
+    return (
+        <>
+            <RowCard title={t('files.upload.summary.failures')}>
+                {outcomes.slice(0, shown).map(({ name, code }, index) => (
+                    <ListRow
+                        key={index}
+                        leading={<Icon name="circle-alert" color="bad" />}
+                        title={name}
+                        subtitle={refusalText(code)}
+                    />
+                ))}
+            </RowCard>
+            {outcomes.length > shown && (
+                <Button
+                    variant="secondary"
+                    onPress={() => setShown(shown + PAGE_SIZE)}
+                >
+                    {t('files.showMore')}
+                </Button>
+            )}
+        </>
+    );
+}

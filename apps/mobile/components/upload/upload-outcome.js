@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { useOpenScreen } from '../../lib/navigation';
+import { Button, Card, EmptyState, Text } from '../design-system';
+import { useRefusalText } from './use-refusal-text';
+
+const LOOKS = {
+    duplicate: { icon: 'check-check', tone: 'brand' },
+    waiting: { icon: 'clock', tone: 'soon' },
+    refused: { icon: 'circle-alert', tone: 'bad' },
+};
+
+function titleKey({ result, code, file }) {
+    if (result !== 'refused') return `files.upload.${result}`;
+    if (code === 'card_mismatch') return 'files.upload.notAllowed';
+    return file ? 'files.unreadable' : 'files.upload.notUploaded';
+}
+
+/** What became of a single file that did not lead on to its Analysis. */
+export function UploadOutcome({ name, outcome }) {
+    const { t } = useTranslation();
+    const open = useOpenScreen();
+    const refusalText = useRefusalText();
+    const { result, code, file } = outcome;
+
+    return (
+        <Card className="grow" role="alert">
+            <EmptyState
+                {...LOOKS[result]}
+                title={t(titleKey(outcome))}
+                message={
+                    result === 'refused'
+                        ? refusalText(code)
+                        : t(`files.upload.${result}Text`)
+                }
+            >
+                <Text variant="mono" className="mb-2 text-center">
+                    {name}
+                </Text>
+                {file && (
+                    <Button
+                        variant="secondary"
+                        onPress={() =>
+                            open('File', { fileId: file.id }, { replace: true })
+                        }
+                    >
+                        {t('files.upload.showFile')}
+                    </Button>
+                )}
+            </EmptyState>
+        </Card>
+    );
+}

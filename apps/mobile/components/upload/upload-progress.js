@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import {
+    Card,
+    EmptyState,
+    Icon,
+    ProgressBar,
+    Spinner,
+    Text,
+    useFormat,
+} from '../design-system';
+
+export function SingleProgress({ name }) {
+    const { t } = useTranslation();
+
+    return (
+        <Card className="grow" role="status">
+            <EmptyState
+                icon="upload"
+                title={t('files.upload.sending')}
+                message={name}
+            >
+                <Spinner />
+            </EmptyState>
+        </Card>
+    );
+}
+
+export function BulkProgress({ total, outcomes }) {
+    const { t } = useTranslation();
+    const format = useFormat();
+
+    return (
+        <Card className="grow items-center justify-center">
+            <Icon name="upload" size={48} color="brand" />
+            <Text variant="display" className="text-center">
+                {t('files.upload.progress', {
+                    done: format.number(outcomes.length),
+                    total: format.number(total),
+                })}
+            </Text>
+            <Text variant="caption" className="text-center">
+                {t('files.upload.keepOpen')}
+            </Text>
+            <ProgressBar
+                className="mx-2 mt-2"
+                label={t('files.upload.sending')}
+                value={outcomes.length / total}
+            />
+        </Card>
+    );
+}
