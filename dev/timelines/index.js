@@ -1,1 +1,3 @@
+export { generateWork } from './generate.js';
 export * from './notation.js';
+export { createRandom } from './random.js';

@@ -17,6 +17,7 @@ export {
     weekdayOf,
 } from './calendar.js';
 export * from './deadlines.js';
+export { findInfractions } from './find-infractions.js';
 export { LIMITS } from './limits.js';
 export { compareSources, mergeActivities } from './merge.js';
 export * from './rule-table.js';

@@ -28,6 +28,7 @@ export const LIMITS = {
     weeklyRest: 2700,
     reducedWeeklyRest: 1440,
     attemptedWeeklyRest: 1200,
+    twoWeeklyRests: 4140,
     betweenWeeklyRests: 8640,
 
     // Directive 2002/15, Articles 4, 5 and 7

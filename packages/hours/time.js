@@ -37,3 +37,8 @@ export function weeksTouching({ start, end }) {
     }
     return weeks;
 }
+
+export const weekSpan = (start, weeks = 1) => ({
+    start,
+    end: start + weeks * WEEK,
+});

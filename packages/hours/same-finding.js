@@ -1,0 +1,8 @@
+/** A finding is known by its rule and its time; its figures may change. */
+export const identityOf = ({ ruleCode, occurredAt }) =>
+    `${ruleCode} ${occurredAt}`;
+
+export function isAmong(findings) {
+    const identities = new Set(findings.map(identityOf));
+    return (finding) => identities.has(identityOf(finding));
+}
