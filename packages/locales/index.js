@@ -1,2 +1,3 @@
 export { createFormat } from './format.js';
 export { LANGUAGES, LANGUAGE_NAMES, createI18n } from './languages.js';
+export { describeDeadline } from './describe-deadline.js';

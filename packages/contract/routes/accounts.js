@@ -13,14 +13,6 @@ import { company, membership, notifications, user } from '../records.js';
 const displayName = text(100);
 const session = z.object({ token: z.string(), user });
 
-export const health = {
-    method: 'GET',
-    path: '/health',
-    summary: 'Answer 200 while the database does, otherwise 503',
-    status: 200,
-    reply: z.object({ status: z.literal('ok') }),
-};
-
 export const register = {
     method: 'POST',
     path: '/auth/register',

@@ -8,4 +8,5 @@ export * from './files.js';
 export * from './fleet.js';
 export * from './infractions.js';
 export * from './members.js';
+export * from './system.js';
 export * from './vehicles.js';

@@ -1,4 +1,53 @@
 export default {
+    required: 'Fill this in.',
+    invalid: 'This value cannot be used.',
+    invalid_characters:
+        'Remove the hidden control characters, or type it again.',
+    too_long: 'This is too long.',
+    out_of_range: 'This number is out of range.',
+    invalid_date: 'Enter a real date.',
+    date_in_future: 'This date is in the future.',
+    invalid_email: 'Enter an e-mail address, like name@example.com.',
+    password_too_short: 'Use at least 8 characters.',
+    invalid_card_number:
+        'A card number has 16 letters and digits. It is field 5b on the card.',
+    invalid_vin: 'A VIN has 17 letters and digits.',
+    invalid_code: 'The code has 8 characters.',
+    invalid_country: 'Choose a country.',
+    invalid_time_zone: 'Choose a time zone.',
+    bands_out_of_order: 'The serious band cannot end before the minor one.',
+    night_is_empty: 'The night must end at a different time than it starts.',
+    invalid_input:
+        'Some details are missing or wrong. Check them and try again.',
+    bad_request: 'The server could not read the request. Try again.',
+    request_too_large: 'The request is too large.',
+    unauthorized: 'Your session has ended. Sign in again.',
+    not_allowed: 'Not allowed',
+    not_a_member: 'Not allowed. You are not a member of this company.',
+    company_required: 'Choose a company first.',
+    not_found: 'This could not be found. It may have been deleted.',
+    too_many_tries: 'Too many tries. Wait a while, then try again.',
+    unavailable: 'The server is not available right now. Try again shortly.',
+    server_error: 'Something went wrong on the server. Try again.',
+    email_taken:
+        'This address already has an account. Sign in, or reset its password.',
+    wrong_credentials: 'The e-mail address or password is wrong.',
+    wrong_password: 'This is not your current password.',
+    wrong_reset_code:
+        'This code is wrong or has expired. Check it, or ask for a new one.',
+    invite_not_found:
+        'This code is wrong, used or expired. Ask your manager for a new one.',
+    already_member:
+        'You already belong to this company, so the code was not used.',
+    last_manager:
+        'A company needs a manager. Make someone else a manager first.',
+    driver_has_account: 'This driver has already joined with an account.',
+    driver_has_left: 'This driver has left. Bring them back first.',
+    card_taken: 'Another driver already has this card.',
+    card_of_left_driver:
+        'This card belongs to a driver who left. Bring them back instead.',
+    vin_taken: 'Another vehicle already has this VIN.',
+
     empty_file:
         'This file is empty. Download the card or vehicle again and send the new file.',
     not_a_tachograph_file:

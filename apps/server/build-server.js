@@ -1,0 +1,83 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import Fastify from 'fastify';
+import { api } from './http/api.js';
+import { handleError } from './http/handle-error.js';
+import { logRequest, loggerOptions } from './http/logging.js';
+import { securityHeaders } from './http/security-headers.js';
+import { jobs } from './jobs/index.js';
+import { createJobQueue } from './jobs/queue.js';
+
+const MAX_JSON_BYTES = 256 * 1024;
+const REQUEST_TIMEOUT_MS = 120_000;
+const CLOSE_GRACE_MS = 15_000;
+
+const systemClock = { now: () => new Date() };
+
+/** The whole server, over the parts that an entry point hands in. Jobs run while it listens. */
+export async function buildServer({
+    database,
+    mailer,
+    publicUrl,
+    clock = systemClock,
+    roots,
+    webApp,
+    trustProxy = false,
+    logLevel = 'info',
+    logStream,
+    sentryDsn,
+    contentSecurityPolicy,
+    requestTimeout = REQUEST_TIMEOUT_MS,
+}) {
+    const server = Fastify({
+        logger: loggerOptions(logLevel, logStream),
+        disableRequestLogging: true,
+        frameworkErrors: handleError,
+        return503OnClosing: false,
+        trustProxy,
+        bodyLimit: MAX_JSON_BYTES,
+        requestTimeout,
+        connectionTimeout: requestTimeout,
+        http: {
+            headersTimeout: Math.ceil(requestTimeout / 6),
+            connectionsCheckingInterval: Math.ceil(requestTimeout / 60),
+        },
+    });
+
+    const { log } = server;
+    const context = { database, mailer, publicUrl, clock, roots, log };
+    context.jobs = createJobQueue(context, jobs);
+    server.decorate('context', context);
+
+    server.addHook('onReady', () => context.jobs.start());
+    server.addHook('onClose', () => context.jobs.stop());
+    server.addHook('preClose', async () => releaseConnections(server.server));
+    server.addHook('onResponse', logRequest);
+    server.setErrorHandler(handleError);
+
+    await server.register(
+        helmet,
+        securityHeaders({ publicUrl, sentryDsn, contentSecurityPolicy }),
+    );
+    await server.register(compress, {
+        encodings: ['br', 'gzip'],
+        customTypes: /^(text|font)\/|json|javascript/,
+        globalDecompression: false,
+    });
+    await server.register(api, { prefix: '/api', context });
+    if (webApp) await server.register(webApp);
+    return server;
+}
+
+/** Lets open requests finish, but waits for no idle or stalled client. */
+function releaseConnections(http) {
+    const idle = setInterval(() => http.closeIdleConnections(), 100).unref();
+    const stalled = setTimeout(
+        () => http.closeAllConnections(),
+        CLOSE_GRACE_MS,
+    ).unref();
+    http.once('close', () => {
+        clearInterval(idle);
+        clearTimeout(stalled);
+    });
+}

@@ -1,0 +1,107 @@
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import { errorReply, fieldErrors } from '@tachomira/contract';
+import {
+    jsonSchemaTransform,
+    serializerCompiler,
+} from 'fastify-type-provider-zod';
+import { invalidInput, notFound } from '../errors.js';
+import { anyone } from '../policies/roles.js';
+import { endpoints } from '../routes/index.js';
+
+const OPENAPI = {
+    openapi: '3.1.0',
+    info: {
+        title: 'Tachomira',
+        version: '1',
+        description:
+            'The header X-Company-Id picks the company. It may be left out with one membership.',
+    },
+    servers: [{ url: '/api' }],
+    components: {
+        securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
+    },
+};
+
+export async function api(server, { context }) {
+    server.decorateRequest('caller', null);
+    server.setValidatorCompiler(validatorCompiler);
+    server.setSerializerCompiler(serializerCompiler);
+    server.addContentTypeParser(
+        'application/octet-stream',
+        { parseAs: 'buffer' },
+        async (request, bytes) => bytes,
+    );
+    server.addHook('onRequest', async ({ headers }, reply) => {
+        reply.header('cache-control', 'no-store');
+        // Many clients name a content type even when they send nothing.
+        if (!hasBody(headers)) delete headers['content-type'];
+    });
+
+    await server.register(multipart);
+    await server.register(swagger, {
+        openapi: OPENAPI,
+        transform: describeRoute,
+    });
+
+    for (const endpoint of endpoints) {
+        server.route(toFastifyRoute(context, endpoint));
+    }
+    server.all('/*', { schema: { hide: true } }, async () => {
+        throw notFound();
+    });
+}
+
+/** Joins a route of the contract to its policy, which runs before the body is read. */
+export function toFastifyRoute(context, { route, policy, handler, options }) {
+    if (typeof policy !== 'function') {
+        throw new Error(`${route.method} ${route.path} names no policy`);
+    }
+    return {
+        method: route.method,
+        url: route.path,
+        exposeHeadRoute: false,
+        ...options,
+        config: { status: route.status },
+        schema: {
+            summary: route.summary,
+            security: policy === anyone ? [] : [{ bearer: [] }],
+            ...(route.params && { params: route.params }),
+            ...(route.query && { querystring: route.query }),
+            ...(route.body && { body: route.body }),
+            response: {
+                ...(route.reply && { [route.status]: route.reply }),
+                '4xx': errorReply,
+            },
+            ...options?.schema,
+        },
+        async onRequest(request) {
+            request.caller = await policy(context, request);
+        },
+        async handler(request, reply) {
+            reply.code(route.status);
+            return handler(context, request, reply);
+        },
+    };
+}
+
+const hasBody = (headers) =>
+    'transfer-encoding' in headers || Number(headers['content-length']) > 0;
+
+const validatorCompiler =
+    ({ schema, httpPart }) =>
+    (input) => {
+        const { data, error } = schema.safeParse(input ?? {});
+        if (!error) return { value: data };
+        return httpPart === 'params'
+            ? { error: notFound() }
+            : { error: invalidInput(fieldErrors(error.issues)) };
+    };
+
+/** Adds the success status of a route that replies with no JSON. */
+function describeRoute(input) {
+    const described = jsonSchemaTransform(input);
+    const { response } = described.schema;
+    if (response) response[input.route.config.status] ??= { type: 'null' };
+    return described;
+}

@@ -1,0 +1,38 @@
+import { isBadValue } from '../database/errors.js';
+
+// Logs hold no secret and no personal data: no header, body, query string or address.
+
+const EMAIL_ADDRESS = /[^\s<]+@[^\s>]+/g;
+
+/** Database errors quote the value at fault, and mail errors the recipient. */
+const describeError = (error) => ({
+    type: error.name,
+    code: error.code,
+    message: isBadValue(error)
+        ? 'The database refused a value'
+        : error.message?.slice(0, 1000).replace(EMAIL_ADDRESS, '[address]'),
+    cause:
+        error.cause instanceof Error ? describeError(error.cause) : undefined,
+    stack: error.stack?.match(/(?<=^ {4}at ).*/gm),
+});
+
+export const loggerOptions = (level, stream) => ({
+    level,
+    stream,
+    serializers: {
+        err: describeError,
+        req: ({ method }) => ({ method }),
+    },
+});
+
+export async function logRequest(request, reply) {
+    request.log.info(
+        {
+            method: request.method,
+            route: request.routeOptions.url,
+            status: reply.statusCode,
+            ms: Math.round(reply.elapsedTime),
+        },
+        'Request',
+    );
+}

@@ -1,0 +1,14 @@
+const TABLES = ['sessions', 'resetCodes', 'invites', 'strikes'];
+
+export default {
+    name: 'delete-expired',
+    cron: '17 3 * * *',
+    async run({ database, clock }) {
+        for (const table of TABLES) {
+            await database
+                .deleteFrom(table)
+                .where('expiresAt', '<', clock.now())
+                .execute();
+        }
+    },
+};

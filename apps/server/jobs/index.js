@@ -1,0 +1,14 @@
+import deleteExpired from './delete-expired.js';
+import mailReminders from './mail-reminders.js';
+import recomputeInfractions from './recompute-infractions.js';
+import sendMail from './send-mail.js';
+import sendResetCode from './send-reset-code.js';
+
+/** Each is `{ name, run(context, data), cron?, atStart?, queue? }`, with pg-boss's queue options. */
+export const jobs = [
+    deleteExpired,
+    mailReminders,
+    recomputeInfractions,
+    sendMail,
+    sendResetCode,
+];

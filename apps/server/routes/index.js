@@ -1,0 +1,26 @@
+import accounts from './accounts.js';
+import analysis from './analysis.js';
+import companies from './companies.js';
+import deadlines from './deadlines.js';
+import drivers from './drivers.js';
+import files from './files.js';
+import fleet from './fleet.js';
+import infractions from './infractions.js';
+import members from './members.js';
+import system from './system.js';
+import vehicles from './vehicles.js';
+
+/** Each is `{ route, policy, handler(context, request, reply), options? }`. */
+export const endpoints = [
+    ...accounts,
+    ...analysis,
+    ...companies,
+    ...deadlines,
+    ...drivers,
+    ...files,
+    ...fleet,
+    ...infractions,
+    ...members,
+    ...system,
+    ...vehicles,
+];

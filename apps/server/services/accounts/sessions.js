@@ -1,0 +1,70 @@
+import { addDays } from 'date-fns/addDays';
+import { hashToken, randomToken } from './secrets.js';
+
+/** A session ends after this long without use. */
+const SESSION_DAYS = 60;
+
+export async function startSession({ database, clock }, user) {
+    const token = randomToken();
+    await database
+        .insertInto('sessions')
+        .values({
+            userId: user.id,
+            tokenHash: hashToken(token),
+            expiresAt: addDays(clock.now(), SESSION_DAYS),
+        })
+        .execute();
+    return { token, user };
+}
+
+/** The session with its user's memberships, in the one query that every request pays. */
+export async function findSession(context, token) {
+    const rows = await context.database
+        .selectFrom('sessions as s')
+        .leftJoin('activeMemberships as m', 'm.userId', 's.userId')
+        .leftJoin('companies as c', 'c.id', 'm.companyId')
+        .select(['s.id as sessionId', 's.userId', 's.expiresAt'])
+        .select(['m.id as membershipId', 'm.companyId', 'm.role', 'm.driverId'])
+        .select(['c.name', 'c.country', 'c.timeZone', 'c.ruleSettings'])
+        .where('s.tokenHash', '=', hashToken(token))
+        .where('s.expiresAt', '>', context.clock.now())
+        .execute();
+    if (rows.length === 0) return null;
+
+    const [{ sessionId, userId, expiresAt }] = rows;
+    await extendOnceADay(context, sessionId, expiresAt);
+    return {
+        sessionId,
+        userId,
+        memberships: rows.filter((row) => row.companyId).map(toMembership),
+    };
+}
+
+function toMembership(row) {
+    const { membershipId, companyId, role, driverId } = row;
+    const { name, country, timeZone, ruleSettings } = row;
+    const company = { id: companyId, name, country, timeZone, ruleSettings };
+    return { membershipId, companyId, role, driverId, company };
+}
+
+async function extendOnceADay({ database, clock }, sessionId, expiresAt) {
+    const extended = addDays(clock.now(), SESSION_DAYS);
+    if (addDays(expiresAt, 1) > extended) return;
+    await database
+        .updateTable('sessions')
+        .set({ expiresAt: extended })
+        .where('id', '=', sessionId)
+        .execute();
+}
+
+export async function endSession({ database }, { sessionId }) {
+    await database.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}
+
+export async function endOtherSessions({ database }, { userId, sessionId }) {
+    await database
+        .deleteFrom('sessions')
+        .where('userId', '=', userId)
+        .where('id', 'is distinct from', sessionId ?? null)
+        .execute();
+}

@@ -1,0 +1,67 @@
+import { subDays } from 'date-fns/subDays';
+import { sql } from 'kysely';
+import { firstFew } from './first-few.js';
+
+/** By then even a vehicle is due for its next download. */
+const NOT_VALID_SHOWN_DAYS = 92;
+const DELETION_SHOWN_DAYS = 28;
+
+/** Downloading again is the fix for a file that is not valid. */
+const notDownloadedAgain = (owner) => sql`not exists (
+    select from files as again
+    where ${sql.ref(`again.${owner}`)} = ${sql.ref(`files.${owner}`)}
+        and again.signature = 'valid'
+        and again.id > files.id
+        and again.downloaded_at >= files.downloaded_at
+)`;
+
+const selectFiles = ({ database }, { companyId }, status) =>
+    database
+        .selectFrom('files')
+        .select(sql.lit('file').as('subjectType'))
+        .select(sql`coalesce(holder_name, plate, name)`.as('subjectName'))
+        .select(['id as subjectId', 'uploadedAt as at'])
+        .where('companyId', '=', companyId)
+        .where('status', '=', status)
+        .orderBy('id', 'desc');
+
+export const failedFiles = (context, caller) =>
+    firstFew(selectFiles(context, caller, 'failed').select('error as reason'));
+
+export const unassignedFiles = (context, caller) =>
+    firstFew(
+        selectFiles(context, caller, 'parsed')
+            .where('driverId', 'is', null)
+            .where('vehicleId', 'is', null),
+    );
+
+export function notValidFiles(context, caller) {
+    const since = subDays(context.clock.now(), NOT_VALID_SHOWN_DAYS);
+    return firstFew(
+        selectFiles(context, caller, 'parsed')
+            .select('signature as reason')
+            .where('signature', '<>', 'valid')
+            .where('uploadedAt', '>', since)
+            .where(notDownloadedAgain('driverId'))
+            .where(notDownloadedAgain('vehicleId')),
+    );
+}
+
+export const filesDeletedByDrivers = ({ database, clock }, { companyId }) =>
+    firstFew(
+        database
+            .selectFrom('fileDeletions')
+            .select(sql.lit('deletion').as('subjectType'))
+            .select(sql`coalesce(subject_name, file_name)`.as('subjectName'))
+            .select(['id as subjectId', 'deletedAt as at'])
+            .select('infractionsRemoved as count')
+            .select(
+                sql`(select display_name from users where id = deleted_by)`.as(
+                    'by',
+                ),
+            )
+            .where('companyId', '=', companyId)
+            .where('deleterRole', '=', 'driver')
+            .where('deletedAt', '>', subDays(clock.now(), DELETION_SHOWN_DAYS))
+            .orderBy('id', 'desc'),
+    );

@@ -1,0 +1,27 @@
+import staticFiles from '@fastify/static';
+import { notFound } from './errors.js';
+
+/** Expo puts a hash of the content in these names, so they never change. */
+const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+const ASSET_PATH = /^\/(_expo|assets)\//;
+
+/** Serves the exported web app. Any path that is no file is one of its screens. */
+export const staticWebApp = (folder) => async (server) => {
+    await server.register(staticFiles, {
+        root: folder,
+        cacheControl: false,
+        setHeaders: (response, path) =>
+            response.setHeader(
+                'cache-control',
+                HASHED_NAME.test(path)
+                    ? 'public, max-age=31536000, immutable'
+                    : 'no-cache',
+            ),
+        wildcard: false,
+    });
+
+    server.get('/*', (request, reply) => {
+        if (ASSET_PATH.test(request.url)) throw notFound();
+        return reply.sendFile('index.html');
+    });
+};
