@@ -1,4 +1,20 @@
 export default {
+    mainMenu: 'Main menu',
+    tabs: {
+        home: 'Home',
+        fleet: 'Fleet',
+        vehicles: 'Vehicles',
+        files: 'Files',
+        learn: 'Learn',
+        settings: 'Settings',
+    },
+    screenFailed: 'This screen could not be shown',
+    saved: 'Saved',
+    discard: {
+        title: 'Discard your changes?',
+        confirm: 'Discard',
+        cancel: 'Keep editing',
+    },
     back: 'Back',
     close: 'Close',
     cancel: 'Cancel',
@@ -20,6 +36,12 @@ export default {
     loading: 'Loading',
     loadFailed: 'This could not be loaded',
     asOf: 'Offline. Showing data as of {{time}}.',
+    unsaved: {
+        title: 'Discard what you typed?',
+        message: 'It has not been saved.',
+        keep: 'Keep editing',
+        discard: 'Discard',
+    },
     due: {
         today: 'Due today',
         overdue: 'Overdue',

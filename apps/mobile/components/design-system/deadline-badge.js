@@ -1,3 +1,4 @@
+import { daysBetween } from '@tachomira/hours';
 import { useTranslation } from 'react-i18next';
 import { Badge } from './badge';
 import { useFormat } from './use-format';
@@ -7,8 +8,6 @@ const STATES = {
     due_soon: { tone: 'soon', icon: 'clock' },
     overdue: { tone: 'bad', icon: 'circle-alert' },
 };
-
-const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / 864e5;
 
 function wording(dueAt, today, t) {
     if (!dueAt) return t('common.due.overdue');

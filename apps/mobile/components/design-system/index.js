@@ -12,6 +12,7 @@ export { DesignProvider } from './design-provider';
 export { useDeviceTimeZone } from './device-time-zone';
 export { EmptyState } from './empty-state';
 export { SubmitButton } from './form-field';
+export { FormSheet } from './form-sheet';
 export { Icon } from './icon';
 export { InLanguage } from './in-language';
 export { ListRow } from './list-row';

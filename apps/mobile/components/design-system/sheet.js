@@ -13,6 +13,7 @@ import { TextInputContext } from './text-input-context';
 import { useColors } from './theme';
 import { ToastHost } from './toast';
 import { RADII } from './tokens.cjs';
+import { useIsOnScreen } from './use-is-on-screen';
 
 const TOP_GAP = 24;
 
@@ -37,7 +38,8 @@ export function Sheet({ open, onClose, footer, children, ...header }) {
     const colors = useColors();
     const insets = useSafeAreaInsets();
     const sheet = useRef(null);
-    if (!open) return null;
+    const isOnScreen = useIsOnScreen();
+    if (!open || !isOnScreen) return null;
 
     // The owner may keep the sheet open, to ask about unsaved text; it then slides back.
     function handleDragClose() {

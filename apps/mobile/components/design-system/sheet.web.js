@@ -1,12 +1,14 @@
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { SheetHeader } from './sheet-header';
+import { useIsOnScreen } from './use-is-on-screen';
 
 /**
  * A dialog, at the bottom of a narrow window and in the middle of a wide one. Modal keeps the
  * focus inside, closes on Escape and returns the focus to where it was.
  */
 export function Sheet({ open, onClose, footer, children, ...header }) {
-    if (!open) return null;
+    const isOnScreen = useIsOnScreen();
+    if (!open || !isOnScreen) return null;
 
     return (
         <Modal aria-label={header.title} onRequestClose={onClose} transparent>

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { useOpenScreen } from '../../lib/navigation';
+import { useMembership } from '../../lib/session';
+import { Button, EmptyState, Screen } from '../design-system';
+import { AnalysisView } from './analysis-view';
+import { rangeProblem } from './ranges';
+
+// The view lives in the address, so a reload or a shared link shows the same days.
+const viewFromParams = ({ tab, from, to, tz, cardNumber }) => ({
+    tab,
+    cardNumber,
+    isUtc: tz === 'UTC',
+    ...(!rangeProblem({ from, to }) && { from, to }),
+});
+
+const paramsFromView = ({ isUtc, ...view }) => ({
+    ...view,
+    tz: isUtc ? 'UTC' : undefined,
+});
+
+/** With neither a driver nor a file in its params, it shows the user's own record. */
+export default function AnalysisScreen({ route: { params = {} }, navigation }) {
+    const { t } = useTranslation();
+    const open = useOpenScreen();
+    const membership = useMembership();
+    const { fileId } = params;
+    const driverId = fileId
+        ? undefined
+        : (params.driverId ?? membership.driverId);
+
+    if (!fileId && !driverId) {
+        return (
+            <Screen onBack={navigation.goBack} title={t('analysis.title')}>
+                <EmptyState
+                    icon="users"
+                    title={t('analysis.empty.chooseDriver')}
+                >
+                    <Button onPress={() => open('Fleet')}>
+                        {t('common.tabs.fleet')}
+                    </Button>
+                </EmptyState>
+            </Screen>
+        );
+    }
+    return (
+        <AnalysisView
+            driverId={driverId}
+            fileId={fileId}
+            initialView={viewFromParams(params)}
+            onBack={navigation.goBack}
+            onViewChange={(view) => navigation.setParams(paramsFromView(view))}
+        />
+    );
+}

@@ -1,0 +1,128 @@
+import { GAP_REASONS, routes } from '@tachomira/contract';
+import { HOUR, spanToMinutes } from '@tachomira/hours';
+import { useTranslation } from 'react-i18next';
+import { Form } from '../../lib/form';
+import {
+    Banner,
+    FormSheet,
+    SelectField,
+    Text,
+    TextField,
+    useFormat,
+} from '../design-system';
+import { RemarkButtons, useRemarkForm } from '../infractions';
+import { GAP_LESSON } from '../learn/lesson-links';
+import { Timeline, withMargin } from '../timeline';
+import { GapNote } from './gap-note';
+
+/** The gap between its neighbours. It is drawn whole even where the range cuts it. */
+function GapPicture({ gap, activities, timeZone }) {
+    const { start, end } = spanToMinutes(gap);
+    const margin = Math.max(HOUR, Math.round(gap.minutes / 4));
+    const around = [
+        ...activities.filter((activity) => activity.end <= start),
+        { type: 'unknown', start, end },
+        ...activities.filter((activity) => activity.start >= end),
+    ];
+
+    return (
+        <Timeline
+            activities={around}
+            timeZone={timeZone}
+            {...withMargin({ start: start - margin, end: end + margin })}
+        />
+    );
+}
+
+function Question({ ruleCodes }) {
+    const { t } = useTranslation();
+    const rules = ruleCodes.map((code) => t(`rules.${code}.short`)).join(', ');
+
+    return (
+        <>
+            {rules ? (
+                <Banner
+                    icon="circle-question-mark"
+                    title={t('analysis.gaps.wasRest')}
+                    tone="soon"
+                >
+                    {t('analysis.gaps.atStake', { rules })}
+                </Banner>
+            ) : (
+                <Text>{t('analysis.gaps.nothingAtStake')}</Text>
+            )}
+            <Text variant="caption">{t('analysis.gaps.advice')}</Text>
+        </>
+    );
+}
+
+function NoteFields() {
+    const { t } = useTranslation();
+    const reasons = GAP_REASONS.map((value) => ({
+        value,
+        label: t(`analysis.gaps.reasons.${value}`),
+    }));
+
+    return (
+        <>
+            <SelectField
+                label={t('analysis.gaps.reason')}
+                name="reason"
+                options={reasons}
+            />
+            <TextField
+                hint={t('analysis.gaps.noteHint')}
+                label={t('analysis.gaps.details')}
+                multiline
+                name="text"
+            />
+        </>
+    );
+}
+
+/** Notes need a `driverId`: a file that belongs to nobody has no record to keep them on. */
+export function GapSheet({ gap, driverId, activities, timeZone, onClose }) {
+    const { t } = useTranslation();
+    const format = useFormat(timeZone);
+    const draft = useRemarkForm(routes.createGapNote, driverId, {
+        start: gap.start,
+        end: gap.end,
+        reason: '',
+        text: '',
+    });
+
+    return (
+        <Form form={draft.form}>
+            <FormSheet
+                dirty={draft.form.dirty}
+                eyebrow={format.period(gap.start, gap.end)}
+                footer={
+                    <RemarkButtons
+                        addLabel={driverId && t('analysis.gaps.addNote')}
+                        draft={draft}
+                        lessonId={GAP_LESSON}
+                    />
+                }
+                onClose={onClose}
+                open
+                title={t('analysis.gaps.title', {
+                    duration: format.duration(gap.minutes),
+                })}
+            >
+                <GapPicture
+                    activities={activities}
+                    gap={gap}
+                    timeZone={timeZone}
+                />
+                {draft.isOpen ? (
+                    <NoteFields />
+                ) : (
+                    <Question ruleCodes={gap.ruleCodes} />
+                )}
+                {gap.notes.map((note) => (
+                    <GapNote key={note.id} note={note} timeZone={timeZone} />
+                ))}
+            </FormSheet>
+        </Form>
+    );
+}

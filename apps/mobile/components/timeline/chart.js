@@ -1,0 +1,78 @@
+import { clipActivities, countedType } from '@tachomira/hours';
+import { View } from 'react-native';
+import Svg, { Path, Rect } from 'react-native-svg';
+import { useColors } from '../design-system';
+import { BAR_HEIGHTS, CHART_HEIGHT, barsPath } from './geometry';
+import { Grow } from './grow';
+import { Hatch } from './hatch';
+
+const GRID = ['0%', '25%', '50%', '75%'];
+
+/** The drawing alone. Whoever shows it also says in words what it holds. */
+export function Chart({ activities, start, end, excess = [], marks = [] }) {
+    const colors = useColors();
+    const share = (minutes) => `${(100 * minutes) / (end - start)}%`;
+    const band = (span) => ({
+        x: share(span.start - start),
+        width: share(span.end - span.start),
+    });
+    const ofType = (type) =>
+        activities.filter((activity) => countedType(activity) === type);
+
+    const unknown = ofType('unknown');
+    const layers = [
+        ...Object.keys(BAR_HEIGHTS).map((type) => [type, ofType(type)]),
+        ['bad', excess.flatMap((span) => clipActivities(activities, span))],
+    ].filter(([, bars]) => bars.length > 0);
+
+    return (
+        <View aria-hidden>
+            <View className="absolute inset-0">
+                <Svg height={CHART_HEIGHT} width="100%">
+                    {GRID.map((x) => (
+                        <Rect
+                            fill={colors.line}
+                            height="100%"
+                            key={x}
+                            width={1}
+                            x={x}
+                        />
+                    ))}
+                    {excess.map((span) => (
+                        <Rect
+                            fill={colors.bad}
+                            height="100%"
+                            key={span.start}
+                            opacity={0.18}
+                            {...band(span)}
+                        />
+                    ))}
+                    {unknown.length > 0 && <Hatch bands={unknown.map(band)} />}
+                </Svg>
+            </View>
+            <Grow>
+                <Svg
+                    height={CHART_HEIGHT}
+                    preserveAspectRatio="none"
+                    viewBox={`0 0 ${end - start} ${CHART_HEIGHT}`}
+                    width="100%"
+                >
+                    {layers.map(([color, bars]) => (
+                        <Path
+                            d={barsPath(bars, start)}
+                            fill={colors[color]}
+                            key={color}
+                        />
+                    ))}
+                </Svg>
+            </Grow>
+            {[...new Set(marks)].map((minute) => (
+                <View
+                    className="bg-bad absolute -top-1 bottom-0 -ml-px w-0.5"
+                    key={minute}
+                    style={{ left: share(minute - start) }}
+                />
+            ))}
+        </View>
+    );
+}
