@@ -1,0 +1,102 @@
+import {
+    keepPreviousData,
+    useInfiniteQuery,
+    useMutation,
+    useQuery,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { useIsOnline } from '../connection';
+import { useSession } from '../session/store';
+import { callApi } from './client';
+import { queryClient, refreshQueries } from './query-client';
+
+const scopeOf = ({ user, companyId }) => ({ userId: user?.id, companyId });
+
+const useScope = () => useSession(useShallow(scopeOf));
+
+/** The key names user and company, so one's data can never show under another's. */
+function queryOptions(current, route, input = {}, options = {}) {
+    const { params, query, companyId = current.companyId } = input;
+    const scope = { ...current, companyId };
+    const { pinned = false, keepPrevious, paged = false, ...rest } = options;
+    return {
+        queryKey: [route.path, { params, query, paged }, scope],
+        queryFn: ({ signal, pageParam }) =>
+            callApi(route, {
+                params,
+                query: { cursor: pageParam, ...query },
+                companyId: scope.companyId,
+                signal,
+            }),
+        meta: { scope, pinned },
+        ...(pinned && { gcTime: Infinity }),
+        ...(keepPrevious && { placeholderData: keepPreviousData }),
+        ...rest,
+    };
+}
+
+/** Adds `asOf`: the time of the last sync, while showing saved data that could not be refreshed. */
+function useSyncState(result) {
+    const isOnline = useIsOnline();
+    const data = result.error?.isRefusal ? undefined : result.data;
+    const isBehind = data !== undefined && (result.isError || !isOnline);
+    return {
+        ...result,
+        data,
+        asOf: (isBehind && result.dataUpdatedAt) || null,
+    };
+}
+
+/**
+ * Reads a route through the offline cache. Takes React Query's options, and also `pinned` (the
+ * last to be dropped from the cache) and `keepPrevious` (show the old data while `input` changes).
+ */
+export function useApiQuery(route, input, options) {
+    return useSyncState(
+        useQuery(queryOptions(useScope(), route, input, options)),
+    );
+}
+
+/** Reads a list a page at a time. */
+export function useApiList(route, input, options) {
+    const list = useSyncState(
+        useInfiniteQuery(
+            queryOptions(useScope(), route, input, {
+                paged: true,
+                keepPrevious: true,
+                initialPageParam: null,
+                getNextPageParam: (page) => page.nextCursor,
+                ...options,
+            }),
+        ),
+    );
+    const pages = list.data?.pages;
+    const items = useMemo(
+        () => pages?.flatMap((page) => page.items) ?? [],
+        [pages],
+    );
+
+    function loadMore() {
+        if (list.hasNextPage && !list.isFetchingNextPage) list.fetchNextPage();
+    }
+
+    return { ...list, items, firstPage: pages?.[0], loadMore };
+}
+
+/** A change. It stays pending until what is on screen shows it. */
+export function useApiMutation(route, { onSuccess, ...options } = {}) {
+    return useMutation({
+        mutationFn: (request) => callApi(route, request),
+        async onSuccess(...outcome) {
+            await onSuccess?.(...outcome);
+            await refreshQueries();
+        },
+        ...options,
+    });
+}
+
+export const fetchQuery = (route, input, options) =>
+    queryClient.fetchQuery(
+        queryOptions(scopeOf(useSession.getState()), route, input, options),
+    );

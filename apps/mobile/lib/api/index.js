@@ -1,0 +1,6 @@
+export { ApiProvider } from './api-provider';
+export { callApi } from './client';
+export { ApiError, errorMessage } from './errors';
+export { fetchQuery, useApiList, useApiMutation, useApiQuery } from './hooks';
+export { refreshQueries, refreshStaleQueries } from './query-client';
+export { downloadFile, sha256, uploadFile } from './transfer';

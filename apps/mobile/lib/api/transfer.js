@@ -1,0 +1,49 @@
+import { toHex } from '@exodus/bytes/hex.js';
+import { routes } from '@tachomira/contract';
+import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
+import { saveFile } from '../save-file';
+import { useSession } from '../session/store';
+import { callApi } from './client';
+import { withFilePart } from './file-part';
+
+/** A fleet's archive takes far longer than an ordinary call may. */
+const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
+
+export const sha256 = async (bytes) =>
+    toHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)));
+
+/** Sends `{ name, bytes }` once. Screens use the upload queue, which calls this until it succeeds. */
+export async function uploadFile(
+    file,
+    { source, kind, readAt, ...request } = {},
+) {
+    // Taken now, so that a change of account or company while hashing cannot redirect the file.
+    const { token, companyId } = useSession.getState();
+    const headers = { 'X-File-Sha256': await sha256(file.bytes) };
+
+    return withFilePart(file, (part) => {
+        // The name is also a part of its own, because React Native percent-encodes a file's.
+        const parts = { name: file.name, source, kind, readAt, file: part };
+        const body = new FormData();
+        for (const [key, value] of Object.entries(parts)) {
+            if (value) body.append(key, value);
+        }
+        return callApi(routes.uploadFile, {
+            token,
+            companyId,
+            ...request,
+            body,
+            headers,
+        });
+    });
+}
+
+/** Fetches a route's bytes and lets the user keep them under `name`. */
+export async function downloadFile(route, { name, mimeType, ...request }) {
+    const buffer = await callApi(route, {
+        responseType: 'arraybuffer',
+        timeout: DOWNLOAD_TIMEOUT_MS,
+        ...request,
+    });
+    await saveFile({ name, mimeType, bytes: new Uint8Array(buffer) });
+}

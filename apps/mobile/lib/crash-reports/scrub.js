@@ -1,0 +1,62 @@
+// A report is rebuilt from fields that only the program writes. Messages are left out, since any
+// of them may quote a name, a card number or a file; so are breadcrumbs, requests and user details.
+
+const IDENTIFIER = /^[A-Za-z][A-Za-z_]{0,39}$/;
+
+const pick = (source, keys) =>
+    source &&
+    Object.fromEntries(
+        keys.filter((key) => key in source).map((key) => [key, source[key]]),
+    );
+
+const identifier = (value) =>
+    typeof value === 'string' && IDENTIFIER.test(value) ? value : undefined;
+
+/** A message of several lines can be mistaken for frames, so keep those that point into a bundle. */
+const isInBundle = ({ filename, lineno }) =>
+    Number.isInteger(lineno) &&
+    /^[\w:/.@-]+\.(js|bundle|jsbundle|hbc)$/.test(filename);
+
+const scrubException = ({ type, mechanism, stacktrace }) => ({
+    type: identifier(type) ?? 'Error',
+    mechanism: pick(mechanism, ['type', 'handled']),
+    stacktrace: {
+        frames: (stacktrace?.frames ?? [])
+            .filter(isInBundle)
+            .map((frame) =>
+                pick(frame, [
+                    'filename',
+                    'function',
+                    'lineno',
+                    'colno',
+                    'in_app',
+                ]),
+            ),
+    },
+});
+
+/** What may leave the device: the kind of error, its code, where in the program, and versions. */
+export function scrubEvent(event, hint = {}) {
+    if (!event.exception?.values) return null;
+
+    hint.attachments = [];
+    return {
+        ...pick(event, [
+            'event_id',
+            'timestamp',
+            'level',
+            'platform',
+            'environment',
+            'release',
+            'dist',
+            'sdk',
+            'debug_meta',
+        ]),
+        exception: { values: event.exception.values.map(scrubException) },
+        tags: { code: identifier(hint.originalException?.code) },
+        contexts: {
+            os: pick(event.contexts?.os, ['name', 'version']),
+            device: pick(event.contexts?.device, ['manufacturer', 'model']),
+        },
+    };
+}

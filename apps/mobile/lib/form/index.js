@@ -1,0 +1,2 @@
+export { Form, FormError, FormSheet } from './form';
+export { useForm } from './use-form';

@@ -1,0 +1,3 @@
+export * from './actions';
+export { restoreSession } from './persistence';
+export { useMembership, useSession } from './store';

@@ -1,0 +1,13 @@
+import * as SecureStore from 'expo-secure-store';
+
+const KEY = 'session-token';
+const OPTIONS = {
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
+
+export const readToken = () => SecureStore.getItemAsync(KEY, OPTIONS);
+
+export const writeToken = (token) =>
+    SecureStore.setItemAsync(KEY, token, OPTIONS);
+
+export const removeToken = () => SecureStore.deleteItemAsync(KEY, OPTIONS);
