@@ -1,5 +1,5 @@
 export { readCardType, smartGeneration } from './card/application-id.js';
-export { joinCardFiles } from './card/blocks.js';
+export { joinCardFiles, readCardBlocks } from './card/blocks.js';
 export { FILE_IDS, MASTER_FILES, listCardFiles } from './card/files.js';
 export { DECODER_VERSION, decodeFile } from './decode-file.js';
 export { detectKind } from './detect-kind.js';
