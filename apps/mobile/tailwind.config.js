@@ -20,6 +20,8 @@ const variables = (palette) => ({
 module.exports = {
     content: [path.join(__dirname, '{app,components,lib}/**/*.js')],
     presets: [require('nativewind/preset')],
+    // No class uses `dark:`, and with 'media' NativeWind throws at start-up in a browser.
+    darkMode: 'class',
     theme: {
         // Each colour is a variable that follows the system's theme, so no class needs `dark:`.
         colors: {

@@ -1,10 +1,28 @@
-import '../global.css';
-import { Text, View } from 'react-native';
+import * as SplashScreen from 'expo-splash-screen';
+import { watchConnection } from '../lib/connection';
+import { startCrashReports } from '../lib/crash-reports';
+import { followLanguage } from '../lib/i18n';
+import { restoreSession, useSession } from '../lib/session';
+import { BackgroundWork } from './background-work';
+import { Providers } from './providers';
+import { RootNavigator } from './root-navigator';
 
-export function App() {
+SplashScreen.preventAutoHideAsync();
+startCrashReports();
+watchConnection();
+followLanguage();
+restoreSession();
+
+/** An entry point hands in the card reader. Its `children` are drawn over the screens. */
+export function App({ cardReader, children }) {
+    const isRestored = useSession((session) => session.isRestored);
+    const userId = useSession((session) => session.user?.id);
+
     return (
-        <View className="bg-page flex-1 p-8">
-            <Text className="text-brand text-2xl">Tachomira</Text>
-        </View>
+        <Providers cardReader={cardReader}>
+            {isRestored && <RootNavigator />}
+            {userId && <BackgroundWork key={userId} />}
+            {children}
+        </Providers>
     );
 }

@@ -1,0 +1,13 @@
+import { useDeadlineReminders } from '../lib/deadline-reminders';
+import { useKeepDeliveredReads } from '../lib/own-timeline';
+import { useSessionRefresh } from '../lib/session';
+import { useUploadQueue } from '../lib/upload-queue';
+
+/** What runs for as long as someone is signed in, whichever screen is open. */
+export function BackgroundWork() {
+    useSessionRefresh();
+    useDeadlineReminders();
+    useUploadQueue();
+    useKeepDeliveredReads();
+    return null;
+}

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LANGUAGE_OPTIONS } from '../../lib/i18n';
+import {
+    Button,
+    IconButton,
+    Logo,
+    OptionSheet,
+    Screen,
+    Text,
+    useIsWide,
+} from '../design-system';
+import { Pitch } from './pitch';
+
+function LanguageButton() {
+    const { t, i18n } = useTranslation();
+    const [isOpen, setIsOpen] = useState(false);
+    const code = i18n.language.toUpperCase();
+
+    return (
+        <>
+            <Button
+                variant="secondary"
+                size="sm"
+                icon="languages"
+                aria-label={t('auth.language', { code })}
+                onPress={() => setIsOpen(true)}
+            >
+                {code}
+            </Button>
+            <OptionSheet
+                open={isOpen}
+                title={t('settings.language.title')}
+                options={LANGUAGE_OPTIONS}
+                value={i18n.language}
+                onChange={(language) => i18n.changeLanguage(language)}
+                onClose={() => setIsOpen(false)}
+            />
+        </>
+    );
+}
+
+/** The frame of every screen that comes before Home. */
+export function AuthPage({
+    title,
+    message,
+    onBack,
+    action = <LanguageButton />,
+    children,
+}) {
+    const { t } = useTranslation();
+    const isWide = useIsWide();
+
+    return (
+        <View className="flex-1 flex-row">
+            {isWide && <Pitch />}
+            <Screen width="narrow">
+                <View className="flex-row flex-wrap items-center justify-between gap-2 px-1.5 pt-5">
+                    <View>
+                        {onBack && (
+                            <IconButton
+                                icon="arrow-left"
+                                label={t('common.back')}
+                                onPress={onBack}
+                            />
+                        )}
+                        {!onBack && !isWide && <Logo />}
+                    </View>
+                    {action}
+                </View>
+                <View className="wide:justify-center wide:pb-24 grow gap-4 px-1.5 pb-6 pt-8">
+                    <View className="gap-1.5 pb-2">
+                        <Text variant="title" level={1}>
+                            {title}
+                        </Text>
+                        <Text tone="muted">{message}</Text>
+                    </View>
+                    {children}
+                </View>
+            </Screen>
+        </View>
+    );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../lib/connection';
+import { useMembership } from '../../lib/session';
+import { Banner, Screen } from '../design-system';
+import { findSection } from './sections';
+
+export function SectionView({ id, onBack }) {
+    const { t } = useTranslation();
+    const membership = useMembership();
+    const isOnline = useIsOnline();
+    const { group, title, Content } = findSection(membership, id);
+    const owner =
+        group === 'company'
+            ? membership.company.name
+            : membership.user.displayName;
+
+    return (
+        <Screen key={title} eyebrow={owner} title={t(title)} onBack={onBack}>
+            {!isOnline && (
+                <Banner tone="soon" icon="wifi-off">
+                    {t('settings.offline')}
+                </Banner>
+            )}
+            <Content />
+        </Screen>
+    );
+}
+
+export default function SectionScreen({ route, navigation }) {
+    return <SectionView id={route.params.section} onBack={navigation.goBack} />;
+}
