@@ -83,6 +83,7 @@ module.exports = {
             },
         ],
         '@react-native-community/datetimepicker',
+        './modules/card-reader/app.plugin.js',
         ...(SENTRY_DSN ? [sentryPlugin] : []),
     ],
     extra: { environment: APP_ENV, apiUrl: API_URL, sentryDsn: SENTRY_DSN },
