@@ -1,0 +1,2 @@
+export { savedDrivers, useKeepDeliveredReads } from './saved-timelines';
+export { useOwnTimeline } from './use-own-timeline';
