@@ -43,8 +43,14 @@ function planShift(random, week, mistake, rates) {
         return crewShift(random, { driving, shortStopRate });
     }
     const lateBreak = mistake === 'late_break';
+    const splitsBreak = !week.nearEdge && random.chance(0.3);
     for (; ; driving -= 10) {
-        const shift = soloShift(random, { driving, lateBreak, shortStopRate });
+        const shift = soloShift(random, {
+            driving,
+            lateBreak,
+            splitsBreak,
+            shortStopRate,
+        });
         if (mistake || minutesOf(shift) <= LONGEST_SOLO_SHIFT) return shift;
     }
 }
@@ -52,7 +58,9 @@ function planShift(random, week, mistake, rates) {
 function planNight(random, week, { usualRest, mistake }, rates) {
     if (mistake === 'short_rest')
         return timeOff(random, random.between(430, 535), {});
-    if (random.chance(rates.ferryRate)) return ferryNight(random);
+    if (!week.nearEdge && random.chance(rates.ferryRate)) {
+        return ferryNight(random);
+    }
     const reduces =
         week.reductions < LIMITS.reductionsBetweenWeeklyRests &&
         random.chance(0.12);
@@ -67,6 +75,9 @@ function planNight(random, week, { usualRest, mistake }, rates) {
 function workWeek(random, log, plan, rates) {
     const week = { ...plan, driven: 0, extensions: 0, reductions: 0 };
     for (let day = 1; ; day += 1) {
+        // A split break or a ferry rest that lost a part would not be lawful.
+        week.nearEdge =
+            log.now < plan.kept.start || log.now + 2 * DAY > plan.kept.end;
         const mistake =
             random.chance(rates.infractionRate) && random.pick(MISTAKES);
         const shift = planShift(random, week, mistake, rates);
@@ -145,6 +156,7 @@ export function generateWork({
     let owed = 0;
     for (let monday = weekStart(start); log.now < end; monday += WEEK) {
         const plan = {
+            kept: { start, end },
             firstStart: monday + startOfDay,
             lastStart: monday + LAST_START[lastWorkingDay(random, owed, rates)],
             allowance: Math.min(

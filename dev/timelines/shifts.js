@@ -50,10 +50,12 @@ function stintLengths(random, driving, lateBreak) {
     return [first, second, left - second];
 }
 
-export function soloShift(random, { driving, lateBreak, shortStopRate }) {
+export function soloShift(
+    random,
+    { driving, lateBreak, splitsBreak, shortStopRate },
+) {
     const [first, ...later] = stintLengths(random, driving, lateBreak);
     const delivery = () => step('work', random.between(15, 35));
-    const splitsBreak = random.chance(0.3);
     const firstStop = splitsBreak
         ? step('rest', random.between(16, 22))
         : random.pick([

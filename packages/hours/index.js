@@ -17,9 +17,15 @@ export {
     weekdayOf,
 } from './calendar.js';
 export * from './deadlines.js';
+export * from './explain/explain-infraction.js';
+export { PERIOD_REASONS } from './explain/periods.js';
 export { findInfractions } from './find-infractions.js';
+export { findGaps } from './gaps.js';
+export { applyOwnLog } from './home/own-log.js';
+export { timeLeft } from './home/time-left.js';
 export { LIMITS } from './limits.js';
 export { compareSources, mergeActivities } from './merge.js';
+export { roadsideCheck } from './roadside.js';
 export * from './rule-table.js';
 export {
     DAY,

@@ -1,5 +1,5 @@
 import { byStart, joinActivities, knownActivities } from './activities.js';
-import { clip, spansBetween, touching } from './spans.js';
+import { clip, spansAround, touching } from './spans.js';
 
 const ALL_TIME = { start: -Infinity, end: Infinity };
 
@@ -16,9 +16,6 @@ export const compareSources = (a, b) =>
     compareText(a.key ?? '', b.key ?? '') ||
     compareText(contentOf(a), contentOf(b));
 
-const holesLeft = (hole, parts) =>
-    spansBetween([{ end: hole.start }, ...parts, { start: hole.end }]);
-
 /** Each layer gives only the minutes that the layers before it left unknown. */
 export function layerActivities(layers) {
     const taken = [];
@@ -30,7 +27,7 @@ export function layerActivities(layers) {
             for (const part of parts) {
                 taken.push(fields ? { ...part, ...fields } : part);
             }
-            return holesLeft(hole, parts);
+            return spansAround(parts, hole);
         });
     }
     return joinActivities(taken.sort(byStart));

@@ -1,6 +1,5 @@
 /** A finding is known by its rule and its time; its figures may change. */
-export const identityOf = ({ ruleCode, occurredAt }) =>
-    `${ruleCode} ${occurredAt}`;
+const identityOf = ({ ruleCode, occurredAt }) => `${ruleCode} ${occurredAt}`;
 
 export function isAmong(findings) {
     const identities = new Set(findings.map(identityOf));

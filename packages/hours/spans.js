@@ -47,3 +47,7 @@ export function spansBetween(spans) {
     }
     return open;
 }
+
+/** What is left of a span once sorted, separate parts of it are taken out. */
+export const spansAround = (parts, { start, end }) =>
+    spansBetween([{ end: start }, ...parts, { start: end }]);

@@ -4,7 +4,7 @@ import { LIMITS } from '../limits.js';
 import { lengthOf } from '../spans.js';
 import { isDailyRest, piecesOf } from './rests.js';
 
-export const MAX_INTERRUPTED_MINUTES = 60;
+const MAX_INTERRUPTED_MINUTES = 60;
 const MAX_INTERRUPTIONS = 2;
 const PIECE_COUNTS = [1, 2, 3];
 /** A shorter rest off the ferry is a stop in the boarding queue. */
