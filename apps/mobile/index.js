@@ -1,4 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { App } from './app/app';
+import { usbCardReader } from './lib/card-reader';
 
-registerRootComponent(App);
+registerRootComponent(function Tachomira() {
+    return <App cardReader={usbCardReader} />;
+});

@@ -16,7 +16,8 @@ const message = (type, sequence, status, error, data = []) =>
 
 /**
  * A USB CCID reader holding `card`, behind the functions of the Android module.
- * Set `isPlugged`, `hasPermission`, `grantsPermission` or `hasCard` at any time.
+ * Set `isPlugged`, `hasPermission` or `hasCard` at any time, and `refusals` to
+ * how often the user says no.
  *
  * `quirks`: staleReplies, voltage, declinesPps, failsWhenFast, refusesParameters, isMute.
  */
@@ -74,7 +75,7 @@ export function createSimulatedReader(model, card, quirks = {}) {
         isPlugged: true,
         isOpen: false,
         hasPermission: true,
-        grantsPermission: true,
+        refusals: 0,
         hasCard: true,
 
         findReader: async () =>
@@ -83,7 +84,7 @@ export function createSimulatedReader(model, card, quirks = {}) {
                 : null,
 
         requestPermission: async () =>
-            (reader.hasPermission ||= reader.grantsPermission),
+            (reader.hasPermission ||= reader.refusals-- <= 0),
 
         async open() {
             ensure(reader.hasPermission);

@@ -2,6 +2,7 @@ export * from './errors.js';
 export * from './fields.js';
 export * as records from './records.js';
 export * as routes from './routes/index.js';
+export * from './analyse-timeline.js';
 export * from './analysis-records.js';
 export * from './file-records.js';
 export * from './findings.js';

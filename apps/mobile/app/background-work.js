@@ -1,4 +1,4 @@
-import { useDeadlineReminders } from '../lib/deadline-reminders';
+import { useDeadlineReminders } from '../lib/notifications/use-deadline-reminders';
 import { useKeepDeliveredReads } from '../lib/own-timeline';
 import { useSessionRefresh } from '../lib/session';
 import { useUploadQueue } from '../lib/upload-queue';

@@ -10,6 +10,7 @@ export const SCREENS = [
     { name: 'ResetPassword', path: 'reset-password', title: 'auth.reset.title', access: 'visitor', load: () => import('../components/auth/reset-password-screen') },
     { name: 'Onboarding', path: 'welcome', title: 'auth.onboarding.title', access: 'newcomer', load: () => import('../components/onboarding/onboarding-screen') },
     { name: 'Analysis', path: 'analysis', title: 'analysis.title', load: () => import('../components/analysis/analysis-screen') },
+    { name: 'ReadCard', path: 'read-card', title: 'reader.title', load: () => import('../components/read-card/read-card-screen') },
     { name: 'Files', path: 'files', title: 'common.tabs.files', load: () => import('../components/files/files-screen') },
     { name: 'File', path: 'files/:fileId', title: 'files.file', load: () => import('../components/files/file-screen') },
     { name: 'Upload', path: 'upload', title: 'files.upload.title', load: () => import('../components/upload/upload-screen') },

@@ -114,6 +114,10 @@ export default {
     whole_minutes: 'Enter a whole number of minutes.',
 
     already_uploaded: 'Already uploaded',
+    storage_full:
+        'The file could not be saved on this device. Free some space and try again.',
+    file_missing:
+        'This file is no longer on this device. Read the card or pick the file again.',
     card_mismatch:
         'Not allowed: this card is not yours. If it is, ask your manager to check the card number in your record.',
     checksum_mismatch:

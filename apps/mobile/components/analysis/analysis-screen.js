@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useOpenScreen } from '../../lib/navigation';
 import { useMembership } from '../../lib/session';
 import { Button, EmptyState, Screen } from '../design-system';
+import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
+import { useFollowUpload } from '../upload-queue/use-follow-upload';
 import { AnalysisView } from './analysis-view';
 import { rangeProblem } from './ranges';
 
@@ -24,11 +26,13 @@ export default function AnalysisScreen({ route: { params = {} }, navigation }) {
     const open = useOpenScreen();
     const membership = useMembership();
     const { fileId } = params;
-    const driverId = fileId
-        ? undefined
-        : (params.driverId ?? membership.driverId);
+    const uploadId = useFollowUpload(params.uploadId);
+    const driverId =
+        fileId || uploadId
+            ? undefined
+            : (params.driverId ?? membership.driverId);
 
-    if (!fileId && !driverId) {
+    if (!fileId && !driverId && !uploadId) {
         return (
             <Screen onBack={navigation.goBack} title={t('analysis.title')}>
                 <EmptyState
@@ -46,9 +50,11 @@ export default function AnalysisScreen({ route: { params = {} }, navigation }) {
         <AnalysisView
             driverId={driverId}
             fileId={fileId}
+            header={<UploadQueueBanner />}
             initialView={viewFromParams(params)}
             onBack={navigation.goBack}
             onViewChange={(view) => navigation.setParams(paramsFromView(view))}
+            uploadId={uploadId}
         />
     );
 }

@@ -11,6 +11,7 @@ import { useAnalysis } from './use-analysis';
 function Analysis({
     driverId,
     fileId,
+    uploadId,
     title,
     eyebrow,
     onBack,
@@ -30,9 +31,10 @@ function Analysis({
     });
     const timeZone = view.isUtc ? 'UTC' : company.timeZone;
     const format = useFormat(timeZone);
-    const query = useAnalysis({ driverId, fileId }, view);
+    const query = useAnalysis({ driverId, fileId, uploadId }, view);
     const { from, to } = view.from ? view : (query.data ?? {});
-    const colleague = driverId && driverId !== ownId && query.data?.name;
+    const colleague =
+        (uploadId || (driverId && driverId !== ownId)) && query.data?.name;
 
     function change(changes) {
         const next = { ...view, ...changes };

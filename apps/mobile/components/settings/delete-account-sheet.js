@@ -2,7 +2,8 @@ import { routes } from '@tachomira/contract';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callApi } from '../../lib/api';
-import { endSession } from '../../lib/session';
+import { endSession, useMembership } from '../../lib/session';
+import { discardUploadsOf } from '../../lib/upload-queue';
 import { Banner, ConfirmSheet, toast } from '../design-system';
 
 /** What can become of a company whose last manager goes. */
@@ -20,6 +21,7 @@ const WAYS_OUT = {
 /** `plans` has a `{ company, way, heir }` for each company that the user alone manages. */
 export function DeleteAccountSheet({ plans = [], onClose }) {
     const { t } = useTranslation();
+    const { user } = useMembership();
     // A second try, after a lost connection, goes on where the first one stopped.
     const settled = useRef(new Set());
 
@@ -30,6 +32,7 @@ export function DeleteAccountSheet({ plans = [], onClose }) {
             settled.current.add(plan.company.id);
         }
         await callApi(routes.deleteAccount);
+        await discardUploadsOf(user.id);
         endSession();
         toast(t('settings.deleteAccount.done'));
     }

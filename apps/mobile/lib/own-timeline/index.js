@@ -1,2 +1,3 @@
 export { savedDrivers, useKeepDeliveredReads } from './saved-timelines';
 export { useOwnTimeline } from './use-own-timeline';
+export { useLocalAnalysis } from './use-local-analysis';

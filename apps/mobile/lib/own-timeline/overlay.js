@@ -7,7 +7,7 @@ import {
     toIso,
 } from '@tachomira/hours';
 
-const KEPT_DAYS = 120;
+export const KEPT_DAYS = 120;
 
 /** A card read on this phone has had no chance to be edited. */
 const asSource = ({ activities }, order) => ({
@@ -23,27 +23,31 @@ export const timelineFromApi = (reply) => {
     return { ...reply, activities, recordedUntil: recordedUntil(activities) };
 };
 
-export const timelineToApi = (timeline) => ({
-    ...timeline,
-    activities: packActivities(timeline.activities),
-    recordedUntil: timeline.recordedUntil && toIso(timeline.recordedUntil),
-});
+/** As the server would send it: the last days only, packed. */
+export function timelineToApi({ activities, recordedUntil: end, ...rest }) {
+    const kept = clipActivities(activities, {
+        start: end - KEPT_DAYS * DAY,
+        end,
+    });
+
+    return {
+        ...rest,
+        activities: packActivities(kept),
+        recordedUntil: end && toIso(end),
+    };
+}
 
 /** The timeline that the server will have once it gets this read. */
 export function layRead(timeline, { card, readAt }) {
     const { cardNumber, issuingState, cardExpiry } = card;
-    const merged = mergeActivities([timeline, card].map(asSource));
-    const end = recordedUntil(merged);
+    const activities = mergeActivities([timeline, card].map(asSource));
     const { lastCardDownload } = timeline;
 
     return {
         ...timeline,
         driver: { ...timeline.driver, cardNumber, issuingState, cardExpiry },
-        activities: clipActivities(merged, {
-            start: end - KEPT_DAYS * DAY,
-            end,
-        }),
-        recordedUntil: end,
+        activities,
+        recordedUntil: recordedUntil(activities),
         lastCardDownload:
             Date.parse(lastCardDownload) > Date.parse(readAt)
                 ? lastCardDownload

@@ -1,11 +1,10 @@
 import { routes } from '@tachomira/contract';
-import { useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useApiQuery } from '../api';
 import { useMembership } from '../session';
-import { useIsQueueRestored, useUploads } from '../upload-queue';
+import { useIsQueueRestored } from '../upload-queue';
 import { layRead, timelineFromApi } from './overlay';
-import { queuedReadQuery } from './queued-read';
+import { useQueuedReads } from './queued-read';
 
 export const companyOptions = ({ ruleSettings, timeZone }) => ({
     ...ruleSettings,
@@ -18,11 +17,6 @@ const blankTimeline = ({ user, company, driverId }) => ({
     options: companyOptions(company),
     lastCardDownload: null,
     activities: [],
-});
-
-const combine = (results) => ({
-    reads: results.flatMap((result) => result.data ?? []),
-    isDecoding: results.some((result) => result.isPending),
 });
 
 /**
@@ -38,14 +32,10 @@ export function useOwnTimeline() {
         { params: { id: driverId } },
         { enabled: Boolean(driverId), pinned: true },
     );
-    const uploads = useUploads(
+    const { reads, isDecoding } = useQueuedReads(
         ({ isOwnCard, companyId, refusal }) =>
             isOwnCard && driverId && companyId === company.id && !refusal,
     );
-    const { reads, isDecoding } = useQueries({
-        queries: uploads.map(queuedReadQuery),
-        combine,
-    });
     // Older figures must not show for a moment, as they may allow more driving.
     const isReady = useIsQueueRestored() && !isDecoding;
     const saved = query.data;

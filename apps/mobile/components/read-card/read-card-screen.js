@@ -1,0 +1,133 @@
+import { useTranslation } from 'react-i18next';
+import { useCardReader } from '../../lib/card-reader/context';
+import { useIsOnline } from '../../lib/connection';
+import { useOpenScreen } from '../../lib/navigation';
+import { useMembership } from '../../lib/session';
+import {
+    Banner,
+    EmptyState,
+    ListRow,
+    RowCard,
+    Screen,
+    toast,
+} from '../design-system';
+import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
+import { ReadActions, UploadInsteadButton } from './read-actions';
+import { ReadStatus } from './read-status';
+import { ReadSteps } from './read-steps';
+import { useCardRead } from './use-card-read';
+import { useReaderStatus } from './use-reader-status';
+
+/** With no parameters, Analysis shows the user's own record. */
+function analysisParams({ upload, outcome: { file } }) {
+    if (file) {
+        return file.driverId
+            ? { driverId: file.driverId }
+            : { fileId: file.id };
+    }
+
+    return upload.isOwnCard ? undefined : { uploadId: upload.id };
+}
+
+/** Someone in several companies sees who gets their card before it is sent. */
+function Recipients() {
+    const { t } = useTranslation();
+    const { memberships } = useMembership();
+    const driving = memberships.filter((each) => each.driverId);
+
+    if (memberships.length < 2 || driving.length === 0) {
+        return null;
+    }
+
+    return (
+        <RowCard title={t('reader.recipients')}>
+            {driving.map(({ company }) => (
+                <ListRow
+                    icon="building-2"
+                    key={company.id}
+                    title={company.name}
+                />
+            ))}
+        </RowCard>
+    );
+}
+
+function CardRead(header) {
+    const { t } = useTranslation();
+    const open = useOpenScreen();
+    const isOnline = useIsOnline();
+    const { state, start, cancel } = useCardRead();
+    const isBusy = state.phase !== 'idle' && state.phase !== 'failed';
+    const reader = useReaderStatus({ isBusy });
+
+    function finish(read) {
+        const { result, downloadMoved } = read.outcome;
+
+        toast(t(`reader.done.${downloadMoved ? 'dateMoved' : result}`));
+        open('Analysis', analysisParams(read), { replace: true });
+    }
+
+    async function readCard() {
+        const read = await start();
+
+        // A warning stays on screen until it has been seen.
+        if (read.phase === 'done' && read.warnings.length === 0) {
+            finish(read);
+        }
+    }
+
+    return (
+        <Screen
+            {...header}
+            footer={
+                <ReadActions
+                    onCancel={cancel}
+                    onFinish={() => finish(state)}
+                    onStart={readCard}
+                    state={state}
+                />
+            }
+        >
+            {isOnline ? (
+                !isBusy && <UploadQueueBanner />
+            ) : (
+                <Banner icon="wifi-off" tone="soon">
+                    {t('reader.offline')}
+                </Banner>
+            )}
+            <ReadStatus hasCard={reader?.hasCard} state={state} />
+            <ReadSteps
+                generation={isBusy && state.block?.generation}
+                isRead={state.phase === 'done'}
+                reader={reader}
+            />
+            <Recipients />
+        </Screen>
+    );
+}
+
+export default function ReadCardScreen({ navigation }) {
+    const { t } = useTranslation();
+    const { isSupported } = useCardReader();
+    const header = {
+        eyebrow: t('reader.eyebrow'),
+        title: t('reader.title'),
+        onBack: () => navigation.goBack(),
+    };
+
+    if (isSupported) {
+        return <CardRead {...header} />;
+    }
+
+    return (
+        <Screen {...header}>
+            <EmptyState
+                icon="usb"
+                message={t('reader.unsupported')}
+                title={t('reader.errors.NoReader.title')}
+            >
+                <UploadInsteadButton />
+            </EmptyState>
+        </Screen>
+    );
+}
