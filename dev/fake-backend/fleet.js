@@ -171,7 +171,7 @@ export function getDriverTimeline(tables, request) {
 
     return {
         ...driver,
-        driver,
+        driver: { ...driver, issuingState: null },
         isOnlyDriver:
             where(tables.drivers, { companyId: driver.companyId }).length === 1,
         activities: packActivities(driver.activities),

@@ -90,7 +90,11 @@ for (const [name, backend] of Object.entries(backends)) {
                 200,
             );
             assert.equal(
-                (await send(routes.requestReset, { body: { email } })).status,
+                (
+                    await send(routes.requestReset, {
+                        body: { email: 'nobody@example.test' },
+                    })
+                ).status,
                 202,
             );
 
