@@ -1,0 +1,23 @@
+/** Signs in through the form, as a user does. */
+export async function signIn(page, { email, password }) {
+    const passwordField = page.getByLabel('Password', { exact: true });
+    await page.getByLabel('E-mail', { exact: true }).fill(email);
+    await passwordField.fill(password);
+    await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+    await passwordField.waitFor({ state: 'detached' });
+}
+
+/** Presses the button that opens the document picker, and picks these files. */
+export async function pickFiles(page, button, files) {
+    const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        button.click(),
+    ]);
+    await chooser.setFiles(
+        files.map(({ name, bytes }) => ({
+            name,
+            mimeType: 'application/octet-stream',
+            buffer: Buffer.from(bytes),
+        })),
+    );
+}

@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict';
+import { after } from 'node:test';
+import { startTestServer } from '../testing/index.js';
+import { devWebApp } from '../web-app.js';
+import { signIn } from './actions.js';
+import { launchChromium } from './chromium.js';
+
+const PATIENCE_MS = 45_000;
+
+/** Chromium logs each refused or offline request, however well the app handles it. */
+const BROWSER_NOISE = /^Failed to load resource/;
+
+/** The dev app in Chromium, on a real server with a database of its own. */
+export async function startApp(serverOptions) {
+    const [server, browser] = await Promise.all([
+        startTestServer({
+            ...devWebApp(process.env.METRO_URL),
+            ...serverOptions,
+        }),
+        launchChromium(),
+    ]);
+    const errors = [];
+
+    async function newPage({
+        as,
+        path = '/',
+        width = 390,
+        height = 844,
+        ...device
+    } = {}) {
+        const page = await browser.newPage({
+            baseURL: server.url,
+            viewport: { width, height },
+            locale: 'en-GB',
+            timezoneId: 'UTC',
+            reducedMotion: 'reduce',
+            ...device,
+        });
+        page.setDefaultTimeout(PATIENCE_MS);
+        page.on('pageerror', (error) => errors.push(error.stack));
+        page.on('console', (message) => {
+            if (
+                message.type() === 'error' &&
+                !BROWSER_NOISE.test(message.text())
+            ) {
+                errors.push(message.text());
+            }
+        });
+
+        // Metro's hot reloading would restart a page in the middle of a flow.
+        await page.routeWebSocket(/./, () => {});
+
+        if (as) {
+            await page.goto('/');
+            await signIn(page, as);
+        }
+        if (!as || path !== '/') await page.goto(path);
+        return page;
+    }
+
+    async function close() {
+        await browser.close();
+        await server.stop();
+    }
+
+    return { server, errors, newPage, close };
+}
+
+/** One app for a test file. A page closes with its test, which fails if the page logged an error. */
+export async function setUpApp(serverOptions) {
+    const { server, errors, newPage, close } = await startApp(serverOptions);
+    after(close);
+
+    async function open(test, options) {
+        const page = await newPage(options);
+        test.after(async () => {
+            await page.close();
+            assert.deepEqual(errors.splice(0), []);
+        });
+        return page;
+    }
+
+    return { server, open };
+}
