@@ -13,8 +13,9 @@ const UNUSED_APPENDIX_BITS = 0x7c;
 /** A card downloaded through a tachograph starts with that transfer's tag. */
 const TRANSFER_TAG = 0x7606;
 
-/** The fullest card has about 40 files. */
+// The fullest card has about 40 files, and offsets within one have 15 bits.
 const MAX_FILES = 100;
+const MAX_FILE_SIZE = 0x8000;
 
 /**
  * Splits a download into `{ application, id, data, signature }`. `flaw` says
@@ -27,8 +28,9 @@ export function readCardBlocks(bytes) {
     while (!isPadding(bytes, at)) {
         const id = readUint16(bytes, at);
         const appendix = bytes[at + 2];
-        const end = at + HEADER_SIZE + readUint16(bytes, at + 3);
-        if (appendix & UNUSED_APPENDIX_BITS) {
+        const size = readUint16(bytes, at + 3);
+        const end = at + HEADER_SIZE + size;
+        if (id === 0 || appendix & UNUSED_APPENDIX_BITS) {
             return { blocks, flaw: 'stray_bytes' };
         }
         if (end > bytes.length) {
@@ -39,7 +41,10 @@ export function readCardBlocks(bytes) {
         const last = blocks.at(-1);
         const value = () => bytes.subarray(at + HEADER_SIZE, end);
         if (!(appendix & SIGNATURE)) {
-            if (blocks.length === MAX_FILES) {
+            if (
+                blocks.length === MAX_FILES ||
+                (fileName(id) && size > MAX_FILE_SIZE)
+            ) {
                 return { blocks, flaw: 'too_many_records' };
             }
             blocks.push({ application, id, data: value(), signature: null });

@@ -29,7 +29,7 @@ const ascending = (a, b) => a - b;
 
 /** A function that gives the minute of the first of `moments` after a mark. */
 function endsAtFirstOf(...moments) {
-    const sorted = moments.flat().sort(ascending);
+    const sorted = [].concat(...moments).sort(ascending);
     return (mark) =>
         toMinute(sorted[firstIndex(sorted, (end) => end > mark)] ?? Infinity);
 }

@@ -1,17 +1,24 @@
 const continues = (last, next) =>
-    last.end === next.start &&
     last.type === next.type &&
+    last.end === next.start &&
     last.manual === next.manual &&
     last.crew === next.crew &&
     last.ferry === next.ferry &&
     last.out === next.out &&
     last.cardNumber === next.cardNumber;
 
+/** A piece of an activity. Spreading it instead makes decoding much slower. */
+function cut({ type, manual, crew, ferry, out, cardNumber }, start, end) {
+    return cardNumber === undefined
+        ? { type, start, end, manual, crew, ferry, out }
+        : { type, start, end, manual, crew, ferry, out, cardNumber };
+}
+
 /** Adds an activity to a timeline's end, joined to the last if nothing changed. */
 export function append(timeline, activity) {
     const last = timeline.length - 1;
     if (last >= 0 && continues(timeline[last], activity)) {
-        timeline[last] = { ...timeline[last], end: activity.end };
+        timeline[last] = cut(activity, timeline[last].start, activity.end);
     } else {
         timeline.push(activity);
     }
@@ -27,7 +34,7 @@ export function fillGaps(first, second) {
             const filler = second[next];
             const start = Math.max(filler.start, gapStart);
             const end = Math.min(filler.end, gapEnd);
-            if (start < end) append(timeline, { ...filler, start, end });
+            if (start < end) append(timeline, cut(filler, start, end));
             if (filler.end > gapEnd) return;
             next += 1;
         }
@@ -39,7 +46,7 @@ export function fillGaps(first, second) {
         append(timeline, activity);
         knownUntil = activity.end;
     }
-    fill(knownUntil, second.at(-1)?.end);
+    if (second.length > 0) fill(knownUntil, second.at(-1).end);
     return timeline;
 }
 
@@ -58,13 +65,18 @@ export function setFlag(activities, flag, periods) {
             const period = periods.at(next);
             if (!period || period.start >= activity.end) {
                 const isWhole = start === activity.start;
-                append(timeline, isWhole ? activity : { ...activity, start });
+                append(
+                    timeline,
+                    isWhole ? activity : cut(activity, start, activity.end),
+                );
                 break;
             }
             const isInside = period.start <= start;
             const edge = isInside ? period.end : period.start;
             const end = Math.min(edge, activity.end);
-            append(timeline, { ...activity, start, end, [flag]: isInside });
+            const piece = cut(activity, start, end);
+            piece[flag] = isInside;
+            append(timeline, piece);
             start = end;
         }
     }

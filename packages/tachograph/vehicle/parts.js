@@ -77,7 +77,16 @@ const FIXED_LAYOUTS = {
     ],
 };
 
-export const ARRAY_HEADER_SIZE = 5;
+const ARRAY_HEADER_SIZE = 5;
+
+/** The block that each of these parts opens. */
+const OPENS = {
+    [PART.stateCertificate]: 'overview',
+    [PART.date]: 'activity',
+    [PART.faults]: 'events',
+    [PART.speeds]: 'speed',
+    [PART.unit]: 'technical',
+};
 
 /** The fullest block has a dozen parts. */
 const MAX_PARTS = 32;
@@ -96,7 +105,10 @@ function readFixedParts(bytes, from, layout) {
 }
 
 /** A second-generation part states its type, record size and count. */
-function readRecordArrays(bytes, from) {
+function readRecordArrays(bytes, from, name) {
+    // A block's tag is not signed, so it could pass a day off as something else.
+    if ((OPENS[bytes[from]] ?? name) !== name) return null;
+
     const parts = [];
     let at = from;
     while (parts.length < MAX_PARTS) {
@@ -115,7 +127,7 @@ function readRecordArrays(bytes, from) {
 /** A block's parts, the signature last, or null if they do not fit the file. */
 export const readParts = (bytes, from, { name, isSmart }) =>
     isSmart
-        ? readRecordArrays(bytes, from)
+        ? readRecordArrays(bytes, from, name)
         : readFixedParts(bytes, from, FIXED_LAYOUTS[name]);
 
 export const findPart = (block, type) =>

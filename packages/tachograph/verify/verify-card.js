@@ -1,6 +1,6 @@
-import { indexApplications } from '../card/applications.js';
 import { readCardBlocks } from '../card/blocks.js';
 import { fileName } from '../card/files.js';
+import { identifyCard } from '../card/identify-card.js';
 import { CARD_TYPES } from '../types/full-card-number.js';
 import { followChain } from './chain.js';
 import { toVerdict } from './verdict.js';
@@ -52,11 +52,14 @@ export function verifyCard(bytes, roots) {
     const { blocks, flaw } = readCardBlocks(bytes);
     if (flaw === 'too_many_records') return toVerdict(['too_many_blocks']);
 
-    const results = indexApplications(blocks).map((application) =>
+    const { applications, strangers } = identifyCard(blocks);
+    const results = [...applications, ...strangers].map((application) =>
         verifyApplication(application, roots),
     );
     const causes = results.flatMap((result) => result.causes);
-    if (flaw === 'cut_short') causes.push('missing_blocks');
+    if (flaw === 'cut_short' || strangers.length > 0) {
+        causes.push('missing_blocks');
+    }
     return toVerdict(
         causes,
         results.flatMap(({ failed }) => failed),

@@ -15,21 +15,17 @@ function partBytes(block, type) {
     return part && block.bytes.subarray(part.start, part.end);
 }
 
-/** All between a block's tag, or the overview's certificates, and its signature. */
-function signedBytes({ name, bytes, start, parts }) {
-    const from = name === 'overview' ? certificatesEnd(parts) : null;
-    const contentStart = start + TAG_SIZE;
-    return bytes.subarray(
-        from ?? contentStart,
-        parts.at(-2)?.end ?? contentStart,
-    );
-}
+const isCertificate = ({ type }) =>
+    type === PART.stateCertificate || type === PART.unitCertificate;
 
-/** Only certificates may precede the signed bytes, or data could hide there. */
-function certificatesEnd(parts) {
-    const isCertificate = ({ type }) =>
-        type === PART.stateCertificate || type === PART.unitCertificate;
-    return parts[parts.findIndex((part) => !isCertificate(part)) - 1]?.end;
+/** All between a block's tag, or the certificates that lead it, and its signature. */
+function signedBytes({ bytes, start, parts }) {
+    const startOfPart = (index) => parts[index - 1]?.end ?? start + TAG_SIZE;
+    const firstSigned = parts.findIndex((part) => !isCertificate(part));
+    return bytes.subarray(
+        startOfPart(firstSigned),
+        startOfPart(parts.length - 1),
+    );
 }
 
 function describeBlock(block) {
@@ -69,12 +65,10 @@ export function verifyVehicle(bytes, roots) {
     );
     if (!signer) return toVerdict([...causes, cause]);
 
-    // A last block that overruns the file, yet has its signature, was altered.
-    if (flaws.has('cut_short')) {
-        causes.push(
-            signer.signatureEnds(bytes) ? 'broken_block' : 'missing_blocks',
-        );
-    }
+    // Bytes after the last sound block that end in a signature were a block too.
+    const hasTail = blocks.at(-1).end < bytes.length;
+    if (hasTail && signer.signatureEnds(bytes)) causes.push('broken_block');
+    if (flaws.has('cut_short')) causes.push('missing_blocks');
     if (blocks.length > signer.maxSignatures) causes.push('too_many_blocks');
     return toVerdict(causes, findFailedBlocks(blocks, signer));
 }
