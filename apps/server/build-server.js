@@ -3,7 +3,7 @@ import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { api } from './http/api.js';
 import { handleError } from './http/handle-error.js';
-import { logRequest, loggerOptions } from './http/logging.js';
+import { RequestLog, loggerOptions } from './http/logging.js';
 import { securityHeaders } from './http/security-headers.js';
 import { jobs } from './jobs/index.js';
 import { createJobQueue } from './jobs/queue.js';
@@ -31,7 +31,7 @@ export async function buildServer({
 }) {
     const server = Fastify({
         logger: loggerOptions(logLevel, logStream),
-        disableRequestLogging: true,
+        logController: new RequestLog(),
         frameworkErrors: handleError,
         return503OnClosing: false,
         trustProxy,
@@ -52,7 +52,6 @@ export async function buildServer({
     server.addHook('onReady', () => context.jobs.start());
     server.addHook('onClose', () => context.jobs.stop());
     server.addHook('preClose', async () => releaseConnections(server.server));
-    server.addHook('onResponse', logRequest);
     server.setErrorHandler(handleError);
 
     await server.register(

@@ -1,27 +1,11 @@
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import { errorReply, fieldErrors } from '@tachomira/contract';
-import {
-    jsonSchemaTransform,
-    serializerCompiler,
-} from 'fastify-type-provider-zod';
+import { serializerCompiler } from 'fastify-type-provider-zod';
 import { invalidInput, notFound } from '../errors.js';
 import { anyone } from '../policies/roles.js';
 import { endpoints } from '../routes/index.js';
-
-const OPENAPI = {
-    openapi: '3.1.0',
-    info: {
-        title: 'Tachomira',
-        version: '1',
-        description:
-            'The header X-Company-Id picks the company. It may be left out with one membership.',
-    },
-    servers: [{ url: '/api' }],
-    components: {
-        securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
-    },
-};
+import { openApiOptions } from './open-api.js';
 
 export async function api(server, { context }) {
     server.decorateRequest('caller', null);
@@ -39,10 +23,7 @@ export async function api(server, { context }) {
     });
 
     await server.register(multipart);
-    await server.register(swagger, {
-        openapi: OPENAPI,
-        transform: describeRoute,
-    });
+    await server.register(swagger, openApiOptions);
 
     for (const endpoint of endpoints) {
         server.route(toFastifyRoute(context, endpoint));
@@ -62,7 +43,7 @@ export function toFastifyRoute(context, { route, policy, handler, options }) {
         url: route.path,
         exposeHeadRoute: false,
         ...options,
-        config: { status: route.status },
+        config: { contract: route },
         schema: {
             summary: route.summary,
             security: policy === anyone ? [] : [{ bearer: [] }],
@@ -97,11 +78,3 @@ const validatorCompiler =
             ? { error: notFound() }
             : { error: invalidInput(fieldErrors(error.issues)) };
     };
-
-/** Adds the success status of a route that replies with no JSON. */
-function describeRoute(input) {
-    const described = jsonSchemaTransform(input);
-    const { response } = described.schema;
-    if (response) response[input.route.config.status] ??= { type: 'null' };
-    return described;
-}

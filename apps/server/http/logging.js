@@ -1,3 +1,4 @@
+import { LogController } from 'fastify';
 import { isBadValue } from '../database/errors.js';
 
 // Logs hold no secret and no personal data: no header, body, query string or address.
@@ -25,14 +26,20 @@ export const loggerOptions = (level, stream) => ({
     },
 });
 
-export async function logRequest(request, reply) {
-    request.log.info(
-        {
+/** One line for each request, with its route's pattern in place of its URL. */
+export class RequestLog extends LogController {
+    incomingRequest() {}
+
+    routeNotFound() {}
+
+    requestCompleted(error, request, reply) {
+        const line = {
             method: request.method,
             route: request.routeOptions.url,
             status: reply.statusCode,
             ms: Math.round(reply.elapsedTime),
-        },
-        'Request',
-    );
+            err: error ?? undefined,
+        };
+        request.log.info(line, 'Request');
+    }
 }

@@ -1,5 +1,7 @@
 import deleteExpired from './delete-expired.js';
+import finishUploads from './finish-uploads.js';
 import mailReminders from './mail-reminders.js';
+import rebuildOutdated from './rebuild-outdated.js';
 import recomputeInfractions from './recompute-infractions.js';
 import sendMail from './send-mail.js';
 import sendResetCode from './send-reset-code.js';
@@ -7,7 +9,9 @@ import sendResetCode from './send-reset-code.js';
 /** Each is `{ name, run(context, data), cron?, atStart?, queue? }`, with pg-boss's queue options. */
 export const jobs = [
     deleteExpired,
+    finishUploads,
     mailReminders,
+    rebuildOutdated,
     recomputeInfractions,
     sendMail,
     sendResetCode,

@@ -1,0 +1,155 @@
+import assert from 'node:assert/strict';
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { request } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { after, test } from 'node:test';
+import { routes } from '@tachomira/contract';
+import {
+    createClient,
+    createTestDatabase,
+    signUpManager,
+    startTestServer,
+} from '@tachomira/dev/testing/index.js';
+import { sql } from 'kysely';
+import { staticWebApp } from '../web-app.js';
+
+const ENTRY = join(import.meta.dirname, '../index.js');
+const SCRIPT = `app-${'0a'.repeat(16)}.js`;
+
+const folder = await mkdtemp(join(tmpdir(), 'tachomira-web-'));
+await writeFile(join(folder, 'index.html'), '<title>Tachomira</title>');
+await writeFile(join(folder, SCRIPT), 'start();'.repeat(1000));
+
+const logs = [];
+const server = await startTestServer({
+    webApp: staticWebApp(folder),
+    logLevel: 'info',
+    logStream: { write: (line) => logs.push(line) },
+});
+after(() => Promise.all([server.stop(), rm(folder, { recursive: true })]));
+
+const visitor = createClient(server.url);
+
+test('every screen address gives the web app, under a strict content policy', async () => {
+    for (const path of [
+        '/',
+        '/fleet/12?tab=files',
+        '/..%2f..%2fpackage.json',
+    ]) {
+        const page = await fetch(server.url + path);
+        assert.equal(await page.text(), '<title>Tachomira</title>');
+        assert.equal(page.headers.get('cache-control'), 'no-cache');
+        assert.match(
+            page.headers.get('content-security-policy'),
+            /script-src 'self';/,
+        );
+    }
+});
+
+test('scripts are compressed and cached for good, and a missing one is 404', async () => {
+    const script = await fetch(`${server.url}/${SCRIPT}`, {
+        headers: { 'accept-encoding': 'br' },
+    });
+    assert.equal((await script.text()).length, 8000);
+    assert.equal(script.headers.get('content-encoding'), 'br');
+    assert.match(script.headers.get('cache-control'), /immutable/);
+    assert.equal((await fetch(`${server.url}/_expo/old.js`)).status, 404);
+});
+
+test('the OpenAPI document describes every route', async () => {
+    const { paths } = await visitor.call(routes.getOpenApi);
+    for (const { method, path, status, body, parts } of Object.values(routes)) {
+        const operation =
+            paths[path.replace(/:(\w+)/g, '{$1}')][method.toLowerCase()];
+        assert.ok(operation.responses[status], path);
+        if (body || parts) assert.ok(operation.requestBody, path);
+    }
+});
+
+test('logs hold no secret and no personal data', async () => {
+    const manager = await signUpManager(server);
+    await manager.call(routes.listDrivers, { query: { q: 'Kowalski' } });
+    const refused = await sql`select ${'Kowalski'}::int`
+        .execute(server.database)
+        .catch((error) => error);
+    for (const err of [
+        refused,
+        new Error(`550 <${manager.email}> is unknown`),
+    ]) {
+        server.context.log.error({ err }, 'Failed');
+    }
+
+    assert.ok(logs.some((line) => JSON.parse(line).route === '/api/drivers'));
+    for (const text of [
+        manager.email,
+        manager.password,
+        manager.token,
+        'Kowalski',
+    ]) {
+        assert.ok(!logs.join().includes(text), text);
+    }
+});
+
+test('health is 503 without the database, and recovers from cut connections', async (t) => {
+    const { url: databaseUrl, drop } = await createTestDatabase();
+    const own = await startTestServer({ databaseUrl, logLevel: 'silent' });
+    t.after(own.stop);
+    const health = async () =>
+        (await createClient(own.url).send(routes.health)).status;
+
+    await sql`
+        select pg_terminate_backend(pid, 5000) from pg_stat_activity
+        where datname = ${new URL(databaseUrl).pathname.slice(1)}
+    `.execute(server.database);
+    const afterCut = await health();
+    await drop();
+    assert.deepEqual([afterCut, await health()], [200, 503]);
+});
+
+test('production names each missing setting', () => {
+    const { status, stderr } = spawnSync(process.execPath, [ENTRY], {
+        env: { PUBLIC_URL: 'https://tachomira.test', SMTP_URL: '' },
+        encoding: 'utf8',
+    });
+    assert.equal(status, 1);
+    assert.deepEqual(stderr.match(/\w+(?= is missing)/g), [
+        'DATABASE_URL',
+        'SMTP_URL',
+        'MAIL_FROM',
+    ]);
+});
+
+test('production finishes an open request before it stops', async (t) => {
+    const child = spawn(process.execPath, [ENTRY], {
+        env: {
+            DATABASE_URL: server.databaseUrl,
+            PUBLIC_URL: 'https://tachomira.test',
+            SMTP_URL: server.mail.url,
+            MAIL_FROM: 'mail@tachomira.test',
+            PORT: '0',
+        },
+    });
+    t.after(() => child.kill('SIGKILL'));
+    const exit = once(child, 'exit');
+    const lines = createInterface(child.stdout)[Symbol.asyncIterator]();
+    const logged = async (pattern) =>
+        (await lines.next()).value.match(pattern) ?? logged(pattern);
+
+    const [url] = await logged(/http:\/\/127\.0\.0\.1:\d+/);
+    const open = request(`${url}/api/auth/register`, {
+        method: 'POST',
+        headers: { 'content-type': 'application/json', expect: '100-continue' },
+    });
+    await once(open, 'continue');
+    child.kill('SIGTERM');
+    await logged(/Finishing/);
+    open.end('{"email":"late@example.test","password":"just in time"}');
+
+    const [response] = await once(open, 'response');
+    assert.equal(response.resume().statusCode, 201);
+    assert.deepEqual(await exit, [0, null]);
+});
