@@ -59,8 +59,8 @@ export const analysisRecord = z.object({
     driverId: id.nullable(),
     /** The driver, the card's holder or the vehicle's plate. */
     name: z.string().nullable(),
-    from: date,
-    to: date,
+    from: z.iso.date(),
+    to: z.iso.date(),
     timeZone: z.string(),
     options: ruleOptionsRecord,
     /** The bounds of the whole record, whatever the range. */

@@ -1,3 +1,4 @@
+export * from './describe-range.js';
 export * from './errors.js';
 export * from './fields.js';
 export * as records from './records.js';

@@ -57,6 +57,8 @@ export const getDriverTimeline = {
             issuingState: z.string().nullable(),
             cardExpiry: date.nullable(),
         }),
+        /** A manager who is the only driver takes an unknown card as their own. */
+        isOnlyDriver: z.boolean(),
         lastCardDownload: instant.nullable(),
         recordedUntil: instant.nullable(),
         options: ruleOptionsRecord,

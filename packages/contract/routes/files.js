@@ -24,6 +24,8 @@ export const uploadFile = {
         'Upload a tachograph file as the multipart part `file`, with its hex digest in X-File-Sha256',
     /** The other parts of the form. */
     parts: z.object({
+        /** Replaces the file part's own name, which React Native percent-encodes. */
+        name: z.string().optional(),
         kind: orNull(z.enum(FILE_KINDS)).optional(),
         source: orNull(z.enum(['manual', 'reader'])).optional(),
         readAt: orNull(instant).optional(),

@@ -1,0 +1,23 @@
+import { notAllowed, notFound } from '../errors.js';
+import { visibleDriver } from './records.js';
+
+/** What belongs to a driver is seen by whoever may see that driver. */
+async function visibleThroughDriver(context, caller, table, id) {
+    const record = await context.database
+        .selectFrom(table)
+        .selectAll()
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow(notFound);
+    await visibleDriver(context, caller, record.driverId);
+    return record;
+}
+
+export const visibleInfraction = (context, caller, id) =>
+    visibleThroughDriver(context, caller, 'infractions', id);
+
+export async function deletableGapNote(context, caller, id) {
+    const note = await visibleThroughDriver(context, caller, 'gapNotes', id);
+    if (caller.role !== 'manager' && note.authorId !== caller.userId)
+        throw notAllowed();
+    return note;
+}

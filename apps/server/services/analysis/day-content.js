@@ -1,0 +1,57 @@
+import { packActivities, unpackActivities } from '@tachomira/contract';
+import { DAY } from '@tachomira/hours';
+
+/** No real day has more; it keeps a crafted file from filling the database. */
+const MAX_VEHICLE_USES_A_DAY = 50;
+
+/** UTC days since 1970. */
+export const dayOf = (minute) => Math.floor(minute / DAY);
+
+export const pack = (activities) => JSON.stringify(packActivities(activities));
+
+export const unpack = (text) => unpackActivities(JSON.parse(text));
+
+export const unpackVehicleUses = (text) =>
+    JSON.parse(text).map(([start, end, plate, vin, vehicleId]) => ({
+        start,
+        end,
+        plate,
+        vin,
+        vehicleId,
+    }));
+
+function packVehicleUses(uses, day) {
+    const [dayStart, dayEnd] = [day * DAY, (day + 1) * DAY];
+    return JSON.stringify(
+        uses
+            .filter(({ start, end }) => start < dayEnd && end > dayStart)
+            .slice(0, MAX_VEHICLE_USES_A_DAY)
+            .map(({ start, end, plate, vin, vehicleId }) => [
+                Math.max(start, dayStart),
+                Math.min(end, dayEnd),
+                plate,
+                vin,
+                vehicleId,
+            ]),
+    );
+}
+
+/** Cuts a driver's record at each UTC midnight, and packs each day. */
+export function packDays({ activities, vehicleUses }) {
+    const days = new Map();
+    for (const activity of activities) {
+        for (let day = dayOf(activity.start); day * DAY < activity.end; day++) {
+            if (!days.has(day)) days.set(day, []);
+            days.get(day).push({
+                ...activity,
+                start: Math.max(activity.start, day * DAY),
+                end: Math.min(activity.end, (day + 1) * DAY),
+            });
+        }
+    }
+    return Array.from(days, ([day, pieces]) => ({
+        day,
+        activities: pack(pieces),
+        vehicles: packVehicleUses(vehicleUses, day),
+    }));
+}

@@ -1,0 +1,168 @@
+import { compareSources, mergeActivities } from '@tachomira/hours';
+import { cardKey } from '@tachomira/tachograph';
+import { pack, packDays, unpack } from './day-content.js';
+import {
+    deleteVersions,
+    eachHolding,
+    insertVersions,
+    loadSources,
+    loadVersions,
+    updateVersions,
+} from './day-store.js';
+
+// A card read daily gives 365 files a year, each repeating most of a year, so
+// each distinct version of a driver's day is stored once. A version knows how
+// many files hold it (`holders`), the best of them (`fileId`) and its `rank`
+// among that day's versions. The first shows whole, and the others show only
+// their `uncovered` minutes. A day is merged again only when its ranking changes.
+// Callers hold the driver's lock.
+
+function groupByDay(versions) {
+    const days = new Map();
+    for (const version of versions) {
+        if (!days.has(version.day)) days.set(version.day, []);
+        days.get(version.day).push(version);
+    }
+    return days;
+}
+
+/** Sorts a day's versions, best first, and tells whether any of them moved. */
+function rankDay(versions, sources) {
+    versions.sort((a, b) =>
+        compareSources(sources.get(a.fileId), sources.get(b.fileId)),
+    );
+    return versions.some(({ rank }, index) => rank !== index);
+}
+
+function mergeDay(versions, sources) {
+    const [first, ...others] = versions;
+    Object.assign(first, { rank: 0, uncovered: null });
+    if (others.length === 0) return;
+
+    const merged = mergeActivities(
+        versions.map(({ fileId, activities }) => ({
+            ...sources.get(fileId),
+            activities: unpack(activities),
+            fields: { fileId },
+        })),
+    );
+    others.forEach((version, index) => {
+        version.rank = index + 1;
+        version.uncovered = pack(
+            merged.filter(({ fileId }) => fileId === version.fileId),
+        );
+    });
+}
+
+/** Merges the days that need it and saves. Resolves to the ids of new versions. */
+async function settle(context, scope, { days, sources, changed }) {
+    const toSave = new Set(changed);
+    for (const versions of days.values()) {
+        if (!rankDay(versions, sources)) continue;
+        mergeDay(versions, sources);
+        versions.forEach((version) => toSave.add(version));
+    }
+    const stored = [...toSave].filter(({ id }) => id);
+    const added = [...toSave].filter(({ id }) => !id);
+    await updateVersions(context, scope, stored);
+    return insertVersions(context, scope, added);
+}
+
+/** Adds what a file holds about one card to a driver's timeline. */
+export async function addDays(context, driverId, fileId, record) {
+    const contents = packDays(record);
+    if (contents.length === 0) return;
+
+    const scope = {
+        driverId,
+        firstDay: contents[0].day,
+        lastDay: contents.at(-1).day,
+    };
+    await context.database
+        .insertInto('driverFiles')
+        .values({
+            ...scope,
+            fileId,
+            cardKey: cardKey(record.cardNumber),
+            versionIds: [],
+        })
+        .execute();
+    const sources = await loadSources(context, scope);
+    const days = groupByDay(await loadVersions(context, scope));
+
+    const held = contents.map((content) => {
+        const versions = days.get(content.day) ?? [];
+        let version = versions.find(
+            ({ activities, vehicles }) =>
+                activities === content.activities &&
+                vehicles === content.vehicles,
+        );
+        if (!version) {
+            version = { ...content, holders: 0, fileId };
+            days.set(content.day, [...versions, version]);
+        }
+        version.holders += 1;
+        if (
+            compareSources(sources.get(fileId), sources.get(version.fileId)) < 0
+        ) {
+            version.fileId = fileId;
+        }
+        return version;
+    });
+
+    const newIds = await settle(context, scope, {
+        days,
+        sources,
+        changed: held,
+    });
+    await context.database
+        .updateTable('driverFiles')
+        .set({ versionIds: [...held.flatMap(({ id }) => id ?? []), ...newIds] })
+        .where('driverId', '=', driverId)
+        .where('fileId', '=', fileId)
+        .execute();
+}
+
+/** Passes versions that lost their best file to the next one that holds them. */
+async function findHeirs(context, scope, versions, sources) {
+    const waiting = new Map(versions.map((version) => [version.id, version]));
+    if (waiting.size === 0) return;
+
+    const holdings = eachHolding(context, scope, [...sources.keys()]);
+    for await (const { fileId, versionIds } of holdings) {
+        for (const id of versionIds.filter((id) => waiting.has(id))) {
+            waiting.get(id).fileId = fileId;
+            waiting.delete(id);
+        }
+        if (waiting.size === 0) return;
+    }
+}
+
+/** Takes a file out of a driver's timeline, uncovering what lay beneath it. */
+export async function removeDays(context, driverId, fileId) {
+    const { versionIds, ...scope } = await context.database
+        .deleteFrom('driverFiles')
+        .where('driverId', '=', driverId)
+        .where('fileId', '=', fileId)
+        .returning(['driverId', 'firstDay', 'lastDay', 'versionIds'])
+        .executeTakeFirstOrThrow();
+    const sources = await loadSources(context, scope);
+    const versions = await loadVersions(context, scope);
+
+    const heldIds = new Set(versionIds);
+    const held = versions.filter(({ id }) => heldIds.has(id));
+    for (const version of held) version.holders -= 1;
+
+    const isKept = ({ holders }) => holders > 0;
+    const changed = held.filter(isKept);
+    const orphans = changed.filter((version) => version.fileId === fileId);
+    await deleteVersions(
+        context,
+        scope,
+        held.filter((version) => !isKept(version)),
+    );
+    await findHeirs(context, scope, orphans, sources);
+
+    const days = groupByDay(versions.filter(isKept));
+    await settle(context, scope, { days, sources, changed });
+}

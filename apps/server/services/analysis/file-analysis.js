@@ -1,0 +1,139 @@
+import { describeRange, infractionId } from '@tachomira/contract';
+import {
+    dateOf,
+    findInfractions,
+    rangeBounds,
+    toIso,
+    toMinutes,
+} from '@tachomira/hours';
+import { isSameCard } from '@tachomira/tachograph';
+import { notFound } from '../../errors.js';
+import { isManager } from '../../policies/roles.js';
+import { findCardHolder, findDriver } from '../files/matching.js';
+import { decodeOriginal } from '../files/read-original.js';
+import {
+    cardRecord,
+    EMPTY_RECORD,
+    vehicleRecord,
+    vehicleRecordOfCard,
+} from './file-record.js';
+import { withNotes } from './gap-notes.js';
+import { loadInfractions } from './infractions.js';
+import { resolveRange } from './range.js';
+import { ruleOptions } from './rule-options.js';
+import { withVehicles } from './vehicles-used.js';
+
+/** The timeline that was asked for. A driver is only ever given their own. */
+async function chooseRecord(context, caller, file, cardNumber) {
+    if (file.status !== 'parsed') return EMPTY_RECORD;
+
+    const decoded = await decodeOriginal(context, file);
+    if (file.kind === 'card') {
+        const maySee = isManager(caller) || file.driverId === caller.driverId;
+        return maySee ? cardRecord(decoded) : EMPTY_RECORD;
+    }
+
+    if (!isManager(caller)) {
+        const own = await findDriver(context, caller.driverId);
+        if (cardNumber && !isSameCard(own, { cardNumber })) throw notFound();
+        return vehicleRecordOfCard(file, decoded, own) ?? EMPTY_RECORD;
+    }
+    if (!cardNumber)
+        return vehicleRecord(file, { activities: decoded.slots.driver });
+
+    const record = vehicleRecordOfCard(file, decoded, { cardNumber });
+    if (!record) throw notFound();
+    return record;
+}
+
+/** The driver for whom a record counts. An unassigned file counts for nobody. */
+function findOwner(context, file, record) {
+    if (!record.cardNumber) return undefined;
+    return file.vehicleId
+        ? findCardHolder(context, file.companyId, record)
+        : findDriver(context, file.driverId);
+}
+
+/** A finding that the driver's merged record has too shares its id, review and comments. */
+async function toInfractions(context, findings, { file, driver, bounds }) {
+    const stored = driver
+        ? await loadInfractions(context, driver.id, bounds)
+        : [];
+    const onRecord = new Map(
+        stored.map((infraction) => [infraction.id, infraction]),
+    );
+
+    return findings.map((finding) => {
+        const id = infractionId(driver?.id ?? `file${file.id}`, finding);
+        const {
+            reviewedAt = null,
+            reviewerName = null,
+            commentCount = 0,
+        } = onRecord.get(id) ?? {};
+        return {
+            ...finding,
+            id,
+            driverId: driver?.id ?? null,
+            fileId: file.id,
+            onRecord: onRecord.has(id),
+            reviewedAt,
+            reviewerName,
+            commentCount,
+        };
+    });
+}
+
+function defaultDates({ clock }, { periodStart, periodEnd }, timeZone) {
+    if (!periodStart)
+        return { lastDate: dateOf(toMinutes(clock.now()), timeZone) };
+    return {
+        firstDate: dateOf(toMinutes(periodStart), timeZone),
+        lastDate: dateOf(toMinutes(periodEnd) - 1, timeZone),
+    };
+}
+
+/** One file alone, straight from its original. */
+export async function analyseFile(context, caller, file, query) {
+    const { company } = caller;
+    const timeZone = query.tz ?? company.timeZone;
+    const range = resolveRange(query, {
+        ...defaultDates(context, file, timeZone),
+        timeZone,
+    });
+    const bounds = rangeBounds(range.from, range.to, timeZone);
+
+    const record = await chooseRecord(context, caller, file, query.cardNumber);
+    const driver = await findOwner(context, file, record);
+    const options = ruleOptions(company, driver);
+    // The rules judge a person, and a vehicle's slot holds one after another.
+    const findings = record.cardNumber
+        ? findInfractions(record.activities, options)
+        : [];
+
+    const { activities, vehicles } = await withVehicles(
+        context,
+        company.id,
+        record,
+        bounds,
+    );
+    const described = describeRange(
+        activities.map((activity) => ({ ...activity, fileId: file.id })),
+        await toInfractions(context, findings, { file, driver, bounds }),
+        range,
+    );
+
+    const isEmpty = activities.length === 0;
+    return {
+        ...described,
+        driverId: driver?.id ?? null,
+        name: driver?.fullName ?? record.holderName ?? file.plate,
+        options,
+        recordedFrom: isEmpty ? null : toIso(activities[0].start),
+        recordedUntil: isEmpty ? null : toIso(activities.at(-1).end),
+        vehicles,
+        gaps: driver
+            ? await withNotes(context, driver.id, described.gaps)
+            : described.gaps,
+        unverifiedFiles: isEmpty || file.signature === 'valid' ? [] : [file],
+    };
+}

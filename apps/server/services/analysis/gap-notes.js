@@ -1,0 +1,67 @@
+import { findGaps, spanToMinutes, toIso } from '@tachomira/hours';
+import { ApiError } from '../../errors.js';
+import { deletableGapNote } from '../../policies/analysis.js';
+import { visibleDriver } from '../../policies/records.js';
+import { loadTimeline } from './timeline.js';
+
+const overlaps = (a) => (b) => a.start < b.end && b.start < a.end;
+
+const selectNotes = (database) =>
+    database
+        .selectFrom('gapNotes')
+        .leftJoin('users', 'users.id', 'authorId')
+        .selectAll('gapNotes')
+        .select([
+            'startAt as start',
+            'endAt as end',
+            'displayName as authorName',
+        ]);
+
+/** A note belongs to every gap that it overlaps, since later files can shorten or split one. */
+export async function withNotes({ database }, driverId, gaps) {
+    if (gaps.length === 0) return gaps;
+    const notes = await selectNotes(database)
+        .where('driverId', '=', driverId)
+        .where('startAt', '<', gaps.at(-1).end)
+        .where('endAt', '>', gaps[0].start)
+        .orderBy('gapNotes.id')
+        .execute();
+    return gaps.map((gap) => ({ ...gap, notes: notes.filter(overlaps(gap)) }));
+}
+
+export async function createGapNote(context, caller, driverId, input) {
+    const { database, clock } = context;
+    await visibleDriver(context, caller, driverId);
+
+    const note = spanToMinutes(input);
+    const activities = await loadTimeline(context, driverId, note);
+    const gaps = findGaps(activities, []).filter(overlaps(note));
+    if (note.start >= note.end || gaps.length === 0) {
+        throw new ApiError(400, 'not_a_gap');
+    }
+
+    const { id } = await database
+        .insertInto('gapNotes')
+        .values({
+            driverId,
+            startAt: toIso(Math.max(note.start, gaps[0].start)),
+            endAt: toIso(Math.min(note.end, gaps.at(-1).end)),
+            reason: note.reason,
+            text: note.text,
+            authorId: caller.userId,
+            createdAt: clock.now(),
+        })
+        .returning('id')
+        .executeTakeFirstOrThrow();
+    return selectNotes(database)
+        .where('gapNotes.id', '=', id)
+        .executeTakeFirstOrThrow();
+}
+
+export async function deleteGapNote(context, caller, id) {
+    await deletableGapNote(context, caller, id);
+    await context.database
+        .deleteFrom('gapNotes')
+        .where('id', '=', id)
+        .execute();
+}

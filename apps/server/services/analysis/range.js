@@ -1,0 +1,33 @@
+import { MAX_RANGE_DAYS } from '@tachomira/contract';
+import { addDays, daysBetween } from '@tachomira/hours';
+import { fieldError } from '../../errors.js';
+
+const DEFAULT_DAYS = 28;
+
+const clamp = (date, earliest, latest) => [earliest, date, latest].sort()[1];
+
+/**
+ * Fills in the dates that a query leaves out. The range ends on `lastDate` and
+ * starts on `firstDate`, or spans 28 days without one. A default gives way to
+ * the date that was asked for and to the limit.
+ */
+export function resolveRange(query, { firstDate, lastDate, timeZone }) {
+    const longest = MAX_RANGE_DAYS - 1;
+    const to =
+        query.to ??
+        (query.from
+            ? clamp(lastDate, query.from, addDays(query.from, longest))
+            : lastDate);
+    const from =
+        query.from ??
+        clamp(
+            firstDate ?? addDays(to, 1 - DEFAULT_DAYS),
+            addDays(to, -longest),
+            to,
+        );
+
+    if (from > to) throw fieldError(400, 'to', 'range_reversed');
+    if (daysBetween(from, to) > MAX_RANGE_DAYS)
+        throw fieldError(400, 'to', 'range_too_long');
+    return { from, to, timeZone };
+}

@@ -1,0 +1,83 @@
+import { findingToApi, infractionId } from '@tachomira/contract';
+import { findInfractions, RULES_VERSION, toIso } from '@tachomira/hours';
+import { sql } from 'kysely';
+import { OPEN_INFRACTION_COUNT } from './infractions.js';
+import { ruleOptions } from './rule-options.js';
+import { fileIdAt, loadTimeline } from './timeline.js';
+
+const FIGURES = [
+    'fileId',
+    'severity',
+    'euCategory',
+    'measuredMinutes',
+    'limitMinutes',
+    'confirmed',
+    'stretchStart',
+    'stretchEnd',
+    'liftedByInternationalGoods',
+];
+
+const figuresOf = (table = '') =>
+    sql.join(FIGURES.map((column) => sql.ref(table + column)));
+
+/** Makes these the driver's infractions, writing only the rows that differ. */
+async function saveInfractions({ database }, driver, infractions) {
+    await sql`
+        with found as (
+            select * from json_to_recordset(${JSON.stringify(infractions)}) as found (
+                id text, "ruleCode" text, "occurredAt" timestamptz, "fileId" bigint,
+                severity text, "euCategory" text, "measuredMinutes" integer,
+                "limitMinutes" integer, confirmed boolean, start timestamptz,
+                "end" timestamptz, "liftedByInternationalGoods" boolean)
+        ), gone as (
+            delete from infractions
+            where driver_id = ${driver.id} and id not in (select id from found)
+        )
+        insert into infractions
+            (company_id, driver_id, id, rule_code, occurred_at, ${figuresOf()})
+        select ${driver.companyId}, ${driver.id}, * from found
+        on conflict (id) do update set (${figuresOf()}) = (${figuresOf('excluded.')})
+        where (${figuresOf('infractions.')}) is distinct from (${figuresOf('excluded.')})
+    `.execute(database);
+}
+
+const newestOfFiles = (column) =>
+    sql`(select max(${sql.ref(column)}) from files where files.driver_id = drivers.id)`;
+
+/** Runs the rules on a locked driver's timeline, and updates what lists show of them. */
+export async function refreshDriver(context, driverId) {
+    const { timeZone, ruleSettings, ...driver } = await context.database
+        .selectFrom('drivers')
+        .innerJoin('companies', 'companies.id', 'drivers.companyId')
+        .select(['drivers.id', 'companyId', 'internationalGoods'])
+        .select(['timeZone', 'ruleSettings'])
+        .where('drivers.id', '=', driverId)
+        .executeTakeFirstOrThrow();
+    const options = ruleOptions({ timeZone, ruleSettings }, driver);
+    const activities = await loadTimeline(context, driverId);
+
+    const infractions = findInfractions(activities, options).map((finding) => {
+        const { stretch, ...fields } = findingToApi(finding);
+        return {
+            ...fields,
+            ...stretch,
+            id: infractionId(driverId, finding),
+            fileId: fileIdAt(activities, finding.occurredAt),
+        };
+    });
+    await saveInfractions(context, driver, infractions);
+
+    const isEmpty = activities.length === 0;
+    await context.database
+        .updateTable('drivers')
+        .set({
+            recordedFrom: isEmpty ? null : toIso(activities[0].start),
+            recordedUntil: isEmpty ? null : toIso(activities.at(-1).end),
+            lastCardDownload: newestOfFiles('files.downloadedAt'),
+            cardExpiry: newestOfFiles('files.cardExpiry'),
+            openInfractions: OPEN_INFRACTION_COUNT,
+            rulesVersion: RULES_VERSION,
+        })
+        .where('id', '=', driverId)
+        .execute();
+}

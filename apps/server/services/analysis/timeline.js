@@ -1,0 +1,72 @@
+import { joinActivities } from '@tachomira/hours';
+import { sql } from 'kysely';
+import { dayOf, unpack, unpackVehicleUses } from './day-content.js';
+
+/** The days of a span, and the nearest recorded day on each side of it. */
+function daysAround(driverId, { start, end }) {
+    const [first, last] = [dayOf(start), dayOf(end)];
+    const recorded = sql`day_versions where driver_id = ${driverId}`;
+    return sql`day
+        between coalesce((select max(day) from ${recorded} and day < ${first}), ${first})
+        and coalesce((select min(day) from ${recorded} and day > ${last}), ${last})`;
+}
+
+/**
+ * A driver's merged activities, each with its `fileId`. With a span, they
+ * reach a little past it, so that a gap at its edge is seen whole.
+ */
+export async function loadTimeline({ database }, driverId, span) {
+    const versions = await database
+        .selectFrom('dayVersions')
+        .select(['fileId', sql`coalesce(uncovered, activities)`.as('shown')])
+        .where('driverId', '=', driverId)
+        .where('uncovered', 'is distinct from', '[]')
+        .$if(Boolean(span), (query) => query.where(daysAround(driverId, span)))
+        .orderBy('day')
+        .execute();
+
+    const activities = [];
+    for (const { fileId, shown } of versions) {
+        for (const { type, start, end, manual, crew, ferry, out } of unpack(
+            shown,
+        )) {
+            activities.push({
+                type,
+                start,
+                end,
+                manual,
+                crew,
+                ferry,
+                out,
+                fileId,
+            });
+        }
+    }
+    return joinActivities(activities.sort((a, b) => a.start - b.start));
+}
+
+/**
+ * The vehicles that any file names for a span, those of the best file first.
+ * A card forgets its vehicles sooner than its days, so older files still count.
+ */
+export async function loadVehicleUses({ database }, driverId, { start, end }) {
+    const versions = await database
+        .selectFrom('dayVersions')
+        .select('vehicles')
+        .where('driverId', '=', driverId)
+        .where((where) => where.between('day', dayOf(start), dayOf(end)))
+        .orderBy('rank')
+        .execute();
+    return versions.flatMap(({ vehicles }) => unpackVehicleUses(vehicles));
+}
+
+/** The file that recorded a minute, or else the last minute known before it. */
+export function fileIdAt(activities, minute) {
+    let [low, high] = [0, activities.length - 1];
+    while (low < high) {
+        const middle = Math.ceil((low + high) / 2);
+        if (activities[middle].start <= minute) low = middle;
+        else high = middle - 1;
+    }
+    return activities[low].fileId;
+}

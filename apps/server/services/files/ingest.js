@@ -1,0 +1,169 @@
+import { createHash } from 'node:crypto';
+import { MAX_FILE_BYTES } from '@tachomira/contract';
+import { clamp, isAfter } from 'date-fns';
+import { sql } from 'kysely';
+import { inTransaction } from '../../database/transaction.js';
+import { ApiError, notFound } from '../../errors.js';
+import { followCard } from './adopt.js';
+import { changeRecords } from './changes.js';
+import { refile } from './filing.js';
+import { lockFile, lockFleet, shareFleet } from './locks.js';
+import { matchOwner } from './matching.js';
+import { readBytes } from './read-original.js';
+import { settleFile, settleStoredFile } from './settle.js';
+
+const MAX_NAME_LENGTH = 200;
+const UNNAMED = 'unnamed.ddd';
+
+export const sha256Of = (bytes) =>
+    createHash('sha256').update(bytes).digest('hex');
+
+const cardMismatch = () => new ApiError(403, 'card_mismatch');
+
+/** One printable line with no folders. A long name keeps its end, and so its extension. */
+const tidyName = (name = '') =>
+    name
+        .split(/[/\\]/)
+        .at(-1)
+        .slice(-MAX_NAME_LENGTH)
+        .replace(/[\p{Cc}\p{Cf}\p{Cs}]/gu, '')
+        .trim() || UNNAMED;
+
+/** Commits the original. Resolves to nothing if the company already has it. */
+function storeOriginal({ database }, row, bytes) {
+    return database
+        .with('added', (query) =>
+            query
+                .insertInto('files')
+                .values(row)
+                .onConflict((conflict) =>
+                    conflict.columns(['companyId', 'sha256']).doNothing(),
+                )
+                .returning('id'),
+        )
+        .insertInto('fileOriginals')
+        .columns(['fileId', 'bytes'])
+        .expression(sql`select id, ${bytes} from added`)
+        .returning('fileId')
+        .executeTakeFirst();
+}
+
+/** A driver may send no card but their own, and nothing of another is stored. */
+async function refuseOtherCard(context, sender, reading) {
+    if (reading.decoded?.kind !== 'card') return;
+    const { driverId } = await inTransaction(context, async (context) => {
+        await shareFleet(context, sender.companyId);
+        return matchOwner(context, sender, reading);
+    });
+    if (!driverId) throw cardMismatch();
+}
+
+/**
+ * The same card file again can still say two things: that a waiting file is
+ * the sender's, and that an unused card, whose bytes never change, was read anew.
+ */
+function repeatCard(context, sender, { id }, { reading, readAt }) {
+    return changeRecords(
+        context,
+        sender.companyId,
+        lockFleet,
+        async (context) => {
+            let file = await lockFile(context, id);
+            if (!file) throw notFound();
+
+            const driverId =
+                file.driverId ??
+                (await matchOwner(context, sender, reading)).driverId;
+            const downloadMoved =
+                Boolean(readAt) && isAfter(readAt, file.downloadedAt ?? 0);
+            if (downloadMoved || driverId !== file.driverId) {
+                const changes = {
+                    driverId,
+                    ...(downloadMoved && { readAt, correctedDownload: null }),
+                };
+                file = await refile(context, file, changes, reading.decoded);
+                await followCard(context, file);
+            }
+            return { file, repeat: true, downloadMoved };
+        },
+    );
+}
+
+async function answerRepeat(context, sender, row, read) {
+    let file = await context.database
+        .selectFrom('files')
+        .selectAll()
+        .where('companyId', '=', row.companyId)
+        .where('sha256', '=', row.sha256)
+        .executeTakeFirst();
+    if (file?.status === 'uploaded')
+        file = await settleStoredFile(context, file);
+    if (!file) return undefined;
+
+    const readAt = row.source === 'reader' ? row.readAt : null;
+    const isCard = file.status === 'parsed' && file.kind === 'card';
+    if (isCard && (readAt || (sender.driverId && !file.driverId))) {
+        return repeatCard(context, sender, file, { reading: read(), readAt });
+    }
+    return { file, repeat: true, downloadMoved: false };
+}
+
+async function answerNew(context, sender, fileId, reading) {
+    const file = await settleFile(context, sender, fileId, reading);
+    if (!file) throw notFound();
+
+    // A colleague claimed this card between the first check and now.
+    if (
+        sender.role === 'driver' &&
+        reading.decoded?.kind === 'card' &&
+        !file.driverId
+    ) {
+        await context.database
+            .deleteFrom('files')
+            .where('id', '=', fileId)
+            .where('driverId', 'is', null)
+            .execute();
+        throw cardMismatch();
+    }
+    return { file, repeat: false, downloadMoved: false };
+}
+
+/**
+ * The one way in, for the reader, the picker and remote sources alike. A sender
+ * is a signed-in caller, or `{ companyId, role: 'remote', remoteSourceId, name }`.
+ * Resolves to `{ file, repeat, downloadMoved }` once analysis and deadlines
+ * include the file. One that cannot be read is kept, with the status `failed`.
+ */
+export async function ingestFile(context, sender, upload) {
+    const { bytes, name, kind, source, readAt } = upload;
+    if (bytes.length > MAX_FILE_BYTES)
+        throw new ApiError(413, 'file_too_large');
+
+    const now = context.clock.now();
+    let reading;
+    const read = () => (reading ??= readBytes(context, bytes, now));
+    if (sender.role === 'driver')
+        await refuseOtherCard(context, sender, read());
+
+    const row = {
+        companyId: sender.companyId,
+        name: tidyName(name),
+        sha256: sha256Of(bytes),
+        sizeBytes: bytes.length,
+        kind,
+        source,
+        uploadedBy: sender.userId,
+        remoteSourceId: sender.remoteSourceId,
+        senderName: sender.name,
+        uploadedAt: now,
+        readAt: readAt ? clamp(readAt, { start: 0, end: now }) : null,
+    };
+    const stored = await storeOriginal(context, row, bytes);
+    if (stored) return answerNew(context, sender, stored.fileId, read());
+
+    // If the twin was deleted in the meantime, this is a new file after all.
+    return (
+        (await answerRepeat(context, sender, row, read)) ??
+        ingestFile(context, sender, upload)
+    );
+}

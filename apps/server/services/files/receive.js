@@ -1,0 +1,58 @@
+import { MAX_FILE_BYTES } from '@tachomira/contract';
+import { ApiError } from '../../errors.js';
+import { sha256Of } from './ingest.js';
+
+/** The parser cuts a file short at its limit, so that lies one byte past ours. */
+const LIMITS = {
+    fileSize: MAX_FILE_BYTES + 1,
+    files: 1,
+    fields: 20,
+    fieldSize: 1000,
+};
+
+async function readWhole(stream) {
+    const chunks = [];
+    let size = 0;
+    for await (const chunk of stream) {
+        size += chunk.length;
+        if (size > MAX_FILE_BYTES) throw new ApiError(413, 'file_too_large');
+        chunks.push(chunk);
+    }
+    return Buffer.concat(chunks);
+}
+
+async function readParts(request) {
+    const form = { fields: {} };
+    for await (const part of request.parts({ limits: LIMITS })) {
+        if (part.type === 'field') {
+            form.fields[part.fieldname] = part.value;
+        } else if (part.fieldname === 'file') {
+            form.name = part.filename;
+            form.bytes = await readWhole(part.file);
+        } else {
+            break;
+        }
+    }
+    if (!form.bytes) throw new ApiError(400, 'invalid_upload');
+    return form;
+}
+
+/** Reads a form with one part named `file`, as `{ bytes, name, fields }`. */
+export async function receiveMultipart(request) {
+    try {
+        return await readParts(request);
+    } catch (error) {
+        // Many clients read no answer until they have sent their whole body.
+        request.raw.unpipe().resume();
+        throw error instanceof ApiError
+            ? error
+            : new ApiError(400, 'invalid_upload');
+    }
+}
+
+/** Refuses bytes that are not what the sender hashed. */
+export function checkDigest(bytes, digest = '') {
+    if (digest.trim().toLowerCase() !== sha256Of(bytes)) {
+        throw new ApiError(400, 'checksum_mismatch');
+    }
+}

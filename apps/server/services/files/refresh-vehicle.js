@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+
+/**
+ * Updates what a locked vehicle's files say about it. A file with no days
+ * moves no download deadline. A typed serial number stays, and one that came
+ * from a file follows the newest, since tachographs get replaced.
+ */
+export async function refreshVehicle({ database }, vehicleId) {
+    await sql`
+        with held as (
+            select
+                max(downloaded_at) filter (where not isempty(recorded_days)) as downloaded_at,
+                max(period_end) as period_end,
+                max(last_calibration) as calibration,
+                range_agg(recorded_days) as days,
+                array_agg(tacho_serial order by downloaded_at desc nulls last, sha256)
+                    filter (where tacho_serial is not null) as serials
+            from files where vehicle_id = ${vehicleId}
+        )
+        update vehicles set
+            last_vu_download = held.downloaded_at,
+            recorded_until = held.period_end,
+            file_calibration = held.calibration,
+            missing_days = (
+                select coalesce(sum(upper(hole) - lower(hole)), 0)
+                from unnest(multirange(range_merge(held.days)) - held.days) as hole
+            ),
+            tacho_serial = case
+                when tacho_serial is null or tacho_serial = any(held.serials)
+                then held.serials[1] else tacho_serial end
+        from held where id = ${vehicleId}
+    `.execute(database);
+}
