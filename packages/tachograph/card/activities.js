@@ -30,8 +30,13 @@ function readDay({ start: dayStart, distanceKm, changes, isNewest }) {
 
     // Nothing says how long the newest day's last activity went on.
     const lastsUntil = isNewest ? dayStart : dayStart + DAY;
-    const walk = walkChanges(changes, dayStart, lastsUntil, addSpan);
-    return { start: dayStart, distanceKm, activities, ...walk };
+    const { lastChange, isDamaged } = walkChanges(
+        changes,
+        dayStart,
+        lastsUntil,
+        addSpan,
+    );
+    return { start: dayStart, distanceKm, activities, lastChange, isDamaged };
 }
 
 /** A date repeats after a clock was set back. The later record wins. */

@@ -32,9 +32,9 @@ function soundSize(bytes, at, limit) {
 }
 
 function readRecord(bytes, at, size, isNewest) {
-    const changes = [];
-    for (let next = at + HEADER_SIZE; next < at + size; next += CHANGE_SIZE) {
-        changes.push(readUint16(bytes, next));
+    const changes = new Array((size - HEADER_SIZE) / CHANGE_SIZE);
+    for (let n = 0; n < changes.length; n += 1) {
+        changes[n] = readUint16(bytes, at + HEADER_SIZE + n * CHANGE_SIZE);
     }
     const km = readUint16(bytes, at + 10);
     return {

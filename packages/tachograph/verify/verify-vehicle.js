@@ -7,8 +7,8 @@ import { PART, findPart } from '../vehicle/parts.js';
 import { followChain } from './chain.js';
 import { toVerdict } from './verdict.js';
 
-/** Naming more failed blocks than this would tell nobody anything new. */
-const MAX_FAILED_BLOCKS = 100;
+/** Enough to name every failed block of a three-month download. */
+const CHECKS_ONCE_INVALID = 100;
 
 function partBytes(block, type) {
     const part = findPart(block, type);
@@ -35,14 +35,21 @@ function describeBlock(block) {
     return { tag, name, date: toDate(readDayStart(block)) };
 }
 
+/** The largest go first, so that a file padded with forged data fails early. */
 function findFailedBlocks(blocks, signer) {
+    const sizeOf = ({ start, end }) => end - start;
+    const queue = blocks.toSorted((a, b) => sizeOf(b) - sizeOf(a));
+
     const failed = [];
-    for (const block of blocks.slice(0, signer.maxSignatures)) {
+    for (const [index, block] of queue
+        .slice(0, signer.maxSignatures)
+        .entries()) {
+        if (failed.length > 0 && index >= CHECKS_ONCE_INVALID) break;
         const signature = partBytes(block, PART.signature);
-        if (signer.hasSigned(signedBytes(block), signature)) continue;
-        if (failed.push(describeBlock(block)) === MAX_FAILED_BLOCKS) break;
+        if (!signer.hasSigned(signedBytes(block), signature))
+            failed.push(block);
     }
-    return failed;
+    return failed.sort((a, b) => a.start - b.start).map(describeBlock);
 }
 
 export function verifyVehicle(bytes, roots) {
