@@ -9,6 +9,7 @@ export const SCREENS = [
     { name: 'Register', path: 'register', title: 'auth.register.title', access: 'visitor', load: () => import('../components/auth/register-screen') },
     { name: 'ResetPassword', path: 'reset-password', title: 'auth.reset.title', access: 'visitor', load: () => import('../components/auth/reset-password-screen') },
     { name: 'Onboarding', path: 'welcome', title: 'auth.onboarding.title', access: 'newcomer', load: () => import('../components/onboarding/onboarding-screen') },
+    { name: 'Home', path: '', title: 'common.tabs.home', load: () => import('../components/home/home-screen') },
     { name: 'Analysis', path: 'analysis', title: 'analysis.title', load: () => import('../components/analysis/analysis-screen') },
     { name: 'ReadCard', path: 'read-card', title: 'reader.title', load: () => import('../components/read-card/read-card-screen') },
     { name: 'Files', path: 'files', title: 'common.tabs.files', load: () => import('../components/files/files-screen') },
