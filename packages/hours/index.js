@@ -27,6 +27,7 @@ export { LIMITS } from './limits.js';
 export { compareSources, mergeActivities } from './merge.js';
 export { roadsideCheck } from './roadside.js';
 export * from './rule-table.js';
+export { isInEuTable } from './severity.js';
 export {
     DAY,
     HOUR,

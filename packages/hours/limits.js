@@ -31,6 +31,9 @@ export const LIMITS = {
     twoWeeklyRests: 4140,
     betweenWeeklyRests: 8640,
 
+    // Article 9(1)
+    ferryInterruptions: 60,
+
     // Directive 2002/15, Articles 4, 5 and 7
     continuousWork: 360,
     weeklyWork: 3600,

@@ -1,7 +1,5 @@
 import { byStart, joinActivities, knownActivities } from './activities.js';
-import { clip, spansAround, touching } from './spans.js';
-
-const ALL_TIME = { start: -Infinity, end: Infinity };
+import { ALL_TIME, clip, spansAround, touching } from './spans.js';
 
 const compareText = (a, b) => Number(a > b) - Number(a < b);
 

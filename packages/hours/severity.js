@@ -24,6 +24,8 @@ const SEVERITY_OF_EU_CATEGORY = {
     MSI: 'very_serious',
 };
 
+export const isInEuTable = (ruleCode) => ruleCode in EU_THRESHOLDS;
+
 function euCategoryOf({ ruleCode, measuredMinutes, limitMinutes }) {
     const thresholds = EU_THRESHOLDS[ruleCode]?.[limitMinutes];
     if (!thresholds) return null;

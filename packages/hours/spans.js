@@ -51,3 +51,10 @@ export function spansBetween(spans) {
 /** What is left of a span once sorted, separate parts of it are taken out. */
 export const spansAround = (parts, { start, end }) =>
     spansBetween([{ end: start }, ...parts, { start: end }]);
+
+// Whole numbers, not Infinity: one fraction or infinity in a span makes V8 box
+// the times of every span, which halves the speed of the rules.
+export const NEVER = 1_000_000_000;
+export const ALL_TIME = { start: -NEVER, end: NEVER };
+
+export const allTimeUntil = (end) => ({ start: ALL_TIME.start, end });

@@ -1,7 +1,7 @@
 import { toDate, toMinutes, WEEK, weekStart } from './time.js';
 
-const MAX_CACHED_ZONES = 64;
-const MAX_CACHED_WEEKS = 2048;
+const MAX_CACHED_ZONES = 32;
+const MAX_CACHED_WEEKS = 8192;
 
 // Plain numeric fields only: Hermes has these built in, whereas asking Intl
 // for the offset itself, as date libraries do, takes a polyfill there.

@@ -96,8 +96,11 @@ function outdoes(a, b) {
 
 /** Adds a history to its rivals, and keeps only those that none outdoes. */
 export function keepIfUseful(rivals, history) {
-    if (rivals.some((rival) => outdoes(rival, history))) return rivals;
-    const kept = rivals.filter((rival) => !outdoes(history, rival));
-    kept.push(history);
-    return kept;
+    for (const rival of rivals) {
+        if (outdoes(rival, history)) return;
+    }
+    for (let index = rivals.length - 1; index >= 0; index -= 1) {
+        if (outdoes(history, rivals[index])) rivals.splice(index, 1);
+    }
+    rivals.push(history);
 }

@@ -5,6 +5,8 @@ import { debtFor } from '../rules/weekly-rest-compensation.js';
 import { isRegular } from '../rules/weekly-rest-two-weeks.js';
 import { WEEK } from '../time.js';
 
+const NONE = [];
+
 const reading = (rest, counts, spare = 0) => ({
     counts,
     spare,
@@ -22,8 +24,13 @@ const count = (week, minutes, ofTwoReduced = null) => ({
 });
 
 /** A daily rest, or a weekly rest taken as an extra: it owes nothing. */
-export const uncountedReading = (rest, minutes) =>
-    reading(rest, [], minutes - LIMITS.reducedDailyRest);
+export const uncountedReading = (minutes) => ({
+    counts: NONE,
+    spare: minutes - LIMITS.reducedDailyRest,
+    regular: false,
+    derogates: false,
+    debts: NONE,
+});
 
 function reducedReadings(rest, minutes, weeks, twoReducedFrom) {
     const counts = [];

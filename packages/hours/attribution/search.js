@@ -25,10 +25,9 @@ import {
 import { countedReadings, uncountedReading } from './readings.js';
 
 function groupFor(groups, progress) {
-    let group = groups.find((other) =>
-        other.progress.every((value, index) => value === progress[index]),
-    );
-    if (!group) groups.push((group = { progress, histories: [] }));
+    const key = progress.reduce((sum, value) => sum * (ENOUGH + 1) + value, 0);
+    let group = groups.find((other) => other.key === key);
+    if (!group) groups.push((group = { key, progress, histories: [] }));
     return group;
 }
 
@@ -38,12 +37,12 @@ function judgePairs(groups, pairs, timeline) {
     const verdicts = pairs.map((pair) => pairFindings(pair, timeline));
     const next = [];
     for (const { progress, histories } of groups) {
-        const findings = verdicts.flatMap((findingAt, index) =>
-            progress[index] === ENOUGH ? [] : findingAt(progress[index]),
-        );
+        const findings = verdicts
+            .map((findingAt, index) => findingAt(progress[index] ?? NOTHING))
+            .filter(Boolean);
         const group = groupFor(next, progress.slice(pairs.length));
         for (const { debts, derogations, cost } of histories) {
-            group.histories = keepIfUseful(group.histories, {
+            keepIfUseful(group.histories, {
                 debts,
                 derogations,
                 cost: findings.reduce(charge, cost),
@@ -53,29 +52,37 @@ function judgePairs(groups, pairs, timeline) {
     return next;
 }
 
-const progressAfter = (progress, pairs, { counts }) =>
-    pairs.map((pair, index) =>
-        counts.reduce(
-            (value, count) =>
-                holds(pair, count.week) ? advance(value, pair, count) : value,
-            progress[index] ?? NOTHING,
-        ),
-    );
+function progressAfter(progress, pairs, { counts }) {
+    const after = [];
+    for (const pair of pairs) {
+        let value =
+            after.length < progress.length ? progress[after.length] : NOTHING;
+        for (const count of counts) {
+            if (holds(pair, count.week)) value = advance(value, pair, count);
+        }
+        after.push(value);
+    }
+    return after;
+}
 
 const canPay = ({ debts }, { spare }) =>
     debts.some(({ minutes }) => minutes <= spare);
 
-function historiesAfter(history, rest, reading) {
+/** Adds to the group whatever can become of the history under this reading. */
+function extend(group, history, rest, reading) {
     const isLost = ({ deadline, direct }) =>
         deadline <= rest.start || (direct && reading.regular);
     const ways = canPay(history, reading)
         ? waysToPay(history.debts, rest.start, reading)
         : [history.debts];
     const derogations = history.derogations + Number(reading.derogates);
-    return ways.map((left) => {
+    for (const left of ways) {
         const debts = reading.debts.length ? [...left, ...reading.debts] : left;
-        return defaultOn({ debts, derogations, cost: history.cost }, isLost);
-    });
+        keepIfUseful(
+            group.histories,
+            defaultOn({ debts, derogations, cost: history.cost }, isLost),
+        );
+    }
 }
 
 /** Branches on each reading of a weekly rest, which touches `pairs`. */
@@ -88,10 +95,7 @@ function takeWeeklyRest(groups, rest, readings, pairs) {
                 progressAfter(progress, pairs, reading),
             );
             for (const history of histories) {
-                group.histories = historiesAfter(history, rest, reading).reduce(
-                    keepIfUseful,
-                    group.histories,
-                );
+                extend(group, history, rest, reading);
             }
         }
     }
@@ -100,12 +104,12 @@ function takeWeeklyRest(groups, rest, readings, pairs) {
 
 /** A daily rest counts in no week, so it matters only where it can pay. */
 function takeDailyRest(groups, rest) {
-    const reading = uncountedReading(rest, rest.minutes);
+    const reading = uncountedReading(rest.minutes);
     for (const group of groups) {
         if (!group.histories.some((one) => canPay(one, reading))) continue;
-        group.histories = group.histories
-            .flatMap((history) => historiesAfter(history, rest, reading))
-            .reduce(keepIfUseful, []);
+        for (const history of group.histories.splice(0)) {
+            extend(group, history, rest, reading);
+        }
     }
 }
 
@@ -128,7 +132,7 @@ export function attributeRests(
     );
 
     function readingsOf(rest, open) {
-        const minutes = countableMinutes(rest, timeline);
+        const minutes = countableMinutes(rest);
         const weeks = weeksTouching(rest).filter(
             (week) =>
                 rest === mustCount || open.some((pair) => holds(pair, week)),
@@ -141,7 +145,7 @@ export function attributeRests(
         }
         return rest === mustCount
             ? readings
-            : [uncountedReading(rest, minutes), ...readings];
+            : [uncountedReading(minutes), ...readings];
     }
 
     const weeklyRests = new Set(timeline.weeklyRests);

@@ -83,7 +83,7 @@ function missingRest(parts, window, missing) {
 
 export function explainDailyRest(finding, timeline) {
     const window = finding.stretch;
-    const parts = countedParts(bestRestIn(timeline.rests, window), window);
+    const parts = countedParts(bestRestIn(timeline, window), window);
     const otherRests = touching(timeline.rests, window)
         .flatMap(piecesOf)
         .filter((piece) => overlap(piece, window) >= SHORTEST_LISTED_REST)

@@ -3,6 +3,7 @@ import { LIMITS } from '../limits.js';
 import { RULES } from '../rule-table.js';
 import { touching } from '../spans.js';
 import { WEEK } from '../time.js';
+import { isWeeklyRest } from '../timeline/rests.js';
 import { buildTimeline, readRecord } from '../timeline/timeline.js';
 import { explainDailyRest } from './daily-rest.js';
 import { activitiesIn } from './periods.js';
@@ -39,19 +40,17 @@ const EXPLAINERS = {
     night_work: explainNightWork,
 };
 
-const isAbout = (topic, { ruleCode }) => RULES[ruleCode].topic === topic;
-
 const NOTE_APPLIES = {
     no_extension_left: ({ ruleCode, limitMinutes }) =>
         ruleCode === 'daily_driving' && limitMinutes === LIMITS.dailyDriving,
     no_reduction_left: ({ ruleCode, limitMinutes }) =>
         ruleCode === 'daily_rest' && limitMinutes === LIMITS.dailyRest,
     crew_window: ({ ruleCode }) => ruleCode === 'daily_rest_crew',
-    ferry_bunk_assumed: (finding, { joinedRests }) =>
-        isAbout('weekly_rest', finding) &&
-        touching(joinedRests, finding.stretch).length > 0,
-    ferry_not_joined: (finding, { ferry }) =>
-        isAbout('daily_rest', finding) && ferry.anyIn(finding.stretch),
+    ferry_bunk_assumed: ({ stretch }, { joinedRests }) =>
+        touching(joinedRests, stretch).some(isWeeklyRest),
+    ferry_not_joined: ({ ruleCode, stretch }, { rests }) =>
+        RULES[ruleCode].topic === 'daily_rest' &&
+        touching(rests, stretch).some(({ ferryMinutes }) => ferryMinutes > 0),
     gaps_assumed_rest: ({ confirmed, stretch }, timeline) =>
         confirmed &&
         activitiesIn(timeline, stretch).some(({ type }) => type === 'unknown'),

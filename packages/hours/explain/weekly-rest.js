@@ -1,8 +1,11 @@
 import { byStart } from '../activities.js';
-import { LIMITS } from '../limits.js';
-import { countableMinutes, isRegular } from '../rules/weekly-rest-two-weeks.js';
+import {
+    closestRest,
+    countableMinutes,
+    isRegular,
+} from '../rules/weekly-rest-two-weeks.js';
 import { clip, lengthOf, spansAround, touching } from '../spans.js';
-import { restInside } from '../timeline/rests.js';
+import { isWeeklyRest, restInside } from '../timeline/rests.js';
 import { isManualIn, period } from './periods.js';
 
 /** A row for the part of a rest that lies inside the data. */
@@ -65,19 +68,16 @@ export function explainWeeklyRestShort(finding, timeline) {
 }
 
 export function explainTwoWeeks(finding, timeline) {
-    const { stretch, measuredMinutes, limitMinutes } = finding;
-    const minutesOf = (rest) => countableMinutes(rest, timeline);
-    const rests = recordedIn(timeline.rests, stretch, timeline);
-    const longest = rests.findLast(
-        (rest) => minutesOf(rest) === measuredMinutes,
-    );
-    const weekly = rests.filter(
-        ({ minutes }) => minutes >= LIMITS.reducedWeeklyRest,
+    const { stretch, limitMinutes } = finding;
+    const longest = closestRest(timeline, stretch, limitMinutes).rest;
+    const weekly = recordedIn(timeline.rests, stretch, timeline).filter(
+        isWeeklyRest,
     );
     // Of the regular rests, one that no other week can claim is the one counted.
     const [regular] = weekly
         .filter(
-            (rest) => isRegular(minutesOf(rest)) && !isRegular(limitMinutes),
+            (rest) =>
+                isRegular(countableMinutes(rest)) && !isRegular(limitMinutes),
         )
         .sort(
             (a, b) =>
@@ -87,7 +87,7 @@ export function explainTwoWeeks(finding, timeline) {
 
     return explainShortRest(finding, timeline, longest, weekly, (rest) => {
         if (rest === regular) return 'regular_weekly_rest';
-        return minutesOf(rest) < limitMinutes
+        return countableMinutes(rest) < limitMinutes
             ? 'not_longest_rest'
             : 'counted_for_other_week';
     });
@@ -99,12 +99,11 @@ export function explainCompensation(finding, timeline) {
         finding.stretch,
         timeline,
     );
-    const isWeekly = ({ minutes }) => minutes >= LIMITS.reducedWeeklyRest;
     const [longestDaily] = later
-        .filter((rest) => !isWeekly(rest))
+        .filter((rest) => !isWeeklyRest(rest))
         .sort((a, b) => b.minutes - a.minutes);
     const candidates = later.filter(
-        (rest) => isWeekly(rest) || rest === longestDaily,
+        (rest) => isWeeklyRest(rest) || rest === longestDaily,
     );
     return explainShortRest(
         finding,

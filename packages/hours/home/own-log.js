@@ -5,11 +5,12 @@ import {
     recordedUntil,
 } from '../activities.js';
 import { layerActivities } from '../merge.js';
+import { ALL_TIME, allTimeUntil } from '../spans.js';
 
 const ownLayer = (entries, now) => ({
     activities: clipActivities(
         entries.map(({ type, start, end }) => plainActivity(type, start, end)),
-        { start: -Infinity, end: now },
+        allTimeUntil(now),
     ),
     fields: { own: true },
 });
@@ -20,7 +21,7 @@ const ownLayer = (entries, now) => ({
  * ends after it. An answer about a gap is `{ type, start, end }`; the last wins.
  */
 export function applyOwnLog(activities, entries, now) {
-    const lastRecord = recordedUntil(activities) ?? -Infinity;
+    const lastRecord = recordedUntil(activities) ?? ALL_TIME.start;
     const taps = entries
         .filter(({ start, end }) => end == null && start >= lastRecord)
         .sort(byStart)

@@ -2,14 +2,15 @@
 import { clipActivities } from '../activities.js';
 import { LIMITS } from '../limits.js';
 import { followBreaks } from '../rules/continuous-driving.js';
+import { allTimeUntil, NEVER } from '../spans.js';
 import { WEEK, weekStart } from '../time.js';
 import { isBreak } from '../timeline/rests.js';
 import { runningTimeline } from '../timeline/timeline.js';
 import { nextRests } from './rests-due.js';
 
 const NOTHING_DUE = {
-    dailyRest: { startBy: Infinity, minutes: LIMITS.reducedDailyRest },
-    weeklyRest: { startBy: Infinity, minutes: LIMITS.reducedWeeklyRest },
+    dailyRest: { startBy: NEVER, minutes: LIMITS.reducedDailyRest },
+    weeklyRest: { startBy: NEVER, minutes: LIMITS.reducedWeeklyRest },
 };
 
 /** Where the closing run of activities that pass the test began. */
@@ -22,10 +23,15 @@ export function startOfLastRun(known, belongs) {
     return start;
 }
 
+/** It has no length during a co-driver's availability, which is only a break. */
+function runningRest({ known, rests, end }) {
+    if (rests.at(-1).end === end) return rests.at(-1);
+    const start = startOfLastRun(known, ({ type }) => type === 'rest');
+    return { start, minutes: end - start };
+}
+
 function restsDueAt(minute, { known }, options) {
-    const before = runningTimeline(
-        clipActivities(known, { start: -Infinity, end: minute }),
-    );
+    const before = runningTimeline(clipActivities(known, allTimeUntil(minute)));
     return before ? nextRests(before, options) : NOTHING_DUE;
 }
 
@@ -43,16 +49,14 @@ function restGoals(kind, regular, shortest, done, until) {
 }
 
 export function currentPause(timeline, left, now, options) {
-    const { known, breaks, rests, end } = timeline;
+    const { known, breaks, end } = timeline;
     const start = startOfLastRun(known, isBreak);
     if (start === end) return null;
 
     const { needed } = followBreaks(breaks.filter((one) => one.end <= start));
     const breakGoal = goal('break', needed, end - start, end);
 
-    // A co-driver's availability is a break, but no rest.
-    const rest =
-        rests.at(-1).end === end ? rests.at(-1) : { start: end, minutes: 0 };
+    const rest = runningRest(timeline);
     const rested = rest.minutes - Math.max(0, timeline.start - rest.start);
     const { dailyRest, weeklyRest } = restsDueAt(rest.start, timeline, options);
     const daily = restGoals(

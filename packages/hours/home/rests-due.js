@@ -2,7 +2,7 @@ import { attributeRests } from '../attribution/search.js';
 import { LIMITS } from '../limits.js';
 import { dailyRestNeeded, isFirstPart, restDays } from '../rules/daily-rest.js';
 import { countableMinutes, isRegular } from '../rules/weekly-rest-two-weeks.js';
-import { clip, touching } from '../spans.js';
+import { clip, NEVER, touching } from '../spans.js';
 import { restInside } from '../timeline/rests.js';
 
 export const NO_RESTS_DUE = {
@@ -47,15 +47,14 @@ function nextDailyRest(timeline) {
     };
 }
 
-const isRegularRest = (rest, timeline) =>
-    isRegular(countableMinutes(rest, timeline));
+const isRegularRest = (rest) => isRegular(countableMinutes(rest));
 
 /** A reduced rest may follow a regular one, or abroad a reduced one after two. */
 function nextWeeklyRest(timeline, { internationalGoods }) {
     const [last, ...before] = timeline.weeklyRests.slice(-3).reverse();
-    const regular = (rest) => isRegularRest(rest, timeline);
     const mayReduce =
-        regular(last) || (internationalGoods && before.every(regular));
+        isRegularRest(last) ||
+        (internationalGoods && before.every(isRegularRest));
     return {
         startBy: last.end + LIMITS.betweenWeeklyRests,
         minutes: mayReduce ? LIMITS.reducedWeeklyRest : LIMITS.weeklyRest,
@@ -71,21 +70,21 @@ export const nextRests = (timeline, options) => ({
 /** The latest daily rest, without the rest imagined before the data. */
 function lastDailyRest(timeline) {
     const rest = timeline.dailyRests.at(-1);
-    const minutes = restInside(rest, timeline);
+    const minutes = restInside(rest);
     if (minutes < LIMITS.reducedDailyRest) return null;
-    const { start, end } = clip(rest, timeline);
+    const { start, end } = clip(rest);
     return { start, end, minutes };
 }
 
 /** It is too early to know that the latest reduced rest was only an extra. */
 function compensationOwed(timeline, { internationalGoods }) {
     const mustCount = timeline.weeklyRests.findLast(
-        (rest) => !isRegularRest(rest, timeline),
+        (rest) => !isRegularRest(rest),
     );
     const { debts } = attributeRests(timeline, {
         internationalGoods,
         mustCount,
-        debtsDueBy: Infinity,
+        debtsDueBy: NEVER,
     });
     return debts.map(({ minutes, deadline }) => ({
         minutes,

@@ -2,14 +2,19 @@
 // rest, or 3 and then 9, or 9 up to three times between weekly rests. A crew
 // needs 9 hours within 30.
 import { LIMITS } from '../limits.js';
-import { holds, indexAfter, overlap, touching } from '../spans.js';
-import { restInside } from '../timeline/rests.js';
+import { holds, indexAfter, NEVER, overlap, touching } from '../spans.js';
+import {
+    BRIEF_REST,
+    isDailyRest,
+    restInside,
+    withBriefRests,
+} from '../timeline/rests.js';
 
 /** Article 4(o): the second driver may be missing for the first hour. */
 const CREW_GRACE = 60;
 
 /** Stands for the next daily rest while the day is still running. */
-const NOT_YET = { start: Infinity, end: Infinity, minutes: Infinity };
+const NOT_YET = { start: NEVER, end: NEVER, minutes: NEVER };
 
 function isMultiManned({ crew, driving, soloDriving }, anchor, nextRest) {
     const end = Math.min(nextRest.start, anchor + LIMITS.crewRestWindow);
@@ -25,20 +30,31 @@ function creditFor(rest, window, split) {
     return Math.max(...rest.pieces.map((piece) => overlap(piece, window)));
 }
 
+function bestOf(rests, window) {
+    const best = { rest: null, got: 0, split: false };
+    let split = false;
+    for (const rest of rests) {
+        const got = creditFor(rest, window, split);
+        if (got > 0 && got >= best.got) {
+            best.rest = rest;
+            best.got = got;
+            best.split = split;
+        }
+        if (isDailyRest(rest)) break;
+        split ||= isFirstPart(rest, window);
+    }
+    return best;
+}
+
 /**
  * Up to the first daily rest, the rest with the most minutes (`got`) inside the
  * window. The day is `split` if a first part of three hours came before it.
  */
-export function bestRestIn(rests, window) {
-    let best = { rest: null, got: 0, split: false };
-    let split = false;
-    for (const rest of touching(rests, window)) {
-        const got = creditFor(rest, window, split);
-        if (got > 0 && got >= best.got) best = { rest, got, split };
-        if (rest.minutes >= LIMITS.reducedDailyRest) break;
-        split ||= isFirstPart(rest, window);
-    }
-    return best;
+export function bestRestIn(timeline, window) {
+    const best = bestOf(touching(timeline.rests, window), window);
+    if (best.got >= BRIEF_REST) return best;
+    const inside = (rest) => overlap(rest, window);
+    return bestOf(withBriefRests(timeline, window, inside), window);
 }
 
 export const isFirstPart = (rest, window) =>
@@ -99,7 +115,7 @@ export function restDays(timeline) {
         if (taken > weeklyRestsTaken) used = 0;
         weeklyRestsTaken = taken;
 
-        const { rest, got, split } = bestRestIn(rests, window);
+        const { rest, got, split } = bestRestIn(timeline, window);
         const spends = got < LIMITS.dailyRest && !split && !crew;
         days.push({ window, nextRest, rest, got, split, crew, used, spends });
         if (spends) used += 1;
@@ -121,10 +137,7 @@ export const dailyRest = (timeline) =>
         .filter((day) => droveUnrested(day, timeline.driving))
         .map((day) => ({
             ruleCode: day.crew ? 'daily_rest_crew' : 'daily_rest',
-            occurredAt: Math.max(
-                day.window.start,
-                day.rest?.start ?? -Infinity,
-            ),
+            occurredAt: Math.max(day.window.start, day.rest?.start ?? -NEVER),
             measuredMinutes: day.got,
             limitMinutes: dailyRestNeeded(day),
             stretch: day.window,

@@ -12,8 +12,8 @@ const REGULAR_NEEDED = 2;
 const WEEKS_BEFORE_PAIR = [0, 1, 2];
 
 /** A long rest can stand for one in each week that it touches. */
-function restsHeld(rest, span, timeline) {
-    const minutes = countableMinutes(rest, timeline);
+function restsHeld(rest, span) {
+    const minutes = countableMinutes(rest);
     const weeks = weeksTouching(clip(rest, span)).length;
     const regular = Math.floor(minutes / LIMITS.weeklyRest);
     const all = Math.max(regular, minutes >= LIMITS.twoWeeklyRests ? 2 : 1);
@@ -22,7 +22,7 @@ function restsHeld(rest, span, timeline) {
 
 function holdsEnoughRests(span, timeline) {
     const held = touching(timeline.weeklyRests, span).map((rest) =>
-        restsHeld(rest, span, timeline),
+        restsHeld(rest, span),
     );
     const count = (kind) => held.reduce((sum, rests) => sum + rests[kind], 0);
     return count('all') >= RESTS_NEEDED && count('regular') >= REGULAR_NEEDED;

@@ -1,7 +1,8 @@
 // Article 8(6): any two adjacent weeks hold two weekly rests, one of them regular.
 import { LIMITS } from '../limits.js';
-import { touching } from '../spans.js';
+import { lengthOf, touching } from '../spans.js';
 import { WEEK, weekSpan, weeksTouching } from '../time.js';
+import { BRIEF_REST, withBriefRests } from '../timeline/rests.js';
 
 /** Article 9(1): our stand-in for a crossing scheduled to last 8 hours. */
 const LONG_CROSSING = 480;
@@ -16,11 +17,11 @@ export const ENOUGH = 4;
 export const isRegular = (minutes) => minutes >= LIMITS.weeklyRest;
 
 /** A rest's length, but just short of regular if a short crossing broke it. */
-export function countableMinutes(rest, { ferry }) {
+export function countableMinutes(rest) {
     const mayBeRegular =
         !rest.pieces ||
         rest.pieces.some(({ minutes }) => isRegular(minutes)) ||
-        ferry.countIn(rest) >= LONG_CROSSING;
+        rest.ferryMinutes >= LONG_CROSSING;
     return mayBeRegular
         ? rest.minutes
         : Math.min(rest.minutes, LIMITS.weeklyRest - 1);
@@ -49,23 +50,38 @@ export function advance(progress, pair, { week, minutes, ofTwoReduced }) {
         : ONLY_REDUCED;
 }
 
-/** The finding for a pair that ends with each progress short of enough. */
+function longestUnder(limit, rests) {
+    let longest = { rest: null, minutes: 0 };
+    for (const rest of rests) {
+        const minutes = countableMinutes(rest);
+        if (minutes > longest.minutes && minutes < limit)
+            longest = { rest, minutes };
+    }
+    return longest;
+}
+
+/** The rest touching the two weeks that came closest to the limit. */
+export function closestRest(timeline, pair, limit) {
+    const longest = longestUnder(limit, touching(timeline.rests, pair));
+    if (longest.minutes >= BRIEF_REST) return longest;
+    return longestUnder(limit, withBriefRests(timeline, pair, lengthOf));
+}
+
+/** Gives the pair's finding, or null, for whatever progress it ends with. */
 export function pairFindings(pair, timeline) {
-    const lengths = touching(timeline.rests, pair).map((rest) =>
-        countableMinutes(rest, timeline),
-    );
     const missing = (limitMinutes) => ({
         ruleCode: 'weekly_rest_two_weeks',
         occurredAt: pair.end - 1,
-        measuredMinutes: lengths.reduce(
-            (most, minutes) =>
-                minutes > most && minutes < limitMinutes ? minutes : most,
-            0,
-        ),
+        measuredMinutes: closestRest(timeline, pair, limitMinutes).minutes,
         limitMinutes,
         stretch: pair,
     });
-    const noRegular = missing(LIMITS.weeklyRest);
-    const noSecond = missing(LIMITS.reducedWeeklyRest);
-    return (progress) => (progress === ONE_REGULAR ? noSecond : noRegular);
+    let noRegular;
+    let noSecond;
+    return (progress) => {
+        if (progress === ENOUGH) return null;
+        return progress === ONE_REGULAR
+            ? (noSecond ??= missing(LIMITS.reducedWeeklyRest))
+            : (noRegular ??= missing(LIMITS.weeklyRest));
+    };
 }

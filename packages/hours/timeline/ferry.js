@@ -4,11 +4,8 @@ import { LIMITS } from '../limits.js';
 import { lengthOf } from '../spans.js';
 import { isDailyRest, piecesOf } from './rests.js';
 
-const MAX_INTERRUPTED_MINUTES = 60;
 const MAX_INTERRUPTIONS = 2;
 const PIECE_COUNTS = [1, 2, 3];
-/** A shorter rest off the ferry is a stop in the boarding queue. */
-const SHORTEST_PIECE = 15;
 
 const SECOND_PART_WITHIN = LIMITS.restWindow - LIMITS.reducedDailyRest;
 const CREW_SECOND_PART_WITHIN = LIMITS.crewRestWindow - LIMITS.reducedDailyRest;
@@ -17,25 +14,28 @@ const interruptionsOf = (rest) => piecesOf(rest).length - 1;
 const interruptedFor = (rest) => lengthOf(rest) - rest.minutes;
 
 /** The chain if it is lawful and lasts `minimum`, else null. One piece will do. */
-function chainAt(pieces, first, count, minimum, ferry) {
+function chainAt(pieces, first, count, minimum) {
     if (first + count > pieces.length) return null;
     let minutes = 0;
+    let ferryMinutes = 0;
     for (let index = first; index < first + count; index += 1) {
         minutes += pieces[index].minutes;
+        ferryMinutes += pieces[index].ferryMinutes;
     }
     if (minutes < minimum) return null;
     if (count === 1) return { first, count, rest: pieces[first] };
+    if (ferryMinutes === 0) return null;
 
     const rest = {
         start: pieces[first].start,
         end: pieces[first + count - 1].end,
         minutes,
-        pieces: pieces.slice(first, first + count).flatMap(piecesOf),
+        ferryMinutes,
+        pieces: [].concat(...pieces.slice(first, first + count).map(piecesOf)),
     };
     const isLawful =
         interruptionsOf(rest) <= MAX_INTERRUPTIONS &&
-        interruptedFor(rest) <= MAX_INTERRUPTED_MINUTES &&
-        ferry.anyIn(rest);
+        interruptedFor(rest) <= LIMITS.ferryInterruptions;
     return isLawful ? { first, count, rest } : null;
 }
 
@@ -61,25 +61,21 @@ const byPrecedence = (a, b) =>
     weeklyLength(b) - weeklyLength(a) || a.first - b.first || b.count - a.count;
 
 /** Chains that make a regular daily rest, or more, by themselves. */
-function wholeRestChains(pieces, { ferry }) {
+function wholeRestChains(pieces) {
     const candidates = [];
     for (let first = 0; first < pieces.length; first += 1) {
         for (let count = 2; count <= MAX_INTERRUPTIONS + 1; count += 1) {
-            const chain = chainAt(
-                pieces,
-                first,
-                count,
-                LIMITS.dailyRest,
-                ferry,
-            );
+            const chain = chainAt(pieces, first, count, LIMITS.dailyRest);
             if (chain) candidates.push(chain);
         }
     }
-    const taken = new Set();
+    const taken = new Uint8Array(pieces.length);
     const chains = [];
     for (const chain of candidates.sort(byPrecedence)) {
-        if (chain.rest.pieces.some((piece) => taken.has(piece))) continue;
-        chain.rest.pieces.forEach((piece) => taken.add(piece));
+        // A chain is too short to hold another between its two ends.
+        const last = chain.first + chain.count - 1;
+        if (taken[chain.first] || taken[last]) continue;
+        taken.fill(1, chain.first, last + 1);
         chains.push(chain);
     }
     return chains.sort((a, b) => a.first - b.first);
@@ -87,19 +83,13 @@ function wholeRestChains(pieces, { ferry }) {
 
 const shareAllowance = (a, b) =>
     interruptionsOf(a) + interruptionsOf(b) <= MAX_INTERRUPTIONS &&
-    interruptedFor(a) + interruptedFor(b) <= MAX_INTERRUPTED_MINUTES;
+    interruptedFor(a) + interruptedFor(b) <= LIMITS.ferryInterruptions;
 
-function findFirstPart(pieces, from, second, ferry) {
+function findFirstPart(pieces, from, second) {
     for (let first = from; first < second.first; first += 1) {
         for (const count of PIECE_COUNTS) {
             if (first + count > second.first) break;
-            const part = chainAt(
-                pieces,
-                first,
-                count,
-                LIMITS.firstRestPart,
-                ferry,
-            );
+            const part = chainAt(pieces, first, count, LIMITS.firstRestPart);
             if (part && shareAllowance(part.rest, second.rest)) return part;
         }
     }
@@ -107,31 +97,25 @@ function findFirstPart(pieces, from, second, ferry) {
 }
 
 /** Both parts of a split rest after piece `last`, the second from `index`. */
-function findSplit(pieces, last, index, { ferry, crew }) {
+function findSplit(pieces, last, index, crew) {
     const waited = { start: pieces[last].end, end: pieces[index].start };
     if (lengthOf(waited) > CREW_SECOND_PART_WITHIN) return null;
     for (const count of PIECE_COUNTS) {
-        const second = chainAt(
-            pieces,
-            index,
-            count,
-            LIMITS.reducedDailyRest,
-            ferry,
-        );
+        const second = chainAt(pieces, index, count, LIMITS.reducedDailyRest);
         if (!second) continue;
         if (lengthOf(waited) > SECOND_PART_WITHIN && !crew.anyIn(waited)) break;
-        const first = findFirstPart(pieces, last + 1, second, ferry);
+        const first = findFirstPart(pieces, last + 1, second);
         if (first) return [first, second];
     }
     return null;
 }
 
 /** Chains that complete a split daily rest of three hours and nine. */
-function splitRestChains(pieces, sets) {
+function splitRestChains(pieces, crew) {
     const chains = [];
     let last = 0;
     for (let index = 1; index < pieces.length; index += 1) {
-        const split = findSplit(pieces, last, index, sets);
+        const split = findSplit(pieces, last, index, crew);
         if (split) {
             chains.push(...split);
             index += split[1].count - 1;
@@ -141,13 +125,12 @@ function splitRestChains(pieces, sets) {
     return chains;
 }
 
-/** `sets` holds the minutes of rest with `ferry`, and all those with `crew`. */
-export function joinFerryRests(rests, sets) {
-    if (sets.ferry.isEmpty) return rests;
-    const pieces = rests.filter(
-        (rest) => rest.minutes >= SHORTEST_PIECE || sets.ferry.anyIn(rest),
-    );
-    const whole = wholeRestChains(pieces, sets);
-    const parts = splitRestChains(withChains(pieces, whole), sets);
-    return withChains(withChains(rests, whole), parts);
+/**
+ * `crew` is the set of minutes with a second driver aboard. A brief stop in the
+ * boarding queue is not among `rests`, and so is part of the interruption.
+ */
+export function joinFerryRests(rests, crew) {
+    if (!rests.some(({ ferryMinutes }) => ferryMinutes > 0)) return rests;
+    const joined = withChains(rests, wholeRestChains(rests));
+    return withChains(joined, splitRestChains(joined, crew));
 }

@@ -1,7 +1,9 @@
-/** How many of the sorted numbers are at most `value`. */
-function countUpTo(numbers, value) {
+import { NEVER } from '../spans.js';
+
+/** How many of the first `size` sorted numbers are at most `value`. */
+function countUpTo(numbers, size, value) {
     let low = 0;
-    let high = numbers.length;
+    let high = size;
     while (low < high) {
         const middle = (low + high) >>> 1;
         if (numbers[middle] > value) high = middle;
@@ -11,36 +13,33 @@ function countUpTo(numbers, value) {
 }
 
 /**
- * The minutes of one kind, such as all driving. It keeps running totals, so a
- * rule can ask about any span without walking the activities again.
+ * The minutes of one kind, such as all driving, kept as runs with running totals
+ * so that a rule can ask about any span without walking the activities again.
  */
 export class MinuteSet {
-    starts = [];
-    ends = [];
-    /** `sums[n]` is the length of the first n runs. */
-    sums = [0];
-
-    /** Runs are added in time order. */
-    add(start, end) {
-        const count = this.ends.length;
-        if (count > 0 && this.ends[count - 1] === start) {
-            this.ends[count - 1] = end;
-            this.sums[count] += end - start;
-        } else {
-            this.starts.push(start);
-            this.ends.push(end);
-            this.sums.push(this.sums[count] + end - start);
-        }
+    constructor(maxRuns) {
+        this.runs = 0;
+        this.starts = new Int32Array(maxRuns);
+        this.ends = new Int32Array(maxRuns);
+        /** `sums[n]` is the length of the first n runs. */
+        this.sums = new Int32Array(maxRuns + 1);
     }
 
-    get isEmpty() {
-        return this.ends.length === 0;
+    /** Spans are added in time order. */
+    add(start, end) {
+        const total = this.sums[this.runs] + end - start;
+        if (this.runs === 0 || this.ends[this.runs - 1] < start) {
+            this.starts[this.runs] = start;
+            this.runs += 1;
+        }
+        this.ends[this.runs - 1] = end;
+        this.sums[this.runs] = total;
     }
 
     countBefore(minute) {
-        const run = countUpTo(this.ends, minute);
-        const started = run < this.starts.length ? this.starts[run] : minute;
-        return this.sums[run] + Math.max(0, minute - started);
+        const run = countUpTo(this.ends, this.runs, minute);
+        const begun = run < this.runs ? minute - this.starts[run] : 0;
+        return this.sums[run] + Math.max(0, begun);
     }
 
     countIn({ start, end }) {
@@ -51,10 +50,10 @@ export class MinuteSet {
         return this.countIn(span) > 0;
     }
 
-    /** The minute that has `rank` others before it, or Infinity. */
+    /** The minute that has `rank` others before it, or NEVER. */
     minuteAt(rank) {
-        const run = countUpTo(this.sums, rank) - 1;
-        if (run === this.starts.length) return Infinity;
+        const run = countUpTo(this.sums, this.runs + 1, rank) - 1;
+        if (run === this.runs) return NEVER;
         return this.starts[run] + rank - this.sums[run];
     }
 
@@ -71,17 +70,26 @@ export class MinuteSet {
         };
     }
 
+    /** Calls `visit(start, end)` for each whole run that reaches into the span. */
+    forEachRun({ start, end }, visit) {
+        let run = countUpTo(this.ends, this.runs, start);
+        for (; run < this.runs && this.starts[run] < end; run += 1) {
+            visit(this.starts[run], this.ends[run]);
+        }
+    }
+
     /** Without the runs that start inside any of the sorted spans. */
     outside(spans) {
         if (spans.length === 0) return this;
-        const kept = new MinuteSet();
+        const kept = new MinuteSet(this.runs);
         let next = 0;
-        this.starts.forEach((start, run) => {
+        for (let run = 0; run < this.runs; run += 1) {
+            const start = this.starts[run];
             while (next < spans.length && spans[next].end <= start) next += 1;
             if (next === spans.length || start < spans[next].start) {
                 kept.add(start, this.ends[run]);
             }
-        });
+        }
         return kept;
     }
 }

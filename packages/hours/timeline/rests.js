@@ -1,15 +1,23 @@
-// A rest is `{ start, end, minutes, pieces }`. `pieces` is null unless it was
-// joined around a ferry or train, and `minutes` leaves out the interruptions.
+// A rest is `{ start, end, minutes, ferryMinutes, pieces }`. `pieces` is null
+// unless it was joined around a ferry or train, and `minutes` leaves out the
+// interruptions.
+import { byStart } from '../activities.js';
 import { LIMITS } from '../limits.js';
-import { overlap } from '../spans.js';
+import { ALL_TIME, overlap, spansAround, touching } from '../spans.js';
 
-export const isRest = ({ type }) => type === 'rest';
+/** A rest under this length is a brief stop: no break, and no piece of a rest. */
+export const BRIEF_REST = 15;
+/** A ferry chain reaches no further than its interruptions and one brief piece. */
+const CHAIN_REACH = LIMITS.ferryInterruptions + BRIEF_REST;
 
 /** The unit records a co-driver in a moving vehicle as available (Article 7). */
 export const isBreak = ({ type, crew }) =>
     type === 'rest' || (type === 'available' && Boolean(crew));
 
 export const isDailyRest = ({ minutes }) => minutes >= LIMITS.reducedDailyRest;
+
+export const isWeeklyRest = ({ minutes }) =>
+    minutes >= LIMITS.reducedWeeklyRest;
 
 export const endsDrivingDay = ({ minutes }) => minutes >= LIMITS.restEndingDay;
 
@@ -20,27 +28,62 @@ export const restInside = (rest, span) =>
         ? rest.pieces.reduce((sum, piece) => sum + overlap(piece, span), 0)
         : overlap(rest, span);
 
+const unbrokenRest = (start, end, ferryMinutes) => ({
+    start,
+    end,
+    minutes: end - start,
+    ferryMinutes,
+    pieces: null,
+});
+
 /**
- * The maximal runs of activities that pass `belongs` and last `minimum` or more.
- * The time from `outer` to the data always belongs, and gaps do if `gapsAsRest`.
+ * The runs of `resting`, as rests. Most runs are stops in traffic, so a brief one
+ * is listed only if it is on a ferry and could be joined to a longer one.
  */
-export function findRuns(known, belongs, { outer, gapsAsRest, minimum = 1 }) {
-    const runs = [];
-    let start = outer.start;
-    let reached = known[0].start;
-    const interrupt = (end, resumesAt) => {
+export function listRests(resting, ferry) {
+    const rests = [];
+    const addBriefPieces = (between) =>
+        resting.forEachRun(between, (start, end) => {
+            const distance = Math.min(start - between.start, between.end - end);
+            if (distance > CHAIN_REACH) return;
+            const ferryMinutes = ferry.countIn({ start, end });
+            if (ferryMinutes > 0)
+                rests.push(unbrokenRest(start, end, ferryMinutes));
+        });
+
+    resting.forEachRun(ALL_TIME, (start, end) => {
+        if (end - start < BRIEF_REST) return;
+        const between = { start: rests.at(-1)?.end ?? start, end: start };
+        if (ferry.anyIn(between)) addBriefPieces(between);
+        rests.push(unbrokenRest(start, end, ferry.countIn({ start, end })));
+    });
+    return rests;
+}
+
+/** The breaks that are long enough for some rule to count them. */
+export function listBreaks(pausing) {
+    const breaks = [];
+    pausing.forEachRun(ALL_TIME, (start, end) => {
         const minutes = end - start;
-        if (minutes >= minimum)
-            runs.push({ start, end, minutes, pieces: null });
-        start = resumesAt;
-    };
-    for (const activity of known) {
-        if (reached < activity.start && !gapsAsRest) {
-            interrupt(reached, activity.start);
-        }
-        if (!belongs(activity)) interrupt(activity.start, activity.end);
-        reached = activity.end;
-    }
-    interrupt(outer.end, outer.end);
-    return runs;
+        if (minutes >= LIMITS.firstBreakPart)
+            breaks.push({ start, end, minutes });
+    });
+    return breaks;
+}
+
+/**
+ * For a span with no better rest: its listed rests and, from each stretch between
+ * them, the brief one that `measure` rates highest (the latest on a tie).
+ */
+export function withBriefRests({ rests, resting }, span, measure) {
+    const listed = touching(rests, span);
+    const brief = spansAround(listed, span).flatMap((between) => {
+        let best = null;
+        resting.forEachRun(between, (start, end) => {
+            const rest = unbrokenRest(start, end, 0);
+            if (!best || measure(rest) >= measure(best)) best = rest;
+        });
+        return best ?? [];
+    });
+    return [...listed, ...brief].sort(byStart);
 }

@@ -1,5 +1,6 @@
 import { LIMITS } from '../limits.js';
 import { lengthOf, touching } from '../spans.js';
+import { isWeeklyRest } from './rests.js';
 
 /** From this delay on, a rest that fell a little short was the weekly rest. */
 const DELAY_SUGGESTING_ATTEMPT = 720;
@@ -19,9 +20,7 @@ function findAttempt(span, dailyRests, driving) {
  * rests of 20 hours or more where no weekly rest followed in time.
  */
 export function findWeeklyRests(dailyRests, driving, dataEnd) {
-    const full = dailyRests.filter(
-        ({ minutes }) => minutes >= LIMITS.reducedWeeklyRest,
-    );
+    const full = dailyRests.filter(isWeeklyRest);
     const weeklyRests = [];
     full.forEach((first, index) => {
         const end = full[index + 1]?.start ?? dataEnd;
