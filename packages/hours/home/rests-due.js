@@ -70,9 +70,9 @@ export const nextRests = (timeline, options) => ({
 /** The latest daily rest, without the rest imagined before the data. */
 function lastDailyRest(timeline) {
     const rest = timeline.dailyRests.at(-1);
-    const minutes = restInside(rest);
+    const minutes = restInside(rest, timeline);
     if (minutes < LIMITS.reducedDailyRest) return null;
-    const { start, end } = clip(rest);
+    const { start, end } = clip(rest, timeline);
     return { start, end, minutes };
 }
 
