@@ -5,6 +5,9 @@ import { notFound } from './errors.js';
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 const ASSET_PATH = /^\/(_expo|assets)\//;
 
+const isScreen = ({ method, url }) =>
+    ['GET', 'HEAD'].includes(method) && !ASSET_PATH.test(url);
+
 /** Serves the exported web app. Any path that is no file is one of its screens. */
 export const staticWebApp = (folder) => async (server) => {
     await server.register(staticFiles, {
@@ -17,11 +20,10 @@ export const staticWebApp = (folder) => async (server) => {
                     ? 'public, max-age=31536000, immutable'
                     : 'no-cache',
             ),
-        wildcard: false,
     });
 
-    server.get('/*', (request, reply) => {
-        if (ASSET_PATH.test(request.url)) throw notFound();
+    server.setNotFoundHandler(async (request, reply) => {
+        if (!isScreen(request)) throw notFound();
         return reply.sendFile('index.html');
     });
 };

@@ -35,11 +35,7 @@ after(() => Promise.all([server.stop(), rm(folder, { recursive: true })]));
 const visitor = createClient(server.url);
 
 test('every screen address gives the web app, under a strict content policy', async () => {
-    for (const path of [
-        '/',
-        '/fleet/12?tab=files',
-        '/..%2f..%2fpackage.json',
-    ]) {
+    for (const path of ['/', '/fleet/12?tab=files']) {
         const page = await fetch(server.url + path);
         assert.equal(await page.text(), '<title>Tachomira</title>');
         assert.equal(page.headers.get('cache-control'), 'no-cache');
@@ -48,6 +44,16 @@ test('every screen address gives the web app, under a strict content policy', as
             /script-src 'self';/,
         );
     }
+});
+
+test('a path that leaves the folder, or that no file can have, is no fault', async () => {
+    for (const path of ['/..%2f..%2fpackage.json', '/a%00b', '/%E0%A4%A']) {
+        assert.equal((await fetch(server.url + path)).status, 400, path);
+    }
+    assert.equal(
+        (await fetch(`${server.url}/${'x'.repeat(5000)}`)).status,
+        200,
+    );
 });
 
 test('scripts are compressed and cached for good, and a missing one is 404', async () => {
@@ -108,6 +114,19 @@ test('health is 503 without the database, and recovers from cut connections', as
     const afterCut = await health();
     await drop();
     assert.deepEqual([afterCut, await health()], [200, 503]);
+});
+
+test('several servers can start at once on an empty database', async () => {
+    const { url: databaseUrl, drop } = await createTestDatabase();
+    const starts = await Promise.allSettled(
+        [1, 2, 3].map(() => startTestServer({ databaseUrl, poolSize: 2 })),
+    );
+    await Promise.all(starts.map(({ value }) => value?.stop()));
+    await drop();
+    assert.deepEqual(
+        starts.flatMap(({ reason }) => reason ?? []),
+        [],
+    );
 });
 
 test('production names each missing setting', () => {

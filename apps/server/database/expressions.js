@@ -10,11 +10,12 @@ export const folded = (text) => sql`lower(unaccent(${text}))`;
 
 /** True when each word of `search` is somewhere in the columns. Spaces and dashes are ignored. */
 export function matchesSearch(columns, search = '') {
-    const joined = sql`concat_ws(e'\n', ${sql.join(columns.map(sql.ref))})`;
-    const haystack = sql`translate(${folded(joined)}, ' -', '')`;
-    const found = search
+    if (!search) return sql`true`;
+    const patterns = search
         .split(/[ -]/)
-        .filter(Boolean)
-        .map((word) => sql`strpos(${haystack}, (select ${folded(word)})) > 0`);
-    return sql`(${sql.join([sql`true`, ...found], sql` and `)})`;
+        .map((word) => folded(`%${word.replace(/[\\%_]/g, '\\$&')}%`));
+    const joined = sql`concat_ws(e'\n', ${sql.join(columns.map(sql.ref))})`;
+    // The subquery folds the patterns once, not for every row.
+    return sql`translate(${folded(joined)}, ' -', '')
+        like all ((select array[${sql.join(patterns)}])::text[])`;
 }

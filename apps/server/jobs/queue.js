@@ -1,7 +1,8 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import PgBoss from 'pg-boss';
 
 const POLL_INTERVAL_MS = 1000;
+const TAKE_TURNS = sql`select pg_advisory_xact_lock(hashtextextended('jobs', 0))`;
 
 /**
  * Background work, stored by pg-boss so that it survives a restart and runs in one process only.
@@ -53,15 +54,23 @@ export function createJobQueue(context, jobs) {
     const wakeAll = (fetchOptions) =>
         Promise.all(jobs.map((job) => wake(job, fetchOptions)));
 
+    async function install() {
+        await boss.start();
+        for (const { name, queue, cron, atStart } of jobs) {
+            await boss.createQueue(name, queue);
+            await boss.updateQueue(name, queue);
+            if (cron) await boss.schedule(name, cron);
+            if (atStart) await boss.send(name, {});
+        }
+    }
+
     return {
         async start() {
-            await boss.start();
-            for (const { name, queue, cron, atStart } of jobs) {
-                await boss.createQueue(name, queue);
-                await boss.updateQueue(name, queue);
-                if (cron) await boss.schedule(name, cron);
-                if (atStart) await boss.send(name, {});
-            }
+            // pg-boss can fail when two processes install it at the same moment.
+            await database.transaction().execute(async (transaction) => {
+                await TAKE_TURNS.execute(transaction);
+                await install();
+            });
             poller = setInterval(wakeAll, POLL_INTERVAL_MS);
         },
 
