@@ -1,4 +1,5 @@
 const MINUTE_MS = 60_000;
+const HALF_YEAR_MS = 183 * 24 * 60 * MINUTE_MS;
 const CALENDAR_DATE = /^\d{4}-\d\d-\d\d$/;
 
 // Plain "en" would put the month first.
@@ -79,9 +80,10 @@ export function createFormat({ language, timeZone = 'UTC', t, now }) {
 
         range(from, to) {
             if (isoDate(from) === isoDate(to)) return date(to);
-            return yearOf(from) === yearOf(to)
-                ? `${write(from, 'date')} – ${date(to)}`
-                : `${write(from, 'date', true)} – ${date(to)}`;
+            const needsYear =
+                yearOf(from) !== yearOf(to) &&
+                toDate(to) - toDate(from) > HALF_YEAR_MS;
+            return `${write(from, 'date', needsYear)} – ${date(to)}`;
         },
 
         period: (start, end) =>

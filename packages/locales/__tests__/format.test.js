@@ -40,9 +40,10 @@ test('the year shows only when it is not this one', () => {
         madrid.range('2025-03-01', '2025-03-09'),
         '1 Mar – 9 Mar 2025',
     );
+    assert.equal(madrid.range('2025-12-20', '2026-01-07'), '20 Dec – 7 Jan');
     assert.equal(
-        madrid.range('2025-12-20', '2026-01-07'),
-        '20 Dec 2025 – 7 Jan',
+        madrid.range('2025-01-02', '2026-01-07'),
+        '2 Jan 2025 – 7 Jan',
     );
 });
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../lib/api';
 import { useOpenScreen } from '../../lib/navigation';
 import { ListRow, RowCard, SelectRow } from '../design-system';
+import { AssignFile } from '../files/assign-file';
 
 const DRIVER_SLOT = '';
 
@@ -23,7 +24,7 @@ export function FileHeader({ fileId, cardNumber, onChange }) {
     }));
 
     return (
-        <RowCard>
+        <><RowCard>
             <ListRow
                 icon={isVehicle ? 'truck' : 'id-card'}
                 onPress={() => open('File', { fileId })}
@@ -49,6 +50,6 @@ export function FileHeader({ fileId, cardNumber, onChange }) {
                     value={cardNumber ?? DRIVER_SLOT}
                 />
             )}
-        </RowCard>
+        </RowCard><AssignFile file={file} /></>
     );
 }

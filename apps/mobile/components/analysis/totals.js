@@ -1,35 +1,31 @@
+import { HOUR } from '@tachomira/hours';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { StatRow, StatTile, useFormat, useIsWide } from '../design-system';
 
-/** A phone fits three tiles on a line, so it shows availability only when there is some. */
-function tileRows(totals, isWide) {
-    if (isWide) return [['driving', 'work', 'available', 'rest']];
-    if (totals.available === 0) return [['driving', 'work', 'rest']];
-    return [
-        ['driving', 'work'],
-        ['available', 'rest'],
-    ];
-}
+const TYPES = ['driving', 'work', 'available', 'rest'];
+const LONG_FIGURE = 1000 * HOUR;
 
+/** A phone is short of room, so it shows availability only when there is some. */
 export function Totals({ totals }) {
     const { t } = useTranslation();
     const format = useFormat();
     const isWide = useIsWide();
+    const types = TYPES.filter(
+        (type) => isWide || type !== 'available' || totals.available > 0,
+    );
+    const isCrowded =
+        types.length > 3 || types.some((type) => totals[type] >= LONG_FIGURE);
 
     return (
-        <View className="gap-2">
-            {tileRows(totals, isWide).map((types) => (
-                <StatRow key={types[0]}>
-                    {types.map((type) => (
-                        <StatTile
-                            key={type}
-                            label={t(`analysis.activity.${type}`)}
-                            value={format.hours(totals[type])}
-                        />
-                    ))}
-                </StatRow>
+        <StatRow>
+            {types.map((type) => (
+                <StatTile
+                    compact={isCrowded && !isWide}
+                    key={type}
+                    label={t(`analysis.activity.${type}`)}
+                    value={format.hours(totals[type])}
+                />
             ))}
-        </View>
+        </StatRow>
     );
 }

@@ -31,7 +31,7 @@ function ScreenHeader({ eyebrow, title, onBack, action, className }) {
                     onPress={onBack}
                 />
             )}
-            <View className="min-h-11 min-w-[120px] flex-1 justify-center">
+            <View className="min-h-11 min-w-[104px] flex-1 justify-center">
                 {eyebrow ? <Text variant="eyebrow">{eyebrow}</Text> : null}
                 {title ? (
                     <Text level={1} variant={onBack ? 'heading' : 'title'}>

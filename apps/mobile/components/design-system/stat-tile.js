@@ -6,12 +6,14 @@ export function StatRow({ children }) {
     return <View className="flex-row flex-wrap gap-2">{children}</View>;
 }
 
+/** A `compact` tile is as wide as its content, so that four fit across a phone. */
 export function StatTile({
     label,
     value,
     progress,
     tone = 'brand',
     muted = false,
+    compact = false,
     ...props
 }) {
     const alarm = tone === 'bad' || tone === 'soon' ? tone : 'text';
@@ -19,7 +21,7 @@ export function StatTile({
     return (
         <View
             accessible
-            className="border-line bg-card min-w-[92px] flex-1 justify-between rounded-lg border py-3 pl-3 pr-1"
+            className={`border-line bg-card justify-between rounded-lg border py-3 pr-1 ${compact ? 'min-w-[22%] grow pl-2.5' : 'min-w-[92px] flex-1 pl-3'}`}
             {...props}
         >
             <Text variant="eyebrow">{label}</Text>
@@ -28,7 +30,7 @@ export function StatTile({
                     adjustsFontSizeToFit
                     numberOfLines={1}
                     tone={muted ? 'muted' : alarm}
-                    variant="figure"
+                    variant={compact ? 'smallFigure' : 'figure'}
                 >
                     {value}
                 </Text>
