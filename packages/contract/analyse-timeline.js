@@ -1,6 +1,6 @@
 import { addDays, dateOf, findInfractions, toIso } from '@tachomira/hours';
 import { describeRange } from './describe-range.js';
-import { infractionId } from './findings.js';
+import { withInfractionIds } from './findings.js';
 
 const DEFAULT_RANGE_DAYS = 28;
 
@@ -13,9 +13,9 @@ export function analyseTimeline(
     { from, to, timeZone, now },
 ) {
     const lastDate = to ?? dateOf(now, timeZone);
-    const findings = findInfractions(activities, options).map((finding) => ({
+    const found = findInfractions(activities, options);
+    const findings = withInfractionIds(driver.id, found).map((finding) => ({
         ...finding,
-        id: infractionId(driver.id, finding),
         driverId: driver.id,
         fileId: null,
         onRecord: false,

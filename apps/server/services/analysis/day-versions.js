@@ -68,6 +68,19 @@ async function settle(context, scope, { days, sources, changed }) {
     return insertVersions(context, scope, added);
 }
 
+function findOrAddVersion(days, { day, activities, vehicles }) {
+    const versions = days.get(day) ?? [];
+    const known = versions.find(
+        (version) =>
+            version.activities === activities && version.vehicles === vehicles,
+    );
+    if (known) return known;
+
+    const added = { day, activities, vehicles, holders: 0, fileId: null };
+    days.set(day, [...versions, added]);
+    return added;
+}
+
 /** Adds what a file holds about one card to a driver's timeline. */
 export async function addDays(context, driverId, fileId, record) {
     const contents = packDays(record);
@@ -90,25 +103,14 @@ export async function addDays(context, driverId, fileId, record) {
     const sources = await loadSources(context, scope);
     const days = groupByDay(await loadVersions(context, scope));
 
-    const held = contents.map((content) => {
-        const versions = days.get(content.day) ?? [];
-        let version = versions.find(
-            ({ activities, vehicles }) =>
-                activities === content.activities &&
-                vehicles === content.vehicles,
-        );
-        if (!version) {
-            version = { ...content, holders: 0, fileId };
-            days.set(content.day, [...versions, version]);
-        }
-        version.holders += 1;
-        if (
-            compareSources(sources.get(fileId), sources.get(version.fileId)) < 0
-        ) {
+    const held = contents.map((content) => findOrAddVersion(days, content));
+    for (const version of held) {
+        const best = sources.get(version.fileId);
+        if (!best || compareSources(sources.get(fileId), best) < 0) {
             version.fileId = fileId;
         }
-        return version;
-    });
+        version.holders += 1;
+    }
 
     const newIds = await settle(context, scope, {
         days,

@@ -46,7 +46,7 @@ function spanToLoad(bounds, findings) {
             start: weekStart(bounds.start) - WEEK,
             end: weekStart(bounds.end - 1) + WEEK,
         },
-        ...findings.filter(({ confirmed }) => confirmed).map(explanationSpan),
+        ...findings.map(explanationSpan),
     ];
     return {
         start: Math.min(...spans.map(({ start }) => start)),

@@ -1,4 +1,4 @@
-import { describeRange, infractionId } from '@tachomira/contract';
+import { describeRange, withInfractionIds } from '@tachomira/contract';
 import {
     dateOf,
     findInfractions,
@@ -21,6 +21,7 @@ import { withNotes } from './gap-notes.js';
 import { loadInfractions } from './infractions.js';
 import { resolveRange } from './range.js';
 import { ruleOptions } from './rule-options.js';
+import { fromFile } from './timeline.js';
 import { withVehicles } from './vehicles-used.js';
 
 /** The timeline that was asked for. A driver is only ever given their own. */
@@ -63,19 +64,18 @@ async function toInfractions(context, findings, { file, driver, bounds }) {
         stored.map((infraction) => [infraction.id, infraction]),
     );
 
-    return findings.map((finding) => {
-        const id = infractionId(driver?.id ?? `file${file.id}`, finding);
+    const ownerId = driver?.id ?? `file${file.id}`;
+    return withInfractionIds(ownerId, findings).map((finding) => {
         const {
             reviewedAt = null,
             reviewerName = null,
             commentCount = 0,
-        } = onRecord.get(id) ?? {};
+        } = onRecord.get(finding.id) ?? {};
         return {
             ...finding,
-            id,
             driverId: driver?.id ?? null,
             fileId: file.id,
-            onRecord: onRecord.has(id),
+            onRecord: onRecord.has(finding.id),
             reviewedAt,
             reviewerName,
             commentCount,
@@ -113,11 +113,16 @@ export async function analyseFile(context, caller, file, query) {
     const { activities, vehicles } = await withVehicles(
         context,
         company.id,
-        record,
+        {
+            ...record,
+            activities: record.activities.map((activity) =>
+                fromFile(activity, file.id),
+            ),
+        },
         bounds,
     );
     const described = describeRange(
-        activities.map((activity) => ({ ...activity, fileId: file.id })),
+        activities,
         await toInfractions(context, findings, { file, driver, bounds }),
         range,
     );

@@ -1,4 +1,4 @@
-import { findingToApi, infractionId } from '@tachomira/contract';
+import { findingToApi, withInfractionIds } from '@tachomira/contract';
 import { findInfractions, RULES_VERSION, toIso } from '@tachomira/hours';
 import { sql } from 'kysely';
 import { OPEN_INFRACTION_COUNT } from './infractions.js';
@@ -56,12 +56,12 @@ export async function refreshDriver(context, driverId) {
     const options = ruleOptions({ timeZone, ruleSettings }, driver);
     const activities = await loadTimeline(context, driverId);
 
-    const infractions = findInfractions(activities, options).map((finding) => {
+    const findings = findInfractions(activities, options);
+    const infractions = withInfractionIds(driverId, findings).map((finding) => {
         const { stretch, ...fields } = findingToApi(finding);
         return {
             ...fields,
             ...stretch,
-            id: infractionId(driverId, finding),
             fileId: fileIdAt(activities, finding.occurredAt),
         };
     });

@@ -2,6 +2,23 @@ import { joinActivities } from '@tachomira/hours';
 import { sql } from 'kysely';
 import { dayOf, unpack, unpackVehicleUses } from './day-content.js';
 
+/** Spelt out, because a spread that adds fields is several times slower. */
+export function fromFile(activity, fileId) {
+    const { type, start, end, manual, crew, ferry, out } = activity;
+    return {
+        type,
+        start,
+        end,
+        manual,
+        crew,
+        ferry,
+        out,
+        fileId,
+        vehicleId: null,
+        plate: null,
+    };
+}
+
 /** The days of a span, and the nearest recorded day on each side of it. */
 function daysAround(driverId, { start, end }) {
     const [first, last] = [dayOf(start), dayOf(end)];
@@ -27,19 +44,8 @@ export async function loadTimeline({ database }, driverId, span) {
 
     const activities = [];
     for (const { fileId, shown } of versions) {
-        for (const { type, start, end, manual, crew, ferry, out } of unpack(
-            shown,
-        )) {
-            activities.push({
-                type,
-                start,
-                end,
-                manual,
-                crew,
-                ferry,
-                out,
-                fileId,
-            });
+        for (const activity of unpack(shown)) {
+            activities.push(fromFile(activity, fileId));
         }
     }
     return joinActivities(activities.sort((a, b) => a.start - b.start));

@@ -103,7 +103,10 @@ async function answerRepeat(context, sender, row, read) {
     const readAt = row.source === 'reader' ? row.readAt : null;
     const isCard = file.status === 'parsed' && file.kind === 'card';
     if (isCard && (readAt || (sender.driverId && !file.driverId))) {
-        return repeatCard(context, sender, file, { reading: read(), readAt });
+        return repeatCard(context, sender, file, {
+            reading: await read(),
+            readAt,
+        });
     }
     return { file, repeat: true, downloadMoved: false };
 }
@@ -143,7 +146,7 @@ export async function ingestFile(context, sender, upload) {
     let reading;
     const read = () => (reading ??= readBytes(context, bytes, now));
     if (sender.role === 'driver')
-        await refuseOtherCard(context, sender, read());
+        await refuseOtherCard(context, sender, await read());
 
     const row = {
         companyId: sender.companyId,
@@ -159,7 +162,7 @@ export async function ingestFile(context, sender, upload) {
         readAt: readAt ? clamp(readAt, { start: 0, end: now }) : null,
     };
     const stored = await storeOriginal(context, row, bytes);
-    if (stored) return answerNew(context, sender, stored.fileId, read());
+    if (stored) return answerNew(context, sender, stored.fileId, await read());
 
     // If the twin was deleted in the meantime, this is a new file after all.
     return (

@@ -5,8 +5,8 @@ import {
     decodeFile,
     DECODER_VERSION,
 } from '@tachomira/tachograph';
-import { verifyFile } from '@tachomira/tachograph/verify';
 import { notFound } from '../../errors.js';
+import { verifyBytes } from './verify.js';
 
 export async function loadOriginal({ database }, fileId) {
     const { bytes } = await database
@@ -25,13 +25,9 @@ const decode = (bytes, uploadedAt) =>
 export const decodeOriginal = async (context, file) =>
     decode(await loadOriginal(context, file.id), file.uploadedAt);
 
-/** A reading is `{ decoded, verdict }`, or `{ error, readable }` for a file that fails. */
-export function readBytes({ roots, log }, bytes, uploadedAt) {
+function tryDecode({ log }, bytes, uploadedAt) {
     try {
-        return {
-            decoded: decode(bytes, uploadedAt),
-            verdict: verifyFile(bytes, roots),
-        };
+        return { decoded: decode(bytes, uploadedAt) };
     } catch (error) {
         if (error instanceof DecodeError)
             return { error: error.code, readable: error.file };
@@ -39,6 +35,14 @@ export function readBytes({ roots, log }, bytes, uploadedAt) {
         log.error(error, 'The decoder failed');
         return { error: 'file_unreadable' };
     }
+}
+
+/** A reading is `{ decoded, verdict }`, or `{ error, readable }` for a file that fails. */
+export async function readBytes(context, bytes, uploadedAt) {
+    const verifying = verifyBytes(context, bytes);
+    const reading = tryDecode(context, bytes, uploadedAt);
+    const verdict = await verifying;
+    return reading.error ? reading : { ...reading, verdict };
 }
 
 export const readOriginal = async (context, file) =>
