@@ -1,4 +1,5 @@
 import { useDeadlineReminders } from '../lib/notifications/use-deadline-reminders';
+import { useOwnLogAlerts } from '../lib/own-log';
 import { useKeepDeliveredReads } from '../lib/own-timeline';
 import { useSessionRefresh } from '../lib/session';
 import { useUploadQueue } from '../lib/upload-queue';
@@ -9,5 +10,6 @@ export function BackgroundWork() {
     useDeadlineReminders();
     useUploadQueue();
     useKeepDeliveredReads();
+    useOwnLogAlerts();
     return null;
 }

@@ -10,6 +10,7 @@ export const SCREENS = [
     { name: 'ResetPassword', path: 'reset-password', title: 'auth.reset.title', access: 'visitor', load: () => import('../components/auth/reset-password-screen') },
     { name: 'Onboarding', path: 'welcome', title: 'auth.onboarding.title', access: 'newcomer', load: () => import('../components/onboarding/onboarding-screen') },
     { name: 'Home', path: '', title: 'common.tabs.home', load: () => import('../components/home/home-screen') },
+    { name: 'Roadside', path: 'roadside', title: 'roadside.title', access: 'driver', load: () => import('../components/roadside/roadside-screen') },
     { name: 'Analysis', path: 'analysis', title: 'analysis.title', load: () => import('../components/analysis/analysis-screen') },
     { name: 'ReadCard', path: 'read-card', title: 'reader.title', load: () => import('../components/read-card/read-card-screen') },
     { name: 'Files', path: 'files', title: 'common.tabs.files', load: () => import('../components/files/files-screen') },

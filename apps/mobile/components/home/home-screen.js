@@ -1,13 +1,72 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../design-system';
+import { useWindowDimensions, View } from 'react-native';
+import { refreshQueries } from '../../lib/api';
+import { useOwnTimeline } from '../../lib/own-timeline';
+import { useMembership } from '../../lib/session';
+import { useNow } from '../../lib/use-now';
+import { QueryState, Screen, useFormat } from '../design-system';
 import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
+import { DriverColumn } from './driver-column';
+import { FleetColumn } from './fleet-column';
+import { useDriverFrame } from './use-driver-frame';
 
+/** Beside the sidebar, each column is then at least as wide as a phone. */
+const TWO_COLUMNS_FROM = 1000;
+
+function usePullToRefresh() {
+    const [refreshing, setRefreshing] = useState(false);
+
+    async function onRefresh() {
+        setRefreshing(true);
+        await refreshQueries();
+        setRefreshing(false);
+    }
+
+    return { refreshing, onRefresh };
+}
+
+/** A driver's hours, a manager's fleet, or both for a manager who drives. */
 export default function HomeScreen() {
     const { t } = useTranslation();
+    const format = useFormat();
+    const now = useNow();
+    const { width } = useWindowDimensions();
+    const { driverId, isManager } = useMembership();
+    const query = useOwnTimeline();
+    const { action, footer, below } = useDriverFrame(query.data);
+    const isSplit = driverId && isManager && width >= TWO_COLUMNS_FROM;
+    const column = `gap-2.5 ${isSplit ? 'flex-1' : 'grow'}`;
 
     return (
-        <Screen title={t('home.title')}>
+        <Screen
+            action={action}
+            eyebrow={format.longDay(now)}
+            footer={footer}
+            title={t('home.title')}
+            width={isSplit ? 'full' : 'normal'}
+            {...usePullToRefresh()}
+        >
             <UploadQueueBanner />
+            <View
+                className={
+                    isSplit ? 'flex-row items-start gap-5' : 'grow gap-5'
+                }
+            >
+                {driverId && (
+                    <View className={column}>
+                        <QueryState query={query}>
+                            {(timeline) => <DriverColumn timeline={timeline} />}
+                        </QueryState>
+                        {below}
+                    </View>
+                )}
+                {isManager && (
+                    <View className={column}>
+                        <FleetColumn />
+                    </View>
+                )}
+            </View>
         </Screen>
     );
 }

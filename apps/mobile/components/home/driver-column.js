@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { useOutlook } from '../../lib/own-log';
+import { Banner } from '../design-system';
+import { GapQuestion } from '../own-log/gap-question';
+import { OwnLogCard } from '../own-log/own-log-card';
+import { NoCardData } from './card-actions';
+import { DriverNotices } from './driver-notices';
+import { DrivingCard } from './driving-card';
+import { DueCard } from './due-card';
+import { Headline } from './headline';
+import { LeftTiles } from './left-tiles';
+import { PauseCard } from './pause-card';
+
+function Figures({ timeline }) {
+    const { t } = useTranslation();
+    const outlook = useOutlook(timeline);
+    if (!outlook) return null;
+    const { freshness, canCount, left } = outlook;
+
+    return (
+        <>
+            <Headline outlook={outlook} />
+            {freshness === 'stale' ? (
+                <Banner
+                    icon="id-card"
+                    title={t('home.stale.title')}
+                    tone="soon"
+                >
+                    {t('home.stale.message')}
+                </Banner>
+            ) : (
+                <GapQuestion outlook={outlook} />
+            )}
+            <LeftTiles outlook={outlook} />
+            <DueCard outlook={outlook} timeline={timeline} />
+            {canCount && <OwnLogCard outlook={outlook} timeline={timeline} />}
+            {freshness === 'current' && left.pause && (
+                <PauseCard pause={left.pause} />
+            )}
+            <DrivingCard outlook={outlook} timeline={timeline} />
+        </>
+    );
+}
+
+export function DriverColumn({ timeline }) {
+    return (
+        <>
+            <DriverNotices timeline={timeline} />
+            {timeline.recordedUntil ? (
+                <Figures timeline={timeline} />
+            ) : (
+                <NoCardData />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { useOpenScreen } from '../../lib/navigation';
+import { ListRow, RowCard, useFormat } from '../design-system';
+import { useMoment } from './use-moment';
+
+/** The way to the recorded days, and the driving that the figures come from. */
+export function DrivingCard({ timeline, outlook: { left, freshness } }) {
+    const { t } = useTranslation();
+    const { duration } = useFormat();
+    const moment = useMoment();
+    const open = useOpenScreen();
+    const { driven, untilBreak, dailyLimit, extensionsLeft } = left;
+    const isRecent = freshness !== 'stale';
+
+    return (
+        <RowCard>
+            <ListRow
+                icon="gauge"
+                onPress={() => open('Analysis')}
+                subtitle={t('home.recordedUntil', {
+                    time: moment(timeline.recordedUntil),
+                })}
+                title={t('home.myDays')}
+            />
+            {isRecent && (
+                <ListRow
+                    icon="timer"
+                    subtitle={t('home.nextBreak.driven', {
+                        duration: duration(driven.sinceBreak),
+                    })}
+                    title={
+                        untilBreak > 0
+                            ? t('home.nextBreak.title', {
+                                  duration: duration(untilBreak),
+                              })
+                            : t('home.nextBreak.due')
+                    }
+                />
+            )}
+            {isRecent && (
+                <ListRow
+                    icon="truck"
+                    subtitle={t('home.dayLimit.extensions', {
+                        count: extensionsLeft,
+                    })}
+                    title={t('home.dayLimit.title', {
+                        driven: duration(driven.day),
+                        limit: duration(dailyLimit),
+                    })}
+                />
+            )}
+        </RowCard>
+    );
+}

@@ -1,0 +1,4 @@
+/** What needs a manager's attention. */
+export function FleetColumn() {
+    return null;
+}

@@ -1,0 +1,89 @@
+import { dateOf } from '@tachomira/hours';
+import { useTranslation } from 'react-i18next';
+import { ListRow, useFormat } from '../design-system';
+import { useMoment } from './use-moment';
+
+function stageOf(kind, startBy, { now, holdsAt, freshness, left }) {
+    const { current, pause } = left;
+    const isNeeded = pause?.needs === kind || startBy <= holdsAt;
+    const isCurrent = freshness === 'current';
+
+    if (isCurrent && isNeeded && current.type === 'rest') {
+        return { stage: 'underWay', time: current.start };
+    }
+    if (startBy >= now) return { stage: 'startBy', time: startBy };
+    // Older figures cannot say whether it has been taken since.
+    return {
+        stage: 'wasDue',
+        time: startBy,
+        tone: isCurrent ? 'bad' : 'neutral',
+    };
+}
+
+function RestRow({ kind, icon, startBy, facts, outlook }) {
+    const { t } = useTranslation();
+    const moment = useMoment();
+    const { stage, time, tone } = stageOf(kind, startBy, outlook);
+
+    return (
+        <ListRow
+            icon={icon}
+            subtitle={facts.join(' · ')}
+            title={t(`home.${kind}.${stage}`, { time: moment(time) })}
+            tone={tone}
+        />
+    );
+}
+
+export function DailyRestRow({ outlook }) {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const { dailyRest, lastDailyRest, reductionsLeft } = outlook.left;
+    const facts = [
+        lastDailyRest
+            ? t('home.daily_rest.last', {
+                  duration: format.duration(lastDailyRest.minutes),
+              })
+            : t('home.daily_rest.none'),
+        t('home.daily_rest.reductions', { count: reductionsLeft }),
+    ];
+
+    return (
+        <RestRow
+            facts={facts}
+            icon="moon"
+            kind="daily_rest"
+            outlook={outlook}
+            startBy={dailyRest.startBy}
+        />
+    );
+}
+
+export function WeeklyRestRow({ outlook }) {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const { weeklyRest, compensation } = outlook.left;
+    // Due at the end of a Sunday in UTC, which further east would read as Monday.
+    const debts = compensation.map(({ minutes, dueAt }) =>
+        t('home.weekly_rest.owed', {
+            duration: format.duration(minutes),
+            date: format.day(dateOf(dueAt, 'UTC')),
+        }),
+    );
+    const facts = [
+        t('home.weekly_rest.atLeast', {
+            duration: format.duration(weeklyRest.minutes),
+        }),
+        ...(debts.length > 0 ? debts : [t('home.weekly_rest.nothingOwed')]),
+    ];
+
+    return (
+        <RestRow
+            facts={facts}
+            icon="calendar-days"
+            kind="weekly_rest"
+            outlook={outlook}
+            startBy={weeklyRest.startBy}
+        />
+    );
+}

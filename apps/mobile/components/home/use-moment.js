@@ -1,0 +1,19 @@
+import { daysBetween } from '@tachomira/hours';
+import { useNow } from '../../lib/use-now';
+import { useFormat } from '../design-system';
+
+const DAYS_A_WEEKDAY_IS_CLEAR = 6;
+
+/** Writes a time in the phone's zone, with no more of its date than it needs. */
+export function useMoment() {
+    const format = useFormat();
+    const today = format.isoDate(useNow());
+
+    return (moment) => {
+        const days = daysBetween(today, format.isoDate(moment));
+        if (days === 0) return format.time(moment);
+        return days >= -1 && days <= DAYS_A_WEEKDAY_IS_CLEAR
+            ? format.weekdayTime(moment)
+            : format.dateTime(moment);
+    };
+}

@@ -1,0 +1,34 @@
+import { LANGUAGE_NAMES } from '@tachomira/locales';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LANGUAGE_OPTIONS } from '../../lib/i18n';
+import { Button, OptionSheet } from '../design-system';
+
+export function LanguageSwitch({ value, onChange }) {
+    const { t } = useTranslation();
+    const [isOpen, setIsOpen] = useState(false);
+
+    return (
+        <>
+            <Button
+                aria-label={t('roadside.languageButton', {
+                    language: LANGUAGE_NAMES[value],
+                })}
+                icon="languages"
+                onPress={() => setIsOpen(true)}
+                size="sm"
+                variant="secondary"
+            >
+                {value.toUpperCase()}
+            </Button>
+            <OptionSheet
+                onChange={onChange}
+                onClose={() => setIsOpen(false)}
+                open={isOpen}
+                options={LANGUAGE_OPTIONS}
+                title={t('roadside.language')}
+                value={value}
+            />
+        </>
+    );
+}
