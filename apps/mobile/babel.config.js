@@ -3,4 +3,6 @@ module.exports = {
         ['babel-preset-expo', { jsxImportSource: 'nativewind' }],
         'nativewind/babel',
     ],
+    // Jest cannot run import(), with which screens are loaded.
+    env: { test: { plugins: ['dynamic-import-node'] } },
 };

@@ -46,11 +46,6 @@ export default {
             'This browser does not show notifications for Tachomira. You can allow them in its site settings.',
     },
     reminder: {
-        ahead_one: '{{name}}: due in {{count}} day.',
-        ahead_other: '{{name}}: due in {{count}} days.',
-        today: '{{name}}: due today. Missing it brings a serious penalty.',
-        overdue: '{{name}}: overdue. This can bring a serious penalty.',
-        day90: 'The legal limit of 90 days is {{date}}.',
         more_one: '{{count}} more deadline needs attention.',
         more_other: '{{count}} more deadlines need attention.',
     },

@@ -5,7 +5,7 @@ import { reportError } from '../crash-reports';
 import { expireSession, useSession } from '../session/store';
 import { ApiError, toApiError } from './errors';
 
-const TIMEOUT_MS = 20_000;
+export const TIMEOUT_MS = 20_000;
 
 export const http = axios.create({
     baseURL: `${SERVER_URL}/api`,
@@ -22,9 +22,8 @@ function checkReply(route, { status, data }) {
     const checked = route.reply.safeParse(data);
     if (checked.success) return checked.data;
 
-    const error = new ApiError('bad_reply', { status });
-    reportError(error);
-    throw error;
+    reportError(checked.error);
+    throw new ApiError('bad_reply', { status });
 }
 
 /**

@@ -32,12 +32,23 @@ export class ApiError extends Error {
     }
 }
 
+/** A download asks for bytes, so its refusal comes as bytes too. */
+function readReply({ config, data }) {
+    if (config.responseType !== 'arraybuffer') return data;
+    try {
+        return JSON.parse(new TextDecoder().decode(new Uint8Array(data)));
+    } catch {
+        return undefined;
+    }
+}
+
 /** Leaves axios's own error behind, since it carries the token and the request's body. */
 export function toApiError({ code, response }) {
     if (!response)
         return new ApiError(code === 'ETIMEDOUT' ? 'timeout' : 'offline');
 
-    const { status, data: reply } = response;
+    const { status } = response;
+    const reply = readReply(response);
     return new ApiError(
         reply?.error?.code ?? STATUS_CODES[status] ?? 'server_error',
         { status, reply },

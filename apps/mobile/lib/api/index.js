@@ -2,5 +2,9 @@ export { ApiProvider } from './api-provider';
 export { callApi } from './client';
 export { ApiError, errorMessage } from './errors';
 export { fetchQuery, useApiList, useApiMutation, useApiQuery } from './hooks';
-export { refreshQueries, refreshStaleQueries } from './query-client';
+export {
+    refreshAfterDeleting,
+    refreshQueries,
+    refreshStaleQueries,
+} from './query-client';
 export { downloadFile, sha256, uploadFile } from './transfer';

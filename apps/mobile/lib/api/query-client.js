@@ -39,6 +39,16 @@ export const queryClient = new QueryClient({
 /** After a change: fetches again what is on screen, and marks the rest as stale. */
 export const refreshQueries = () => queryClient.invalidateQueries();
 
+/** The same, but it does not ask for the deleted record, or anything at an address below it. */
+export function refreshAfterDeleting(route, id) {
+    queryClient.invalidateQueries({ refetchType: 'none' });
+    return queryClient.refetchQueries({
+        type: 'active',
+        predicate: ({ queryKey: [path, input] }) =>
+            !(path.startsWith(route.path) && input.params.id === id),
+    });
+}
+
 /** Screens stay mounted behind one another, so moving between them must refresh what has aged. */
 export const refreshStaleQueries = () =>
     queryClient.refetchQueries(

@@ -3,11 +3,14 @@ import { routes } from '@tachomira/contract';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { saveFile } from '../save-file';
 import { useSession } from '../session/store';
-import { callApi } from './client';
+import { TIMEOUT_MS, callApi } from './client';
 import { withFilePart } from './file-part';
 
 /** A fleet's archive takes far longer than an ordinary call may. */
 const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
+
+/** A large vehicle file gets the time that a weak signal needs, or it would never arrive. */
+const SLOWEST_BYTES_PER_MS = 20;
 
 export const sha256 = async (bytes) =>
     toHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)));
@@ -19,7 +22,11 @@ export async function uploadFile(
 ) {
     // Taken now, so that a change of account or company while hashing cannot redirect the file.
     const { token, companyId } = useSession.getState();
-    const headers = { 'X-File-Sha256': await sha256(file.bytes) };
+    const headers = {
+        // On Android, a form cannot be sent under the type that axios would give it.
+        'Content-Type': 'multipart/form-data',
+        'X-File-Sha256': await sha256(file.bytes),
+    };
 
     return withFilePart(file, (part) => {
         // The name is also a part of its own, because React Native percent-encodes a file's.
@@ -31,6 +38,10 @@ export async function uploadFile(
         return callApi(routes.uploadFile, {
             token,
             companyId,
+            timeout: Math.max(
+                TIMEOUT_MS,
+                Math.ceil(file.bytes.length / SLOWEST_BYTES_PER_MS),
+            ),
             ...request,
             body,
             headers,

@@ -3,7 +3,7 @@ import { APP_VERSION, ENVIRONMENT, SENTRY_DSN } from '../config';
 let reporter;
 
 /** Without a DSN, Sentry's code is never loaded. */
-export function startCrashReports() {
+export async function startCrashReports() {
     if (!SENTRY_DSN) return;
 
     reporter = import('./sentry')
@@ -16,8 +16,10 @@ export function startCrashReports() {
         )
         // A browser may be offline, or block it.
         .catch(() => null);
+    await reporter;
 }
 
 export function reportError(error) {
+    if (ENVIRONMENT === 'development') console.error(error);
     reporter?.then((report) => report?.(error));
 }

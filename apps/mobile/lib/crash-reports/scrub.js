@@ -1,7 +1,8 @@
 // A report is rebuilt from fields that only the program writes. Messages are left out, since any
 // of them may quote a name, a card number or a file; so are breadcrumbs, requests and user details.
 
-const IDENTIFIER = /^[A-Za-z][A-Za-z_]{0,39}$/;
+const ERROR_TYPE = /^[A-Za-z]*Error$/;
+const ERROR_CODE = /^[a-z]+(_[a-z]+)+$/;
 
 const pick = (source, keys) =>
     source &&
@@ -9,28 +10,22 @@ const pick = (source, keys) =>
         keys.filter((key) => key in source).map((key) => [key, source[key]]),
     );
 
-const identifier = (value) =>
-    typeof value === 'string' && IDENTIFIER.test(value) ? value : undefined;
+const matching = (pattern, value) =>
+    pattern.test(value) ? String(value) : undefined;
 
-/** A message of several lines can be mistaken for frames, so keep those that point into a bundle. */
+/** A message's lines can be mistaken for frames, so keep only positions in a bundle. Source maps name them. */
 const isInBundle = ({ filename, lineno }) =>
     Number.isInteger(lineno) &&
     /^[\w:/.@-]+\.(js|bundle|jsbundle|hbc)$/.test(filename);
 
 const scrubException = ({ type, mechanism, stacktrace }) => ({
-    type: identifier(type) ?? 'Error',
+    type: matching(ERROR_TYPE, type) ?? 'Error',
     mechanism: pick(mechanism, ['type', 'handled']),
     stacktrace: {
         frames: (stacktrace?.frames ?? [])
             .filter(isInBundle)
             .map((frame) =>
-                pick(frame, [
-                    'filename',
-                    'function',
-                    'lineno',
-                    'colno',
-                    'in_app',
-                ]),
+                pick(frame, ['filename', 'lineno', 'colno', 'in_app']),
             ),
     },
 });
@@ -53,7 +48,7 @@ export function scrubEvent(event, hint = {}) {
             'debug_meta',
         ]),
         exception: { values: event.exception.values.map(scrubException) },
-        tags: { code: identifier(hint.originalException?.code) },
+        tags: { code: matching(ERROR_CODE, hint.originalException?.code) },
         contexts: {
             os: pick(event.contexts?.os, ['name', 'version']),
             device: pick(event.contexts?.device, ['manufacturer', 'model']),

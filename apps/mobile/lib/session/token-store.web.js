@@ -6,3 +6,8 @@ export const readToken = async () => localStorage.getItem(KEY);
 export const writeToken = async (token) => localStorage.setItem(KEY, token);
 
 export const removeToken = async () => localStorage.removeItem(KEY);
+
+// Browser tabs share one store, so each follows when another signs in or out.
+window.addEventListener('storage', ({ key }) => {
+    if (key === KEY) location.reload();
+});
