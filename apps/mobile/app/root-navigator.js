@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useColorScheme } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useColors } from '../components/design-system';
 import { LazyScreen } from '../components/navigation/lazy-screen';
@@ -17,7 +17,7 @@ import { TabNavigator } from './tab-navigator';
 import { usePreload } from './use-preload';
 
 // Off by default on the web, where the keyboard would then reach the tabs behind the open one.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator();
 

@@ -1,9 +1,10 @@
 import {
-    CommonActions,
+    NavigationContainerRefContext,
     StackActions,
     useNavigation,
 } from '@react-navigation/native';
 import { createContext, useCallback, useContext } from 'react';
+import { Platform } from 'react-native';
 
 /** The screen that holds the tabs. Every other screen is pushed over it. */
 export const TABS = 'Tabs';
@@ -35,24 +36,30 @@ export function useCanOpen() {
     return (name) => screens.some((screen) => screen.name === name);
 }
 
-export function openAction(name, params, { replace = false } = {}) {
-    if (isTab(name)) {
-        return CommonActions.navigate(
-            TABS,
-            { screen: name, params },
-            { pop: true },
-        );
-    }
-    return replace
-        ? StackActions.replace(name, params)
-        : CommonActions.navigate(name, params);
+function openTab(root, screen, params) {
+    const jump = () => root.navigate(TABS, { screen, params }, { pop: true });
+    if (Platform.OS !== 'web' || root.getRootState().index === 0) return jump();
+
+    // In one step, the tab underneath would drop out of the browser's history.
+    const stopListening = root.addListener('state', () => {
+        stopListening();
+        setTimeout(jump);
+    });
+    root.dispatch(StackActions.popToTop());
 }
 
 /** Returns `open(name, params, { replace })`, which reaches a tab or a pushed screen from anywhere. */
 export function useOpenScreen() {
+    const root = useContext(NavigationContainerRefContext);
     const navigation = useNavigation();
+
     return useCallback(
-        (...target) => navigation.dispatch(openAction(...target)),
-        [navigation],
+        (name, params, { replace = false } = {}) => {
+            if (isTab(name)) openTab(root, name, params);
+            else if (replace)
+                navigation.dispatch(StackActions.replace(name, params));
+            else navigation.navigate(name, params);
+        },
+        [root, navigation],
     );
 }

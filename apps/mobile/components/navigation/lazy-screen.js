@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useIsOnline } from '../../lib/connection';
+import { reportError } from '../../lib/crash-reports';
 import { Spinner } from '../design-system';
 import { ErrorBoundary } from './error-boundary';
 import { FailureView } from './failure-view';
@@ -22,9 +23,12 @@ export function LazyScreen({ load, navigation, route }) {
         if (status !== 'loading') return;
         preloadScreen(load).then(
             () => setStatus('ready'),
-            () => setStatus('failed'),
+            (error) => {
+                if (isOnline) reportError(error);
+                setStatus('failed');
+            },
         );
-    }, [load, status]);
+    }, [load, status, isOnline]);
 
     if (Loaded) {
         return (

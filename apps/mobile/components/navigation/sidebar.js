@@ -20,13 +20,14 @@ export function Sidebar({ current }) {
                 <View className="px-2.5 pb-5 pt-2">
                     <Logo />
                 </View>
-                {useTabs().map(({ name, title }) => {
+                {useTabs().map(({ name, path, title }) => {
                     const selected = name === current;
                     const tone = selected ? 'brand' : 'muted';
                     return (
                         <TabLink
                             key={name}
                             name={name}
+                            path={path}
                             selected={selected}
                             className={`min-h-11 flex-row items-center gap-2.5 rounded-sm px-3 ${selected ? 'bg-brand/10' : 'bg-card hover:bg-alt'} active:opacity-70`}
                         >

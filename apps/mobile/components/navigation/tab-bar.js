@@ -20,11 +20,12 @@ function Tabs({ current, insets }) {
                 paddingRight: insets.right,
             }}
         >
-            {useTabs().map(({ name, title }) => (
+            {useTabs().map(({ name, path, title }) => (
                 // A tab starts from its label's width, so six long labels fit a small phone.
                 <TabLink
                     key={name}
                     name={name}
+                    path={path}
                     selected={name === current}
                     accessibilityShowsLargeContentViewer
                     accessibilityLargeContentTitle={t(title)}

@@ -1,17 +1,23 @@
-import { useLinkProps } from '@react-navigation/native';
 import { Platform, Pressable } from 'react-native';
-import { TABS, openAction } from '../../lib/navigation';
+import { useOpenScreen } from '../../lib/navigation';
 
 /** A real link in a browser, so that it can open in a new window, and a tab on a phone. */
-export function TabLink({ name, selected, ...props }) {
-    const link = useLinkProps({
-        screen: TABS,
-        params: { screen: name },
-        action: openAction(name),
-    });
-    const state = Platform.select({
-        web: { 'aria-current': selected ? 'page' : undefined },
+export function TabLink({ name, path, selected, ...props }) {
+    const open = useOpenScreen();
+    const semantics = Platform.select({
+        web: {
+            role: 'link',
+            href: `/${path}`,
+            'aria-current': selected ? 'page' : undefined,
+        },
         default: { role: 'tab', 'aria-selected': selected },
     });
-    return <Pressable {...link} {...state} {...props} />;
+
+    function handlePress(event) {
+        if (event?.metaKey || event?.ctrlKey || event?.shiftKey) return;
+        event?.preventDefault();
+        open(name);
+    }
+
+    return <Pressable onPress={handlePress} {...semantics} {...props} />;
 }
