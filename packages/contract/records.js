@@ -1,9 +1,9 @@
 import { DEADLINE_KINDS, DEADLINE_STATES } from '@tachomira/hours';
 import { z } from 'zod';
 import { count, id, instant } from './fields.js';
-import { ruleSettings } from './rule-settings.js';
+import { band, ruleSettings } from './rule-settings.js';
 
-export { ruleSettings };
+export { band, ruleSettings };
 
 export const role = z.enum(['manager', 'driver']);
 

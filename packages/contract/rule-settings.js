@@ -5,7 +5,7 @@ const minutes = (max) =>
     z.int('invalid').min(0, 'out_of_range').max(max, 'out_of_range');
 
 /** The most minutes off a limit that are still minor, and still serious. */
-const band = z
+export const band = z
     .object({ minor: minutes(WEEK), serious: minutes(WEEK) })
     .refine(({ minor, serious }) => minor <= serious, {
         path: ['serious'],

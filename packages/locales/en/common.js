@@ -9,12 +9,6 @@ export default {
         settings: 'Settings',
     },
     screenFailed: 'This screen could not be shown',
-    saved: 'Saved',
-    discard: {
-        title: 'Discard your changes?',
-        confirm: 'Discard',
-        cancel: 'Keep editing',
-    },
     back: 'Back',
     close: 'Close',
     cancel: 'Cancel',

@@ -47,7 +47,7 @@ function EnterCode({ email, onBack }) {
     const form = useForm({
         schema: routes.confirmReset.body,
         initialValues: { email, code: '', password: '' },
-        errorFields: { wrong_code: 'code' },
+        errorFields: { wrong_reset_code: 'code' },
         onSubmit: async (body) =>
             startSession(await callApi(routes.confirmReset, { body })),
     });
@@ -59,7 +59,7 @@ function EnterCode({ email, onBack }) {
             onBack={onBack}
         >
             <Form form={form}>
-                <CodeField label={t('auth.reset.code')} />
+                <CodeField inputMode="numeric" label={t('auth.reset.code')} />
                 <NewPasswordField />
                 <FormError />
                 <SubmitButton size="lg" className="mt-1">

@@ -1,7 +1,7 @@
 import { routes } from '@tachomira/contract';
 import { useTranslation } from 'react-i18next';
 import { callApi } from '../../lib/api';
-import { FormSheet, useForm } from '../../lib/form';
+import { SheetForm, useForm } from '../../lib/form';
 import { enterCompany } from '../../lib/session';
 import { SelectField, TextField, useFormat } from '../design-system';
 import { useCountryOptions, useDevicePlace } from './places';
@@ -20,7 +20,7 @@ export function CreateCompanySheet({ initialValues, onClose }) {
     });
 
     return (
-        <FormSheet
+        <SheetForm
             form={form}
             title={t('auth.create.title')}
             submitLabel={t('auth.create.submit')}
@@ -38,6 +38,6 @@ export function CreateCompanySheet({ initialValues, onClose }) {
                 hint={t('auth.create.zoneHint', { zone: format.zoneName() })}
                 options={useCountryOptions(place.country)}
             />
-        </FormSheet>
+        </SheetForm>
     );
 }

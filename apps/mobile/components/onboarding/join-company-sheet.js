@@ -1,7 +1,7 @@
 import { INVITE_CODE_LENGTH, routes } from '@tachomira/contract';
 import { useTranslation } from 'react-i18next';
 import { callApi } from '../../lib/api';
-import { FormSheet, useForm } from '../../lib/form';
+import { SheetForm, useForm } from '../../lib/form';
 import { enterCompany } from '../../lib/session';
 import { CodeField } from '../auth/fields';
 import { toast } from '../design-system';
@@ -11,7 +11,7 @@ export function JoinCompanySheet({ onClose }) {
     const form = useForm({
         schema: routes.redeemInvite.body,
         initialValues: { code: '' },
-        errorFields: { invite_not_found: 'code' },
+        errorFields: { invite_not_found: 'code', already_member: 'code' },
         async onSubmit(body) {
             const joined = await callApi(routes.redeemInvite, { body });
             enterCompany(joined);
@@ -21,7 +21,7 @@ export function JoinCompanySheet({ onClose }) {
     });
 
     return (
-        <FormSheet
+        <SheetForm
             form={form}
             title={t('auth.join.title')}
             submitLabel={t('auth.join.submit')}
@@ -31,6 +31,6 @@ export function JoinCompanySheet({ onClose }) {
                 label={t('auth.join.code')}
                 hint={t('auth.join.hint', { length: INVITE_CODE_LENGTH })}
             />
-        </FormSheet>
+        </SheetForm>
     );
 }

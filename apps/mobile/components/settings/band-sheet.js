@@ -1,17 +1,26 @@
-import { routes } from '@tachomira/contract';
+import { records, routes } from '@tachomira/contract';
 import { RULES } from '@tachomira/hours';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { useApiMutation } from '../../lib/api';
-import { FormSheet, useForm } from '../../lib/form';
-import { Button, Text, TextField, toast } from '../design-system';
-
-const GRADES = ['minor', 'serious'];
-
-const mapGrades = (band, convert) =>
-    Object.fromEntries(GRADES.map((grade) => [grade, convert(band[grade])]));
+import { SheetForm, useForm } from '../../lib/form';
+import { Button, Text, TextField } from '../design-system';
 
 /** "1.30" may mean an hour and a half, so only plain digits count as minutes. */
-const toMinutes = (text) => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN);
+const minutes = z
+    .string()
+    .trim()
+    .regex(/^\d+$/, 'whole_minutes')
+    .transform(Number);
+
+const typedBand = z
+    .object({ minor: minutes, serious: minutes })
+    .pipe(records.band);
+
+const asTyped = ({ minor, serious }) => ({
+    minor: `${minor}`,
+    serious: `${serious}`,
+});
 
 export const bandOf = (settings, ruleCode) =>
     settings.bands[ruleCode] ?? RULES[ruleCode].bands;
@@ -19,53 +28,42 @@ export const bandOf = (settings, ruleCode) =>
 export function BandSheet({ settings, ruleCode, onClose }) {
     const { t } = useTranslation();
     const save = useApiMutation(routes.updateCompany);
-    const path = `ruleSettings.bands.${ruleCode}`;
-    const withBand = (band) => ({
-        ruleSettings: {
-            ...settings,
-            bands: { ...settings.bands, [ruleCode]: band },
-        },
-    });
-
     const form = useForm({
-        schema: routes.updateCompany.body,
-        initialValues: withBand(mapGrades(bandOf(settings, ruleCode), String)),
-        toInput: ({ ruleSettings }) =>
-            withBand(mapGrades(ruleSettings.bands[ruleCode], toMinutes)),
-        async onSubmit(body) {
-            await save.mutateAsync({ body });
+        schema: typedBand,
+        initialValues: asTyped(bandOf(settings, ruleCode)),
+        async onSubmit(band) {
+            const bands = { ...settings.bands, [ruleCode]: band };
+            await save.mutateAsync({
+                body: { ruleSettings: { ...settings, bands } },
+            });
             onClose();
-            toast(t('common.saved'));
         },
     });
 
     return (
-        <FormSheet
+        <SheetForm
             form={form}
             eyebrow={t('settings.rules.bands')}
             title={t(`rules.${ruleCode}.title`)}
             onClose={onClose}
         >
             <Text tone="muted">{t('settings.rules.bandHelp')}</Text>
-            {GRADES.map((grade) => (
-                <TextField
-                    key={grade}
-                    name={`${path}.${grade}`}
-                    label={t(`settings.rules.upTo.${grade}`)}
-                    inputMode="numeric"
-                />
-            ))}
+            <TextField
+                name="minor"
+                label={t('settings.rules.upTo.minor')}
+                inputMode="numeric"
+            />
+            <TextField
+                name="serious"
+                label={t('settings.rules.upTo.serious')}
+                inputMode="numeric"
+            />
             <Button
                 variant="ghost"
-                onPress={() =>
-                    form.setFieldValue(
-                        path,
-                        mapGrades(RULES[ruleCode].bands, String),
-                    )
-                }
+                onPress={() => form.setValues(asTyped(RULES[ruleCode].bands))}
             >
                 {t('settings.rules.useDefault')}
             </Button>
-        </FormSheet>
+        </SheetForm>
     );
 }

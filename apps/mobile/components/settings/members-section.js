@@ -2,7 +2,7 @@ import { routes } from '@tachomira/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../lib/api';
-import { FormSheet, useForm } from '../../lib/form';
+import { SheetForm, useForm } from '../../lib/form';
 import { refreshSession, useMembership } from '../../lib/session';
 import {
     Badge,
@@ -38,7 +38,7 @@ function MemberSheet({ member, isSelf, onClose }) {
     });
 
     return (
-        <FormSheet form={form} title={member.displayName} onClose={onClose}>
+        <SheetForm form={form} title={member.displayName} onClose={onClose}>
             <Text tone="muted">{member.email}</Text>
             <OptionList
                 label={t('settings.members.role')}
@@ -65,7 +65,7 @@ function MemberSheet({ member, isSelf, onClose }) {
                 onConfirm={() => remove.mutateAsync({ params })}
                 onClose={() => setIsRemoving(false)}
             />
-        </FormSheet>
+        </SheetForm>
     );
 }
 

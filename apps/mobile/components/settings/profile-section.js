@@ -2,7 +2,7 @@ import { routes } from '@tachomira/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callApi } from '../../lib/api';
-import { FormSheet, useForm } from '../../lib/form';
+import { SheetForm, useForm } from '../../lib/form';
 import { useMembership } from '../../lib/session';
 import { NewPasswordField } from '../auth/fields';
 import { ListRow, RowCard, TextField, toast } from '../design-system';
@@ -13,6 +13,7 @@ function PasswordSheet({ onClose }) {
     const form = useForm({
         schema: routes.changePassword.body,
         initialValues: { currentPassword: '', password: '' },
+        errorFields: { wrong_password: 'currentPassword' },
         async onSubmit(body) {
             await callApi(routes.changePassword, { body });
             onClose();
@@ -21,7 +22,7 @@ function PasswordSheet({ onClose }) {
     });
 
     return (
-        <FormSheet
+        <SheetForm
             form={form}
             title={t('settings.profile.changePassword')}
             onClose={onClose}
@@ -33,7 +34,7 @@ function PasswordSheet({ onClose }) {
                 secure
             />
             <NewPasswordField />
-        </FormSheet>
+        </SheetForm>
     );
 }
 

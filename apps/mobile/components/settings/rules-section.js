@@ -1,4 +1,4 @@
-import { DAY, RULES, RULE_CODES } from '@tachomira/hours';
+import { DAY, RULES, RULE_CODES, isInEuTable } from '@tachomira/hours';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -59,7 +59,8 @@ function Bands({ settings }) {
     const [editing, setEditing] = useState(null);
 
     const usesBands = (code) =>
-        settings.workingTime || RULES[code].topic !== 'working_time';
+        (settings.workingTime || RULES[code].topic !== 'working_time') &&
+        (settings.severityPreset === 'bands' || !isInEuTable(code));
 
     function renderRow(code) {
         const { minor, serious } = bandOf(settings, code);

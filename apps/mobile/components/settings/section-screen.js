@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../lib/connection';
 import { useMembership } from '../../lib/session';
@@ -7,12 +9,18 @@ import { findSection } from './sections';
 export function SectionView({ id, onBack }) {
     const { t } = useTranslation();
     const membership = useMembership();
+    const navigation = useNavigation();
     const isOnline = useIsOnline();
     const { group, title, Content } = findSection(membership, id);
     const owner =
         group === 'company'
             ? membership.company.name
             : membership.user.displayName;
+
+    useEffect(
+        () => navigation.setOptions({ title: t(title) }),
+        [navigation, t, title],
+    );
 
     return (
         <Screen key={title} eyebrow={owner} title={t(title)} onBack={onBack}>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useApiMutation } from '../../lib/api';
-import { FormSheet, useForm } from '../../lib/form';
+import { SheetForm, useForm } from '../../lib/form';
 import { ListRow, TextField } from '../design-system';
 
 function EditSheet({ route, name, label, title, value, onClose }) {
@@ -15,9 +15,9 @@ function EditSheet({ route, name, label, title, value, onClose }) {
     });
 
     return (
-        <FormSheet form={form} title={title} onClose={onClose}>
+        <SheetForm form={form} title={title} onClose={onClose}>
             <TextField name={name} label={label} autoCapitalize="words" />
-        </FormSheet>
+        </SheetForm>
     );
 }
 

@@ -1,10 +1,8 @@
 import { FormikProvider, useFormikContext } from 'formik';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
     Banner,
-    ConfirmSheet,
-    Sheet,
+    FormSheet,
     SubmitButton,
 } from '../../components/design-system';
 
@@ -18,34 +16,19 @@ export function FormError() {
     return status ? <Banner tone="bad">{status}</Banner> : null;
 }
 
-/** A form in a sheet, which asks before dropping what was typed. Mount it only while it is open. */
-export function FormSheet({ form, submitLabel, onClose, children, ...sheet }) {
+/** A whole form in a sheet, with its button and its failure. Mount it only while it is open. */
+export function SheetForm({ form, submitLabel, children, ...sheet }) {
     const { t } = useTranslation();
-    const [isAsking, setIsAsking] = useState(false);
+    const footer = (
+        <SubmitButton>{submitLabel ?? t('common.save')}</SubmitButton>
+    );
 
     return (
         <Form form={form}>
-            <Sheet
-                open
-                onClose={() => (form.dirty ? setIsAsking(true) : onClose())}
-                footer={
-                    <SubmitButton>
-                        {submitLabel ?? t('common.save')}
-                    </SubmitButton>
-                }
-                {...sheet}
-            >
+            <FormSheet open dirty={form.dirty} footer={footer} {...sheet}>
                 {children}
                 <FormError />
-                <ConfirmSheet
-                    open={isAsking}
-                    title={t('common.discard.title')}
-                    confirmLabel={t('common.discard.confirm')}
-                    cancelLabel={t('common.discard.cancel')}
-                    onConfirm={onClose}
-                    onClose={() => setIsAsking(false)}
-                />
-            </Sheet>
+            </FormSheet>
         </Form>
     );
 }

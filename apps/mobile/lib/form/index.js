@@ -1,2 +1,2 @@
-export { Form, FormError, FormSheet } from './form';
+export { Form, FormError, SheetForm } from './form';
 export { useForm } from './use-form';
