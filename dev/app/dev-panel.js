@@ -62,7 +62,7 @@ export function DevPanel() {
             {(isReaderOpen || !isUsual) && (
                 <Touchable
                     aria-label="Simulator"
-                    className="absolute top-0 h-11 self-center"
+                    className={`absolute top-0 self-center ${isReaderOpen ? 'h-11' : ''}`}
                     onPress={() => setIsOpen(true)}
                 >
                     <Text

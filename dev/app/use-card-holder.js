@@ -11,6 +11,7 @@ export function useCardHolder({ isReaderOpen }) {
     const cardNumber = driver?.cardNumber ?? `S${user.id.padStart(13, '0')}00`;
     const issuingState = driver?.issuingState ?? 'ES';
     const name = user.displayName;
+    const { scenario, generation } = useDevSettings();
     const isNeeded = Boolean(driverId ? driver : isReaderOpen);
 
     useEffect(() => {
@@ -20,5 +21,5 @@ export function useCardHolder({ isReaderOpen }) {
         if (isNeeded) {
             loadCard();
         }
-    }, [cardNumber, issuingState, name, isNeeded]);
+    }, [cardNumber, issuingState, name, isNeeded, scenario, generation]);
 }

@@ -147,7 +147,7 @@ export function createCcidReader(pipe) {
         if (!reply) {
             // A card on its way out loses contact before the slot notices.
             throw (await hasCard())
-                ? unreadable('The card does not answer.')
+                ? unreadable('The card does not answer.', 'mute_card')
                 : cardRemoved();
         }
         hasAnswered = true;

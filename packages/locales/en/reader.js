@@ -8,7 +8,7 @@ export default {
     allowUsb: 'Allow USB access',
     uploadInstead: 'Upload file',
     offline: 'Offline. The file is sent when you reconnect.',
-    recipients: 'Your own card is sent to',
+    recipients: 'Your own card is sent to: {{names}}',
     unsupported:
         'Cards are read in the Tachomira app for Android and iPhone, through a USB reader. Here you can upload a file from another download tool.',
     intro: {

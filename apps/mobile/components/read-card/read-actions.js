@@ -1,7 +1,8 @@
 import { READER_ERRORS } from '@tachomira/card-reader';
 import { useTranslation } from 'react-i18next';
 import { useOpenScreen } from '../../lib/navigation';
-import { Button } from '../design-system';
+import { useMembership } from '../../lib/session';
+import { Button, Text } from '../design-system';
 
 export function UploadInsteadButton(props) {
     const { t } = useTranslation();
@@ -15,6 +16,25 @@ export function UploadInsteadButton(props) {
         >
             {t('reader.uploadInstead')}
         </Button>
+    );
+}
+
+/** Someone in several companies sees who gets their card before they start. */
+function Recipients() {
+    const { t } = useTranslation();
+    const { membership, memberships } = useMembership();
+    const names = memberships
+        .filter((each) => each.driverId || each === membership)
+        .map((each) => each.company.name);
+
+    if (names.length < 2) {
+        return null;
+    }
+
+    return (
+        <Text className="text-center" variant="caption">
+            {t('reader.recipients', { names: names.join(', ') })}
+        </Text>
     );
 }
 
@@ -57,6 +77,7 @@ export function ReadActions({
 
     return (
         <>
+            <Recipients />
             <Button onPress={onStart} size="lg">
                 {t(startLabel(error))}
             </Button>

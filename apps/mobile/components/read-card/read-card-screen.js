@@ -2,15 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useCardReader } from '../../lib/card-reader/context';
 import { useIsOnline } from '../../lib/connection';
 import { useOpenScreen } from '../../lib/navigation';
-import { useMembership } from '../../lib/session';
-import {
-    Banner,
-    EmptyState,
-    ListRow,
-    RowCard,
-    Screen,
-    toast,
-} from '../design-system';
+import { Banner, EmptyState, Screen, toast } from '../design-system';
 import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
 import { ReadActions, UploadInsteadButton } from './read-actions';
 import { ReadStatus } from './read-status';
@@ -27,29 +19,6 @@ function analysisParams({ upload, outcome: { file } }) {
     }
 
     return upload.isOwnCard ? undefined : { uploadId: upload.id };
-}
-
-/** Someone in several companies sees who gets their card before it is sent. */
-function Recipients() {
-    const { t } = useTranslation();
-    const { memberships } = useMembership();
-    const driving = memberships.filter((each) => each.driverId);
-
-    if (memberships.length < 2 || driving.length === 0) {
-        return null;
-    }
-
-    return (
-        <RowCard title={t('reader.recipients')}>
-            {driving.map(({ company }) => (
-                <ListRow
-                    icon="building-2"
-                    key={company.id}
-                    title={company.name}
-                />
-            ))}
-        </RowCard>
-    );
 }
 
 function CardRead(header) {
@@ -101,7 +70,6 @@ function CardRead(header) {
                 isRead={state.phase === 'done'}
                 reader={reader}
             />
-            <Recipients />
         </Screen>
     );
 }

@@ -18,42 +18,49 @@ export function UploadRow({ upload, onDiscard }) {
         memberships.find((each) => each.companyId === companyId)?.company;
 
     return (
-        <View className="flex-row items-center gap-2.5 py-[11px] pl-3.5 pr-1.5">
-            <Icon
-                color={refusal ? 'bad' : 'soon'}
-                name={refusal ? 'circle-alert' : 'clock'}
-            />
-            <View className="flex-1">
-                <Text variant="strong">{name}</Text>
-                <Text tone={refusal ? 'bad' : 'muted'} variant="caption">
-                    {refusal
-                        ? errorMessage({ code: refusal }, t)
-                        : t('reader.queue.since', {
-                              time: format.dateTime(createdAt),
-                          })}
-                </Text>
-                {company && (
+        <View className="gap-1 py-[11px] pl-3.5 pr-1.5">
+            <View className="flex-row items-center gap-2.5">
+                <Icon
+                    color={refusal ? 'bad' : 'soon'}
+                    name={refusal ? 'circle-alert' : 'clock'}
+                />
+                <View className="flex-1">
+                    <Text variant="strong">{name}</Text>
                     <Text variant="caption">
-                        {t('reader.queue.forCompany', { name: company.name })}
+                        {t('reader.queue.since', {
+                            time: format.dateTime(createdAt),
+                        })}
                     </Text>
-                )}
-            </View>
-            <View className="flex-row">
-                {refusal && (
+                    {company && (
+                        <Text variant="caption">
+                            {t('reader.queue.forCompany', {
+                                name: company.name,
+                            })}
+                        </Text>
+                    )}
+                </View>
+                <View className="flex-row">
+                    {refusal && (
+                        <IconButton
+                            icon="refresh-cw"
+                            label={t('reader.queue.resend', { name })}
+                            onPress={() => resendUpload(upload)}
+                            variant="ghost"
+                        />
+                    )}
                     <IconButton
-                        icon="refresh-cw"
-                        label={t('reader.queue.resend', { name })}
-                        onPress={() => resendUpload(upload)}
+                        icon="trash-2"
+                        label={t('reader.queue.discardFile', { name })}
+                        onPress={onDiscard}
                         variant="ghost"
                     />
-                )}
-                <IconButton
-                    icon="trash-2"
-                    label={t('reader.queue.discardFile', { name })}
-                    onPress={onDiscard}
-                    variant="ghost"
-                />
+                </View>
             </View>
+            {refusal && (
+                <Text className="pl-[30px] pr-2" tone="bad" variant="caption">
+                    {errorMessage({ code: refusal }, t)}
+                </Text>
+            )}
         </View>
     );
 }
