@@ -1,8 +1,7 @@
 import { addDays, dateOf, findInfractions, toIso } from '@tachomira/hours';
 import { describeRange } from './describe-range.js';
 import { withInfractionIds } from './findings.js';
-
-const DEFAULT_RANGE_DAYS = 28;
+import { DEFAULT_RANGE_DAYS } from './limits.js';
 
 /**
  * A whole analysis, in the API's form, from a timeline alone. It has no files,

@@ -1,8 +1,6 @@
-import { MAX_RANGE_DAYS } from '@tachomira/contract';
+import { DEFAULT_RANGE_DAYS, MAX_RANGE_DAYS } from '@tachomira/contract';
 import { addDays, daysBetween } from '@tachomira/hours';
 import { fieldError } from '../../errors.js';
-
-const DEFAULT_DAYS = 28;
 
 const clamp = (date, earliest, latest) => [earliest, date, latest].sort()[1];
 
@@ -21,7 +19,7 @@ export function resolveRange(query, { firstDate, lastDate, timeZone }) {
     const from =
         query.from ??
         clamp(
-            firstDate ?? addDays(to, 1 - DEFAULT_DAYS),
+            firstDate ?? addDays(to, 1 - DEFAULT_RANGE_DAYS),
             addDays(to, -longest),
             to,
         );

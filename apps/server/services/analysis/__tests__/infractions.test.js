@@ -156,3 +156,18 @@ test('a gap raises a question but no open infraction, and a note does not make i
     await manager.call(routes.deleteGapNote, byId(written));
     assert.deepEqual(await analyse(driver, record), before);
 });
+
+test('two fortnights that pass the limit in the same minute are two infractions', async () => {
+    const { manager, record } = await withDriver();
+    await add(manager, cardFile('D91:00 R77:00 D1:00'));
+
+    const { infractions } = await analyse(manager, record);
+    const twins = infractions.filter(
+        ({ ruleCode }) => ruleCode === 'fortnightly_driving',
+    );
+    assert.deepEqual(
+        twins.map(({ measuredMinutes }) => measuredMinutes),
+        [91 * 60, 92 * 60],
+    );
+    assert.notEqual(twins[0].id, twins[1].id);
+});
