@@ -11,10 +11,9 @@ export default {
     reminder: {
         title: 'Download and analyse on time',
         cardPeriod: 'Every 28 days',
-        card: 'Driver card',
         vehiclePeriod: 'Every 3 months',
-        vehicle: 'Vehicle tachograph, 90 days at most',
-        penalty: 'Missing either deadline brings a serious penalty.',
+        penalty:
+            'Missing either deadline brings a serious penalty. The 3 months may not pass 90 days.',
     },
     verdicts: {
         lawful: 'Within the rules',
@@ -53,7 +52,7 @@ export default {
                 },
                 work: {
                     title: 'Working time has its own limits',
-                    text: 'Driving plus other work may not pass 60 hours in a week, or 10 hours in 24 if you work at night. National rules vary.',
+                    text: 'Under Directive 2002/15, driving plus other work may not pass 60 hours in a week, or 10 hours in 24 if you work at night. National rules vary.',
                 },
             },
             questions: {
@@ -81,7 +80,7 @@ export default {
                 },
                 work: {
                     title: 'Work needs breaks too',
-                    text: 'Never work over 6 hours without a break. A day with over 6 hours of work needs 30 minutes of breaks, and one with over 9 hours needs 45. Each must last 15 minutes or more.',
+                    text: 'Under Directive 2002/15, you may not work over 6 hours without a break. A day with over 6 hours of work needs 30 minutes of breaks, and one with over 9 hours needs 45. Each must last 15 minutes or more.',
                 },
             },
             questions: {
@@ -96,7 +95,7 @@ export default {
         },
         rest: {
             title: 'Daily and weekly rest',
-            summary: 'How long, by when, and when less will do',
+            summary: 'How long to rest, and by when',
             figures: { daily: 'Daily rest', weekly: 'Weekly rest' },
             sections: {
                 daily: {
@@ -105,7 +104,7 @@ export default {
                 },
                 weekly: {
                     title: 'A weekly rest within six days',
-                    text: 'Start 45 hours of rest no later than six 24-hour periods after the last weekly rest ended. You may not spend those 45 hours in the vehicle, and your employer pays for the room.',
+                    text: 'Start 45 hours of rest no later than six 24-hour periods after the last weekly rest ended. You may not spend those 45 hours in the vehicle. If you need a room, your employer pays.',
                 },
                 reduced: {
                     title: 'Pay back a short one',
@@ -114,7 +113,7 @@ export default {
             },
             questions: {
                 latest: {
-                    text: 'Your day starts at 06:00 and you have no reduction left. By when must your daily rest start?',
+                    text: 'Your day starts at 06:00 and you have no reduction left. By when must an unbroken daily rest start?',
                     a: '19:00',
                     b: '21:00',
                     c: '24:00',
@@ -224,7 +223,7 @@ export default {
             sections: {
                 ferry: {
                     title: 'On a ferry or train',
-                    text: 'You may interrupt an 11-hour daily rest or a reduced weekly rest twice, for one hour in all. You need a cabin, bunk or couchette. Set the ferry/train sign as well as rest. A regular weekly rest needs a cabin and a crossing scheduled for 8 hours or more.',
+                    text: 'You may interrupt an 11-hour daily rest or a reduced weekly rest twice, for one hour in all. You need a cabin, bunk or couchette. Set the ferry/train sign as well as rest. To interrupt a regular weekly rest, you need a cabin and a crossing scheduled for 8 hours or more.',
                 },
                 crew: {
                     title: 'With two drivers',
@@ -251,10 +250,10 @@ export default {
                 },
                 explain: {
                     title: 'If you had to go over a limit',
-                    text: 'You may go over only as far as needed to reach a safe place to stop. Write the reason on a printout as soon as you arrive. The record still shows an infraction, and the officer weighs your note.',
+                    text: 'If road safety allows, you may go over just far enough to reach a safe place to stop. Write the reason on a printout as soon as you arrive. The record still shows an infraction, and the officer weighs your note.',
                 },
                 app: {
-                    title: 'Know before they do',
+                    title: 'Check yourself first',
                     text: 'Roadside check on Home shows your infractions and gaps, with no connection and in the officer’s language. It does not replace your card or printouts.',
                 },
             },

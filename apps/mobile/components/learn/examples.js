@@ -140,3 +140,10 @@ export function layOutExample({ before = [], steps }) {
         end: activities.at(-1).end,
     };
 }
+
+/** The activities that these examples draw, for their legend. */
+export function typesShownIn(ids) {
+    const steps = ids.flatMap((id) => EXAMPLES[id].steps);
+
+    return [...new Set(steps.map((step) => toActivity(step, START).type))];
+}

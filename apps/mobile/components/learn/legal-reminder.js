@@ -2,11 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, Text } from '../design-system';
 
-function Duty({ period, subject }) {
+function Duty({ icon, subject, period }) {
     return (
-        <View accessible className="min-w-32 flex-1">
+        <View accessible className="min-w-36 flex-1">
             <Text variant="heading">{period}</Text>
-            <Text variant="caption">{subject}</Text>
+            <View className="flex-row items-center gap-1.5">
+                <Icon name={icon} size={16} />
+                <Text variant="caption" className="flex-1">
+                    {subject}
+                </Text>
+            </View>
         </View>
     );
 }
@@ -15,19 +20,21 @@ export function LegalReminder() {
     const { t } = useTranslation();
 
     return (
-        <Card tone="soon" title={t('learn.reminder.title')}>
+        <Card title={t('learn.reminder.title')}>
             <View className="flex-row flex-wrap gap-2.5">
                 <Duty
+                    icon="id-card"
+                    subject={t('files.kind.card')}
                     period={t('learn.reminder.cardPeriod')}
-                    subject={t('learn.reminder.card')}
                 />
                 <Duty
+                    icon="truck"
+                    subject={t('files.kind.vehicle')}
                     period={t('learn.reminder.vehiclePeriod')}
-                    subject={t('learn.reminder.vehicle')}
                 />
             </View>
-            <View className="flex-row items-center gap-2">
-                <Icon name="triangle-alert" size={16} color="soon" />
+            <View className="bg-soon/10 flex-row items-center gap-2.5 rounded-sm px-3 py-2">
+                <Icon name="triangle-alert" size={18} color="soon" />
                 <Text variant="label" tone="soon" className="flex-1">
                     {t('learn.reminder.penalty')}
                 </Text>

@@ -10,6 +10,7 @@ import {
     useFormat,
 } from '../design-system';
 import { TimelineLegend } from '../timeline';
+import { typesShownIn } from './examples';
 import { Illustration } from './illustrations';
 import { ModeSign } from './illustrations/mode-sign';
 import { LESSONS } from './lessons';
@@ -32,7 +33,7 @@ function Section({ lessonId, section: { id, mode, examples } }) {
             {examples?.map((example) => (
                 <WorkedExample key={example} id={example} />
             ))}
-            {examples && <TimelineLegend />}
+            {examples && <TimelineLegend types={typesShownIn(examples)} />}
         </Card>
     );
 }
@@ -84,6 +85,9 @@ export function LessonView({ lesson, onBack, onOpen }) {
                 <Button icon="arrow-right" onPress={() => onOpen(next.id)}>
                     {t('learn.next')}
                 </Button>
+            )}
+            {!next && onBack && (
+                <Button onPress={onBack}>{t('common.done')}</Button>
             )}
         </Screen>
     );

@@ -1,4 +1,5 @@
-const HOUR = 60;
+import { LIMITS } from '@tachomira/hours';
+
 const HOURS_RULES = '561/2006';
 const TACHOGRAPH_RULES = '165/2014';
 const DOWNLOAD_RULES = '581/2010';
@@ -14,7 +15,11 @@ export const ANSWERS = ['a', 'b', 'c'];
 export const LESSONS = [
     {
         id: 'driving-limits',
-        figures: { day: 9 * HOUR, week: 56 * HOUR, fortnight: 90 * HOUR },
+        figures: {
+            day: LIMITS.dailyDriving,
+            week: LIMITS.weeklyDriving,
+            fortnight: LIMITS.fortnightlyDriving,
+        },
         sections: [
             { id: 'scope' },
             { id: 'day', examples: ['extendedDay', 'thirdExtension'] },
@@ -26,7 +31,7 @@ export const LESSONS = [
     },
     {
         id: 'breaks',
-        figures: { driving: 4.5 * HOUR, whole: 45 },
+        figures: { driving: LIMITS.continuousDriving, whole: LIMITS.fullBreak },
         sections: [
             { id: 'whole', examples: ['wholeBreak'] },
             { id: 'split', examples: ['splitBreak', 'splitReversed'] },
@@ -37,7 +42,7 @@ export const LESSONS = [
     },
     {
         id: 'rest',
-        figures: { daily: 11 * HOUR, weekly: 45 * HOUR },
+        figures: { daily: LIMITS.dailyRest, weekly: LIMITS.weeklyRest },
         sections: [
             { id: 'daily', examples: ['fullRest', 'lateRest'] },
             { id: 'weekly' },
