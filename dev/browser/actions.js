@@ -21,3 +21,18 @@ export async function pickFiles(page, button, files) {
         })),
     );
 }
+
+/** Drags files or folders from the disk onto the page. */
+export async function dropFiles(page, paths) {
+    const chromium = await page.context().newCDPSession(page);
+    const data = { items: [], files: paths, dragOperationsMask: 1 };
+    const { width, height } = page.viewportSize();
+    for (const type of ['dragEnter', 'dragOver', 'drop']) {
+        await chromium.send('Input.dispatchDragEvent', {
+            type,
+            data,
+            x: width / 2,
+            y: height / 2,
+        });
+    }
+}

@@ -1,3 +1,3 @@
 export { assertAccessible } from './accessibility.js';
-export { pickFiles, signIn } from './actions.js';
+export { dropFiles, pickFiles, signIn } from './actions.js';
 export { setUpApp, startApp } from './app.js';

@@ -52,6 +52,7 @@ export default {
         cards: 'Drivers',
         period: 'Period',
         downloadedAt: 'Downloaded',
+        owner: 'Assigned to',
         source: 'Source',
         uploadedAt: 'Received',
         uploader: 'Sent by',
@@ -70,8 +71,8 @@ export default {
             text: 'Every digital signature in this file is valid.',
         },
         invalid: {
-            title: 'Changed or damaged since download',
-            text: 'The data is shown, but may be wrong. Download it again.',
+            title: 'The signature check failed',
+            text: 'Its figures may be wrong, so download it again.',
         },
         unverifiable: {
             title: 'Cannot be verified',
@@ -86,7 +87,7 @@ export default {
     correction: {
         title: 'Correct download date',
         label: 'Download date',
-        hint: 'The next download is due counting from this day.',
+        hint: 'The next deadline is counted from this day.',
         outOfRange:
             'Choose a day from {{first}}, the newest record, up to today.',
         done: 'Download date corrected',
@@ -146,9 +147,8 @@ export default {
         eyebrow: 'Driver card or vehicle',
         pickTitle: 'Add tachograph files',
         dropTitle: 'Drop files here',
-        pickText: 'One file, many at once, or a ZIP of your whole archive.',
+        pickText: 'One file, many at once, or a whole ZIP.',
         choose: 'Choose files',
-        chooseMore: 'Upload more',
         fileTypes: 'Tachograph files',
         fileLimits: '{{extensions}}, up to {{size}} each',
         zip: 'ZIP archives',
@@ -161,7 +161,7 @@ export default {
         keepOpen: 'Keep the app open until every file is sent.',
         stop: 'Stop',
         duplicate: 'Already uploaded',
-        duplicateText: 'Your company has this very file, so nothing was added.',
+        duplicateText: 'The same file is already stored, so nothing was added.',
         notAllowed: 'Not allowed',
         notUploaded: 'Not uploaded',
         waiting: 'Saved on this device',
@@ -176,6 +176,8 @@ export default {
                 'This ZIP unpacks to more than {{size}}. Split it into smaller ones.',
             zip_unreadable:
                 'The ZIP is damaged, has a password, or is packed in a way that cannot be read. Unpack it and choose the files.',
+            card_mismatch:
+                'This card is not yours. If it is, ask your manager to check your card number.',
             zip_nested:
                 'A ZIP inside a ZIP is not opened. Upload it by itself.',
             no_tachograph_files: 'No tachograph file was found.',

@@ -5,51 +5,37 @@ import { View } from 'react-native';
 import { errorMessage, useApiMutation } from '../../lib/api';
 import { useMembership } from '../../lib/session';
 import {
-    Banner,
     Button,
     ButtonRow,
     Card,
+    IconButton,
     Sheet,
     Text,
     toast,
 } from '../design-system';
-import { subjectOf } from './describe-file';
+import { isUnassigned, subjectOf } from './describe-file';
 import { OwnerPicker } from './owner-picker';
 
-function AssignActions({ file: { id, kind } }) {
+/** `choose` opens `sheet`, in which the file's driver or vehicle is picked. */
+function useAssignment({ id, kind }) {
     const { t } = useTranslation();
     const [isChoosing, setIsChoosing] = useState(false);
-    const assignment = useApiMutation(routes.assignFile, {
+    const { mutate, isPending } = useApiMutation(routes.assignFile, {
         onSuccess: (file) =>
             toast(t('files.assign.done', { name: subjectOf(file) })),
+        onError: (error) => toast(errorMessage(error, t), { tone: 'bad' }),
     });
 
     function assign(body) {
         setIsChoosing(false);
-        assignment.mutate({ params: { id }, body });
+        mutate({ params: { id }, body });
     }
 
-    return (
-        <>
-            {assignment.error && (
-                <Banner tone="bad">{errorMessage(assignment.error, t)}</Banner>
-            )}
-            <ButtonRow>
-                <Button
-                    icon="plus"
-                    loading={assignment.isPending}
-                    onPress={() => assign({ create: true })}
-                >
-                    {t(`files.assign.${kind}.create`)}
-                </Button>
-                <Button
-                    variant="secondary"
-                    disabled={assignment.isPending}
-                    onPress={() => setIsChoosing(true)}
-                >
-                    {t(`files.assign.${kind}.choose`)}
-                </Button>
-            </ButtonRow>
+    return {
+        isPending,
+        create: () => assign({ create: true }),
+        choose: () => setIsChoosing(true),
+        sheet: (
             <Sheet
                 open={isChoosing}
                 onClose={() => setIsChoosing(false)}
@@ -57,14 +43,16 @@ function AssignActions({ file: { id, kind } }) {
             >
                 <OwnerPicker kind={kind} onChoose={assign} />
             </Sheet>
-        </>
-    );
+        ),
+    };
 }
 
-/** Says that a file counts for nobody yet, and lets a manager change that. */
+/** While a file counts for nobody, says so and lets a manager change that. */
 export function AssignFile({ file }) {
     const { t } = useTranslation();
     const { isManager } = useMembership();
+    const { create, choose, isPending, sheet } = useAssignment(file);
+    if (!isUnassigned(file)) return null;
 
     return (
         <Card tone="brand">
@@ -74,7 +62,47 @@ export function AssignFile({ file }) {
                 </Text>
                 <Text variant="caption">{t('files.assign.text')}</Text>
             </View>
-            {isManager && <AssignActions file={file} />}
+            {isManager && (
+                <ButtonRow>
+                    <Button
+                        size="sm"
+                        icon="plus"
+                        loading={isPending}
+                        onPress={create}
+                    >
+                        {t(`files.assign.${file.kind}.create`)}
+                    </Button>
+                    <Button
+                        size="sm"
+                        variant="secondary"
+                        disabled={isPending}
+                        onPress={choose}
+                    >
+                        {t(`files.assign.${file.kind}.choose`)}
+                    </Button>
+                </ButtonRow>
+            )}
+            {sheet}
         </Card>
+    );
+}
+
+/** Moves a file that was given to the wrong driver or vehicle. */
+export function ReassignFile({ file }) {
+    const { t } = useTranslation();
+    const { choose, isPending, sheet } = useAssignment(file);
+
+    return (
+        <>
+            <IconButton
+                icon="pencil"
+                variant="ghost"
+                className="-mr-2.5"
+                label={t(`files.assign.${file.kind}.choose`)}
+                disabled={isPending}
+                onPress={choose}
+            />
+            {sheet}
+        </>
     );
 }

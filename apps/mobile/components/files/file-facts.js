@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMembership } from '../../lib/session';
 import { RowCard, Text } from '../design-system';
+import { ReassignFile } from './assign-file';
 import { CorrectDownload } from './correct-download';
 import { periodOf } from './describe-file';
 import { useCompanyFormat } from './use-company-format';
@@ -9,7 +10,7 @@ import { useCompanyFormat } from './use-company-format';
 const CODES = new Set(['cardNumber', 'vin']);
 
 /** `facts` are values by name; those that the file lacks are left out. */
-function FactCard({ title, facts, actions = {} }) {
+function FactCard({ title, facts, actions }) {
     const { t } = useTranslation();
     const known = Object.entries(facts).filter(([, value]) => value);
     if (known.length === 0) return null;
@@ -43,6 +44,15 @@ export function FileFacts({ file }) {
     const format = useCompanyFormat();
     const { isManager } = useMembership();
     const isParsed = file.status === 'parsed';
+    const actions =
+        isManager && isParsed
+            ? {
+                  owner: <ReassignFile file={file} />,
+                  downloadedAt: file.newestRecordAt && (
+                      <CorrectDownload file={file} />
+                  ),
+              }
+            : {};
 
     return (
         <>
@@ -66,15 +76,13 @@ export function FileFacts({ file }) {
                     downloadedAt:
                         file.downloadedAt && format.fullDate(file.downloadedAt),
                 }}
-                actions={{
-                    downloadedAt: isManager &&
-                        isParsed &&
-                        file.newestRecordAt && <CorrectDownload file={file} />,
-                }}
+                actions={actions}
             />
             <FactCard
                 title={t('files.file')}
+                actions={actions}
                 facts={{
+                    owner: file.driverName || file.vehiclePlate,
                     source: t(`files.source.${file.source}`),
                     uploadedAt: format.dateTime(file.uploadedAt),
                     uploader: file.uploaderName,

@@ -62,7 +62,7 @@ export function FileView({ fileId, onBack, onDeleted }) {
             <QueryState query={query}>
                 {() => (
                     <>
-                        {isUnassigned(file) && <AssignFile file={file} />}
+                        <AssignFile file={file} />
                         <FileVerdict file={file} />
                         <FileFacts file={file} />
                         <ButtonRow>

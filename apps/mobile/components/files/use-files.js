@@ -3,10 +3,13 @@ import { routes } from '@tachomira/contract';
 import { useApiList, useApiQuery } from '../../lib/api';
 import { useMembership } from '../../lib/session';
 
-const POLL_MS = 5000;
+const POLL_MS = 8000;
+
+/** Each page costs a request, so a list that is scrolled far is read less often. */
+const pollInterval = ({ state }) => POLL_MS * (state.data?.pages?.length ?? 1);
 
 /** Files also come from other phones and remote sources, so what is on show is read again. */
-const usePolling = () => ({ refetchInterval: useIsFocused() && POLL_MS });
+const usePolling = () => ({ refetchInterval: useIsFocused() && pollInterval });
 
 export const useFiles = (query) =>
     useApiList(routes.listFiles, { query }, usePolling());

@@ -6,56 +6,73 @@ import { isUnrelated, loadFile } from './load-file';
 import { openArchives } from './open-archives';
 
 /**
- * The upload of many files: `{ total, outcomes, isFinished }`, or null. It lives outside the
- * screen, so it carries on while the user looks at something else.
+ * Uploads of many files by company, each `{ total, done, stop, isFinished, outcomes }`. They live
+ * outside the screen, so they carry on while the user looks at something else.
  */
-export const useBulkUpload = create(() => null);
+const useRuns = create(() => ({}));
 
-let running = null;
-
-export const stopBulkUpload = () => running?.abort();
-
-export function clearBulkUpload() {
-    stopBulkUpload();
-    running = null;
-    useBulkUpload.setState(null, true);
-}
-
-useSession.subscribe((session, earlier) => {
-    if (session.companyId !== earlier.companyId) clearBulkUpload();
+useSession.subscribe(({ user }, earlier) => {
+    if (user?.id === earlier.user?.id) return;
+    for (const run of Object.values(useRuns.getState())) run?.stop();
+    useRuns.setState({}, true);
 });
+
+export const useBulkUpload = (companyId) => useRuns((runs) => runs[companyId]);
+
+export function forgetFinishedUpload(companyId) {
+    if (useRuns.getState()[companyId]?.isFinished) {
+        useRuns.setState({ [companyId]: undefined });
+    }
+}
 
 /** Gives the files that are worth sending, and reports the rest. */
 async function* loadEach(files, report) {
     for (const chosen of files) {
         const file = await loadFile(chosen);
 
-        if (isUnrelated(file)) report(file, { result: 'skipped' });
-        else if (file.problem)
+        if (isUnrelated(file)) {
+            report(file, { result: 'skipped' });
+        } else if (file.problem) {
             report(file, { result: 'refused', code: file.problem });
-        else yield file;
+        } else {
+            yield file;
+        }
     }
 }
 
-export async function startBulkUpload(chosen) {
-    const run = new AbortController();
-    const update = (change) =>
-        run === running && useBulkUpload.setState(change);
-    const report = ({ name }, outcome) =>
-        update(({ outcomes }) => ({
-            outcomes: [...outcomes, { name, ...outcome }],
-        }));
+/** A repeat of a file that could not be read is no success. */
+const judge = (outcome) =>
+    outcome.file?.status === 'failed'
+        ? { ...outcome, result: 'refused', code: outcome.file.error }
+        : outcome;
 
-    running = run;
-    update({ total: chosen.length, outcomes: [], isFinished: false });
+export async function startBulkUpload(companyId, chosen) {
+    const stopper = new AbortController();
+    const stop = () => stopper.abort();
+    const outcomes = [];
 
-    const files = await openArchives(chosen);
-    update({ total: files.length });
+    function update(changes) {
+        const run = useRuns.getState()[companyId];
+        // Signing out drops a run before its last files have come back.
+        if (run?.stop === stop)
+            useRuns.setState({ [companyId]: { ...run, ...changes } });
+    }
 
-    await sendFiles(loadEach(files, report), {
-        onOutcome: report,
-        signal: run.signal,
+    function report({ name }, outcome) {
+        outcomes.push({ name, ...judge(outcome) });
+        update({ done: outcomes.length });
+    }
+
+    async function* files() {
+        const unpacked = await openArchives(chosen);
+        update({ total: unpacked.length });
+        yield* loadEach(unpacked, report);
+    }
+
+    useRuns.setState({
+        [companyId]: { total: chosen.length, done: 0, isFinished: false, stop },
     });
-    refreshQueries();
-    update({ isFinished: true });
+    await sendFiles(files(), { onOutcome: report, signal: stopper.signal });
+    await refreshQueries();
+    update({ outcomes, isFinished: true });
 }

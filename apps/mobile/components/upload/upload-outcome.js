@@ -20,7 +20,8 @@ export function UploadOutcome({ name, outcome }) {
     const { t } = useTranslation();
     const open = useOpenScreen();
     const refusalText = useRefusalText();
-    const { result, code, file } = outcome;
+    const { result, file } = outcome;
+    const code = outcome.code ?? file?.error;
 
     return (
         <Card className="grow" role="alert">
@@ -28,9 +29,7 @@ export function UploadOutcome({ name, outcome }) {
                 {...LOOKS[result]}
                 title={t(titleKey(outcome))}
                 message={
-                    result === 'refused'
-                        ? refusalText(code)
-                        : t(`files.upload.${result}Text`)
+                    code ? refusalText(code) : t(`files.upload.${result}Text`)
                 }
             >
                 <Text variant="mono" className="mb-2 text-center">

@@ -25,7 +25,7 @@ export function SingleProgress({ name }) {
     );
 }
 
-export function BulkProgress({ total, outcomes }) {
+export function BulkProgress({ total, done }) {
     const { t } = useTranslation();
     const format = useFormat();
 
@@ -34,7 +34,7 @@ export function BulkProgress({ total, outcomes }) {
             <Icon name="upload" size={48} color="brand" />
             <Text variant="display" className="text-center">
                 {t('files.upload.progress', {
-                    done: format.number(outcomes.length),
+                    done: format.number(done),
                     total: format.number(total),
                 })}
             </Text>
@@ -44,7 +44,7 @@ export function BulkProgress({ total, outcomes }) {
             <ProgressBar
                 className="mx-2 mt-2"
                 label={t('files.upload.sending')}
-                value={outcomes.length / total}
+                value={done / total}
             />
         </Card>
     );

@@ -1,38 +1,60 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSession } from '../../lib/session';
 import { Button, Screen } from '../design-system';
 import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
 import { BulkSummary } from './bulk-summary';
-import { stopBulkUpload } from './bulk-upload';
+import {
+    forgetFinishedUpload,
+    startBulkUpload,
+    useBulkUpload,
+} from './bulk-upload';
 import { DropZone } from './drop-zone';
 import { KindSheet } from './kind-sheet';
+import { isZipName } from './limits';
+import { pickFiles } from './pick-files';
 import { UploadOutcome } from './upload-outcome';
 import { BulkProgress, SingleProgress } from './upload-progress';
 import { useFileDrop } from './use-file-drop';
-import { useUpload } from './use-upload';
+import { useSingleUpload } from './use-single-upload';
 
-function Body({ upload: { single, bulk, pick }, drop }) {
-    if (single?.isSending) return <SingleProgress name={single.name} />;
-    if (single?.outcome) return <UploadOutcome {...single} />;
-    if (bulk)
-        return bulk.isFinished ? (
-            <BulkSummary {...bulk} />
-        ) : (
-            <BulkProgress {...bulk} />
-        );
-    return <DropZone {...drop} onPress={pick} />;
+function Stage({ file, bulk, idle }) {
+    if (file?.isSending) return <SingleProgress name={file.name} />;
+    if (file?.outcome) return <UploadOutcome {...file} />;
+    if (bulk?.isFinished) return <BulkSummary {...bulk} />;
+    return bulk ? <BulkProgress {...bulk} /> : idle;
 }
 
-function MainAction({ upload: { bulk, isBusy, pick } }) {
+export default function UploadScreen({ navigation }) {
     const { t } = useTranslation();
+    const companyId = useSession((session) => session.companyId);
+    const bulk = useBulkUpload(companyId);
+    const { file, ...single } = useSingleUpload();
+    const isSendingMany = bulk?.isFinished === false;
+    const isBusy = isSendingMany || Boolean(file?.isSending);
 
-    if (bulk && isBusy) {
-        return (
-            <Button size="lg" variant="secondary" onPress={stopBulkUpload}>
-                {t('files.upload.stop')}
-            </Button>
-        );
+    // A summary that has been seen does not greet the next visit.
+    useEffect(() => () => forgetFinishedUpload(companyId), [companyId]);
+
+    function take(files) {
+        if (isBusy || files.length === 0) return;
+        forgetFinishedUpload(companyId);
+        single.reset();
+
+        const isMany = files.length > 1 || isZipName(files[0].name);
+        if (isMany) startBulkUpload(companyId, files);
+        else single.start(files[0]);
     }
-    return (
+
+    const pick = () =>
+        pickFiles().then(take, () => single.refuse('cannot_open'));
+    const drop = useFileDrop(take);
+
+    const action = isSendingMany ? (
+        <Button size="lg" variant="secondary" onPress={bulk.stop}>
+            {t('files.upload.stop')}
+        </Button>
+    ) : (
         <Button
             size="lg"
             icon="upload"
@@ -40,30 +62,28 @@ function MainAction({ upload: { bulk, isBusy, pick } }) {
             disabled={isBusy}
             onPress={pick}
         >
-            {t(bulk ? 'files.upload.chooseMore' : 'files.upload.choose')}
+            {t('files.upload.choose')}
         </Button>
     );
-}
-
-export default function UploadScreen({ navigation }) {
-    const { t } = useTranslation();
-    const upload = useUpload();
-    const drop = useFileDrop(upload.take);
 
     return (
         <Screen
             eyebrow={t('files.upload.eyebrow')}
             title={t('files.upload.title')}
             onBack={navigation.goBack}
-            footer={<MainAction upload={upload} />}
+            footer={action}
         >
-            {!upload.isBusy && <UploadQueueBanner />}
-            <Body upload={upload} drop={drop} />
+            {!isBusy && <UploadQueueBanner />}
+            <Stage
+                file={file}
+                bulk={bulk}
+                idle={<DropZone {...drop} onPress={pick} />}
+            />
             <KindSheet
-                open={Boolean(upload.single?.needsKind)}
-                name={upload.single?.name}
-                onChoose={upload.chooseKind}
-                onClose={upload.cancel}
+                open={Boolean(file?.needsKind)}
+                name={file?.name}
+                onChoose={single.chooseKind}
+                onClose={single.declineKind}
             />
         </Screen>
     );
