@@ -26,6 +26,7 @@ export async function startApp(serverOptions) {
         path = '/',
         width = 390,
         height = 844,
+        now,
         ...device
     } = {}) {
         const page = await browser.newPage({
@@ -49,6 +50,9 @@ export async function startApp(serverOptions) {
 
         // Metro's hot reloading would restart a page in the middle of a flow.
         await page.routeWebSocket(/./, () => {});
+
+        // The page's clock stands still until the test sets it again. Timers run as usual.
+        if (now) await page.clock.setFixedTime(now);
 
         if (as) {
             await page.goto('/');

@@ -1,4 +1,4 @@
-// A {{time}} here is "14:05" today, "Sun 14:05" within a week, and "10 Apr, 14:05" beyond.
+// A {{time}} here may be "14:05", "Sun 14:05" or "10 Apr, 14:05".
 export default {
     title: 'Today',
     cardRead: 'Card read {{time}}',
@@ -18,7 +18,7 @@ export default {
         ownLog: 'Own log, not tachograph',
         next: {
             break: 'Then take a {{duration}} break',
-            day: 'Then the day’s driving is used up',
+            day: 'Then the day’s {{dailyLimit}} are used up',
             week: 'Then the week’s 56 h are used up',
             fortnight: 'Then the 90 h for two weeks are used up',
             daily_rest: 'Then your daily rest must start',
@@ -46,6 +46,7 @@ export default {
             weekly_rest: 'Weekly rest still needed',
             new_week: 'Time until the new week',
         },
+        finishBreak: '{{duration}} more completes your break',
         resume: 'You may drive again from {{time}}',
         resumeReduced:
             'You may drive again from {{time}}, after a reduced rest',
@@ -54,7 +55,7 @@ export default {
         today: 'Left today',
         thatDay: 'Left that day',
         week: 'Left, week',
-        fortnight: 'Left, 2 weeks',
+        fortnight: 'Left, 2\u00a0weeks',
     },
     pause: {
         title: 'Resting for {{duration}}',
@@ -135,7 +136,6 @@ export default {
         about: 'This log is not from the tachograph. It stays on this device, changes only Home and its alerts, and gives way to your next file.',
         empty: 'Nothing is logged. Tap an activity on Home to start.',
         since: 'Since {{time}}',
-        between: '{{from}} – {{to}}',
         alertsOff: 'Break and rest alerts are off',
         notSaved: 'The log could not be saved, and is lost if the app closes.',
         entry: {
@@ -152,7 +152,7 @@ export default {
         gap: {
             since: 'What happened since {{time}}?',
             between: 'What happened from {{from}} to {{to}}?',
-            holdsUp: 'The figures move on once you say.',
+            holdsUp: 'Your answer updates the figures.',
             notRest: 'This time is not recorded, so it does not count as rest.',
             assumed: 'Counted as driving until you say',
             unrecorded: 'Not recorded. Say what it was',

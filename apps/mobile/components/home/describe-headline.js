@@ -7,7 +7,7 @@ export function toneOf(minutesLeft) {
     return minutesLeft <= RUNNING_LOW ? 'soon' : 'brand';
 }
 
-function waiting({ left: { pause } }, { t, moment }) {
+function pauseNeeded({ left: { pause } }, { t, moment }) {
     const { needs, minutes, remaining, resumeAt, goals } = pause;
     const isReduced = goals.some(({ kind }) => kind === `reduced_${needs}`);
     const label = t(`home.headline.needs.${needs}`);
@@ -25,28 +25,37 @@ function waiting({ left: { pause } }, { t, moment }) {
     };
 }
 
-function driving(
-    { left, allowance: { driving: minutes, limit } },
-    { t, format },
-) {
-    const isReached = minutes === 0;
+function whatComesNext({ left, allowance: { driving, limit } }, { t, format }) {
+    const breakLeft = left.pause?.goals[0].remaining;
+    if (limit === 'break' && breakLeft) {
+        return t('home.headline.finishBreak', {
+            duration: format.duration(breakLeft),
+        });
+    }
+
+    return t(`home.headline.${driving === 0 ? 'reached' : 'next'}.${limit}`, {
+        duration: format.duration(left.breakNeeded),
+        dailyLimit: format.duration(left.dailyLimit),
+    });
+}
+
+function drivingLeft(outlook, words) {
+    const { driving: minutes, limit } = outlook.allowance;
 
     return {
-        label: t('home.headline.canDrive'),
+        label: words.t('home.headline.canDrive'),
         minutes,
         share: minutes / LIMITS.continuousDriving,
         tone: toneOf(minutes),
         icon: minutes <= RUNNING_LOW ? 'triangle-alert' : null,
-        note: t(`home.headline.${isReached ? 'reached' : 'next'}.${limit}`, {
-            duration: format.duration(left.breakNeeded),
-        }),
-        earlierNote: t(`home.headline.earlier.${limit}`),
+        note: whatComesNext(outlook, words),
+        earlierNote: words.t(`home.headline.earlier.${limit}`),
     };
 }
 
 /** Home's one main figure: the driving that is left, or the pause that must come first. */
 export function describeHeadline(outlook, words) {
-    const describe = outlook.left.pause?.needs ? waiting : driving;
+    const describe = outlook.left.pause?.needs ? pauseNeeded : drivingLeft;
     const { earlierNote, ...headline } = describe(outlook, words);
     if (outlook.freshness === 'current') return headline;
 

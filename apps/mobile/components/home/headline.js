@@ -13,35 +13,50 @@ import {
 import { describeHeadline } from './describe-headline';
 import { useMoment } from './use-moment';
 
-/** In a narrower card the ring shrinks, so that "10 h 20 min" stays on one line. */
-const FULL_RING_FROM = 356;
+const SPACING = 44;
+const CHARACTER_WIDTH = 21;
+const USUAL_CHARACTERS = '4 h 30 min'.length;
+const SIZES = [
+    { ring: 96, icon: 28, text: 'display' },
+    { ring: 64, icon: 20, text: 'display' },
+];
+const SMALLEST = { ring: 72, icon: 22, text: 'title' };
+
+/** Keeps the figure on one line: first the ring gives way, then the type. */
+function sizesFor(cardWidth, figure) {
+    const needed = CHARACTER_WIDTH * Math.max(figure.length, USUAL_CHARACTERS);
+    return (
+        SIZES.find(({ ring }) => ring + SPACING + needed <= cardWidth) ??
+        SMALLEST
+    );
+}
 
 export function Headline({ outlook }) {
     const { t } = useTranslation();
     const format = useFormat();
     const moment = useMoment();
-    const [isNarrow, setIsNarrow] = useState(false);
+    const [width, setWidth] = useState(Infinity);
     const { label, minutes, share, tone, icon, note } = describeHeadline(
         outlook,
         { t, format, moment },
     );
+    const figure = format.duration(minutes);
+    const sizes = sizesFor(width, figure);
     const alarm = tone === 'bad' || tone === 'soon' ? tone : undefined;
 
     return (
         <Card
             accessible
             className="flex-row items-center gap-x-4"
-            onLayout={({ nativeEvent }) =>
-                setIsNarrow(nativeEvent.layout.width < FULL_RING_FROM)
-            }
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
             role="timer"
         >
-            <RingGauge size={isNarrow ? 64 : 96} tone={tone} value={share}>
+            <RingGauge size={sizes.ring} tone={tone} value={share}>
                 {icon && (
                     <Icon
                         color={TONES[tone].color}
                         name={icon}
-                        size={isNarrow ? 20 : 28}
+                        size={sizes.icon}
                     />
                 )}
             </RingGauge>
@@ -49,9 +64,9 @@ export function Headline({ outlook }) {
                 <Text variant="eyebrow">{label}</Text>
                 <Text
                     tone={outlook.freshness === 'stale' ? 'muted' : alarm}
-                    variant="display"
+                    variant={sizes.text}
                 >
-                    {format.duration(minutes)}
+                    {figure}
                 </Text>
                 <Text tone={alarm} variant={alarm ? 'label' : 'caption'}>
                     {note}

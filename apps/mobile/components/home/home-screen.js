@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { refreshQueries } from '../../lib/api';
 import { useOwnTimeline } from '../../lib/own-timeline';
 import { useMembership } from '../../lib/session';
 import { useNow } from '../../lib/use-now';
 import { QueryState, Screen, useFormat } from '../design-system';
 import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
+import { Columns } from './columns';
 import { DriverColumn } from './driver-column';
 import { FleetColumn } from './fleet-column';
 import { useDriverFrame } from './use-driver-frame';
@@ -35,8 +36,7 @@ export default function HomeScreen() {
     const { driverId, isManager } = useMembership();
     const query = useOwnTimeline();
     const { action, footer, below } = useDriverFrame(query.data);
-    const isSplit = driverId && isManager && width >= TWO_COLUMNS_FROM;
-    const column = `gap-2.5 ${isSplit ? 'flex-1' : 'grow'}`;
+    const isSplit = Boolean(driverId) && width >= TWO_COLUMNS_FROM;
 
     return (
         <Screen
@@ -48,25 +48,22 @@ export default function HomeScreen() {
             {...usePullToRefresh()}
         >
             <UploadQueueBanner />
-            <View
-                className={
-                    isSplit ? 'flex-row items-start gap-5' : 'grow gap-5'
-                }
-            >
+            <Columns isSplit={isSplit && isManager}>
                 {driverId && (
-                    <View className={column}>
+                    <>
                         <QueryState query={query}>
-                            {(timeline) => <DriverColumn timeline={timeline} />}
+                            {(timeline) => (
+                                <DriverColumn
+                                    isSplit={isSplit && !isManager}
+                                    timeline={timeline}
+                                />
+                            )}
                         </QueryState>
                         {below}
-                    </View>
+                    </>
                 )}
-                {isManager && (
-                    <View className={column}>
-                        <FleetColumn />
-                    </View>
-                )}
-            </View>
+                {isManager && <FleetColumn />}
+            </Columns>
         </Screen>
     );
 }

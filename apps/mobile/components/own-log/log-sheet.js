@@ -28,10 +28,7 @@ function PeriodRow({ period: { type, start, end }, now, onPress }) {
             onPress={onPress}
             subtitle={
                 end
-                    ? t('home.log.between', {
-                          from: moment(start),
-                          to: moment(end),
-                      })
+                    ? format.period(start, end)
                     : t('home.log.since', { time: moment(start) })
             }
             title={
