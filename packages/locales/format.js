@@ -57,12 +57,19 @@ export function createFormat({ language, timeZone = 'UTC', t, now }) {
         write(value, pattern, yearOf(value) !== thisYear);
 
     const date = dated('date');
+    const shortDate = (value) => write(value, 'date');
     const day = dated('day');
     const time = (value) => write(value, 'time');
     const dateTime = (value) => `${date(value)}, ${time(value)}`;
     const timeRange = (start, end) => `${time(start)}–${time(end)}`;
     const number = (value, maximumFractionDigits = 0) =>
         value.toLocaleString(locale, { maximumFractionDigits });
+
+    /** The first of two dates names its year only where the second does not imply it. */
+    function firstDate(from, to) {
+        const isFar = toDate(to) - toDate(from) > HALF_YEAR_MS;
+        return write(from, 'date', isFar && yearOf(from) !== yearOf(to));
+    }
 
     return {
         date,
@@ -76,20 +83,20 @@ export function createFormat({ language, timeZone = 'UTC', t, now }) {
         fullDate: (value) => write(value, 'date', true),
         dayTime: (value) => `${day(value)}, ${time(value)}`,
         weekdayTime: (value) => `${write(value, 'weekday')} ${time(value)}`,
-        shortDate: (value) => write(value, 'date'),
+        shortDate,
+        shortDay: (value) => write(value, 'day'),
 
         range(from, to) {
             if (isoDate(from) === isoDate(to)) return date(to);
-            const needsYear =
-                yearOf(from) !== yearOf(to) &&
-                toDate(to) - toDate(from) > HALF_YEAR_MS;
-            return `${write(from, 'date', needsYear)} – ${date(to)}`;
+            return `${firstDate(from, to)} – ${date(to)}`;
         },
 
-        period: (start, end) =>
-            isoDate(start) === isoDate(end)
-                ? `${date(start)}, ${timeRange(start, end)}`
-                : `${dateTime(start)} – ${dateTime(end)}`,
+        period(start, end, { withYear = true } = {}) {
+            const last = withYear ? date(end) : shortDate(end);
+            return isoDate(start) === isoDate(end)
+                ? `${last}, ${timeRange(start, end)}`
+                : `${firstDate(start, end)}, ${time(start)} – ${last}, ${time(end)}`;
+        },
 
         duration(total) {
             const hours = Math.floor(total / 60);

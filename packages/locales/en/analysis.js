@@ -11,11 +11,13 @@ export default {
     flags: {
         manual: 'Manual entry',
         crew: 'Two drivers',
-        ferry: 'Ferry or train',
+        ferry: 'Ferry or train, bunk assumed',
         out: 'Out of scope',
     },
+    openDriver: 'Open the driver’s details',
     timeline: 'Timeline. {{totals}}',
     driven: '{{time}} driving',
+    noRecord: 'No record',
     vehicle: 'Vehicle {{plate}}',
     infractionCount_one: '{{count}} infraction',
     infractionCount_other: '{{count}} infractions',
@@ -58,7 +60,7 @@ export default {
         invalid:
             'A signature does not match, so the marked days may have been changed. Download them again.',
         unverifiable:
-            'The signatures of the marked days could not be checked. Download them again.',
+            'Signatures could not be checked. Download the marked days again.',
         details: 'Details',
         mark: 'Not verified',
         source: 'This comes from a file that is not verified.',

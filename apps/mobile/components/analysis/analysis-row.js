@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Svg from 'react-native-svg';
 import { Badge, Divider, Icon, Text, useFormat } from '../design-system';
 import { InfractionRow } from '../infractions';
-import { DayAxis, DayRow, TimelineLegend } from '../timeline';
+import { DayAxis, DayRow, Hatch, TimelineLegend } from '../timeline';
 import { GapRow } from './gap-row';
 import { WeekRow } from './week-row';
 
@@ -21,6 +22,35 @@ function Legend({ timeZone, namesZone }) {
     );
 }
 
+function RuleAbove({ follows }) {
+    if (follows === 'legend') return null;
+    return <Divider className={follows === 'week' ? '' : 'mx-3.5'} />;
+}
+
+function BlankDays({ item: { from, to, follows } }) {
+    const { t } = useTranslation();
+    const format = useFormat();
+
+    return (
+        <>
+            <RuleAbove follows={follows} />
+            <View accessible className="gap-1.5 px-3.5 pb-3.5 pt-2.5">
+                <View className="flex-row flex-wrap items-center justify-between gap-x-2.5">
+                    <Text variant="strong">
+                        {from === to
+                            ? format.shortDay(to)
+                            : format.range(from, to)}
+                    </Text>
+                    <Text variant="mono">{t('analysis.noRecord')}</Text>
+                </View>
+                <Svg height={12} width="100%">
+                    <Hatch />
+                </Svg>
+            </View>
+        </>
+    );
+}
+
 function Day({ day, follows, ...row }) {
     const { t } = useTranslation();
     const count = day.infractions.length;
@@ -28,14 +58,12 @@ function Day({ day, follows, ...row }) {
         count === 1
             ? t(`rules.${day.infractions[0].ruleCode}.short`)
             : t('analysis.infractionCount', { count });
-    const notes = [
-        count > 0 && t('analysis.infractionCount', { count }),
-        day.unverified && t('analysis.unverified.mark'),
-    ];
     const badge = (
         <>
             {day.unverified && (
-                <Icon color="soon" name="shield-alert" size={16} />
+                <View aria-label={t('analysis.unverified.mark')} role="img">
+                    <Icon color="soon" name="shield-alert" size={16} />
+                </View>
             )}
             {count > 0 && (
                 <Badge icon="triangle-alert" tone="bad">
@@ -47,14 +75,12 @@ function Day({ day, follows, ...row }) {
 
     return (
         <>
-            {follows !== 'legend' && (
-                <Divider className={follows === 'day' ? 'mx-3.5' : ''} />
-            )}
+            <RuleAbove follows={follows} />
             <DayRow
                 badge={badge}
                 day={day}
                 marks={day.marks}
-                note={notes.filter(Boolean).join('. ')}
+
                 {...row}
             />
         </>
@@ -75,6 +101,8 @@ export const AnalysisRow = memo(function AnalysisRow({
             return <Legend namesZone={namesZone} timeZone={timeZone} />;
         case 'day':
             return <Day day={item.day} follows={item.follows} {...row} />;
+        case 'blank':
+            return <BlankDays item={item} />;
         case 'week':
             return <WeekRow week={item.week} />;
         case 'infraction':

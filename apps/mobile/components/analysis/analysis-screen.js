@@ -5,20 +5,6 @@ import { Button, EmptyState, Screen } from '../design-system';
 import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
 import { useFollowUpload } from '../upload-queue/use-follow-upload';
 import { AnalysisView } from './analysis-view';
-import { rangeProblem } from './ranges';
-
-// The view lives in the address, so a reload or a shared link shows the same days.
-const viewFromParams = ({ tab, from, to, tz, cardNumber }) => ({
-    tab,
-    cardNumber,
-    isUtc: tz === 'UTC',
-    ...(!rangeProblem({ from, to }) && { from, to }),
-});
-
-const paramsFromView = ({ isUtc, ...view }) => ({
-    ...view,
-    tz: isUtc ? 'UTC' : undefined,
-});
 
 /** With neither a driver nor a file in its params, it shows the user's own record. */
 export default function AnalysisScreen({ route: { params = {} }, navigation }) {
@@ -51,9 +37,9 @@ export default function AnalysisScreen({ route: { params = {} }, navigation }) {
             driverId={driverId}
             fileId={fileId}
             header={<UploadQueueBanner />}
-            initialView={viewFromParams(params)}
             onBack={navigation.goBack}
-            onViewChange={(view) => navigation.setParams(paramsFromView(view))}
+            params={params}
+            setParams={navigation.setParams}
             uploadId={uploadId}
         />
     );

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMembership } from '../../lib/session';
@@ -7,6 +6,7 @@ import { AnalysisBody } from './analysis-body';
 import { FileHeader } from './file-header';
 import { RangePicker } from './range-picker';
 import { useAnalysis } from './use-analysis';
+import { paramsFromView, viewFromParams } from './view-params';
 
 function Analysis({
     driverId,
@@ -18,17 +18,12 @@ function Analysis({
     action,
     header,
     extraTabs = [],
-    initialTab,
-    initialView,
-    onViewChange,
+    params,
+    setParams,
 }) {
     const { t } = useTranslation();
     const { company, driverId: ownId } = useMembership();
-    const [view, setView] = useState({
-        tab: initialTab,
-        isUtc: false,
-        ...initialView,
-    });
+    const view = viewFromParams(params);
     const timeZone = view.isUtc ? 'UTC' : company.timeZone;
     const format = useFormat(timeZone);
     const query = useAnalysis({ driverId, fileId, uploadId }, view);
@@ -36,11 +31,8 @@ function Analysis({
     const colleague =
         (uploadId || (driverId && driverId !== ownId)) && query.data?.name;
 
-    function change(changes) {
-        const next = { ...view, ...changes };
-        setView(next);
-        onViewChange?.(next);
-    }
+    const change = (changes) =>
+        setParams(paramsFromView({ ...view, ...changes }));
 
     const actions = (
         <>
@@ -103,9 +95,14 @@ function Analysis({
 /**
  * A whole screen with the analysis of a driver or of one file. `header` shows above the totals,
  * and `extraTabs` are `{ value, label, count, render({ range, timeZone }) }`. What the user has
- * chosen is the view: `{ tab, from, to, isUtc, cardNumber }`.
+ * chosen is kept in the screen's `params`: `{ tab, from, to, tz, cardNumber }`.
  */
 export function AnalysisView(props) {
     // Nothing of one driver may stay on screen under another's name.
-    return <Analysis key={`${props.driverId} ${props.fileId}`} {...props} />;
+    return (
+        <Analysis
+            key={`${props.driverId} ${props.fileId} ${props.uploadId}`}
+            {...props}
+        />
+    );
 }

@@ -114,6 +114,7 @@ export function RangePicker({ range, report, timeZone, isUtc, onChange }) {
         <>
             <Button
                 aria-label={t('analysis.range.button', { dates })}
+                className="min-[390px]:max-w-[188px] sm:max-w-full"
                 icon="calendar"
                 onPress={() => setIsOpen(true)}
                 size="sm"

@@ -69,7 +69,13 @@ export function buildReport(analysis) {
     };
 }
 
-/** The legend, then the days, with each week's subtotal under its oldest day. */
+const hasContent = ({ activities, infractions }) =>
+    infractions.length > 0 || activities.some(({ type }) => type !== 'unknown');
+
+/**
+ * The legend, then the days, with each week's subtotal under its oldest day. A run of days with
+ * no record is one row.
+ */
 function dayItems({ days, weeks }) {
     if (days.length === 0) return [];
     const weekByStart = new Map(
@@ -79,15 +85,22 @@ function dayItems({ days, weeks }) {
         day && weekByStart.get(weekStart(toMinutes(day.date)));
 
     const items = [{ kind: 'legend', key: 'legend' }];
+    const shownWeeks = new Set(days.filter(hasContent).map(weekOf));
     days.forEach((day, index) => {
-        items.push({
-            kind: 'day',
-            key: day.date,
-            day,
-            follows: items.at(-1).kind,
-        });
+        const previous = items.at(-1);
+        const item = { key: day.date, follows: previous.kind };
+        if (hasContent(day)) items.push({ ...item, kind: 'day', day });
+        else if (previous.kind === 'blank') previous.from = day.date;
+        else
+            items.push({
+                ...item,
+                kind: 'blank',
+                from: day.date,
+                to: day.date,
+            });
+
         const week = weekOf(day);
-        if (week && week !== weekOf(days[index + 1])) {
+        if (week && week !== weekOf(days[index + 1]) && shownWeeks.has(week)) {
             items.push({ kind: 'week', key: week.start, week });
         }
     });

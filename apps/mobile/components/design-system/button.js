@@ -88,7 +88,10 @@ export function ButtonRow({ className = '', children }) {
     return (
         <View className={`flex-row flex-wrap gap-2 ${className}`}>
             {Children.toArray(children).map((button) => (
-                <View className="min-w-[48%] max-w-full grow" key={button.key}>
+                <View
+                    className="web:min-w-fit web:basis-[48%] min-w-[48%] max-w-full grow"
+                    key={button.key}
+                >
                     {button}
                 </View>
             ))}

@@ -1,11 +1,29 @@
 import { useId } from 'react';
+import { View } from 'react-native';
 import { Field, INPUT_TEXT, inputBox } from './field';
 import { useFormField } from './form-field';
+import { useFormat } from './use-format';
 
-/** A calendar date, 'YYYY-MM-DD' or '', typed or chosen with the browser's picker. */
+// Without a latest date, browsers accept years of six digits.
+const LATEST = '9999-12-31';
+
+/**
+ * A calendar date, 'YYYY-MM-DD' or '', typed or chosen with the browser's picker. Some browsers
+ * write the month first, so the date is shown in our words whenever it is not being edited.
+ */
 export function DateField(props) {
-    const { label, hint, error, value, onChange, onBlur, min, max, className } =
-        useFormField(props);
+    const {
+        label,
+        hint,
+        error,
+        value,
+        onChange,
+        onBlur,
+        min,
+        max = LATEST,
+        className,
+    } = useFormField(props);
+    const format = useFormat();
     const noteId = useId();
 
     return (
@@ -16,18 +34,28 @@ export function DateField(props) {
             label={label}
             noteId={noteId}
         >
-            <input
-                aria-describedby={error || hint ? noteId : undefined}
-                aria-invalid={Boolean(error)}
-                aria-label={label}
-                className={`w-full ${inputBox(error)} ${INPUT_TEXT}`}
-                max={max}
-                min={min}
-                onBlur={() => onBlur?.()}
-                onChange={(event) => onChange(event.target.value)}
-                type="date"
-                value={value ?? ''}
-            />
+            <View className="justify-center">
+                <input
+                    aria-describedby={error || hint ? noteId : undefined}
+                    aria-invalid={Boolean(error)}
+                    aria-label={label}
+                    className={`peer w-full ${inputBox(error)} ${INPUT_TEXT}`}
+                    max={max}
+                    min={min}
+                    onBlur={() => onBlur?.()}
+                    onChange={(event) => onChange(event.target.value)}
+                    type="date"
+                    value={value ?? ''}
+                />
+                {value ? (
+                    <span
+                        aria-hidden
+                        className={`bg-card pointer-events-none absolute left-3.5 right-10 truncate peer-focus-within:hidden ${INPUT_TEXT}`}
+                    >
+                        {format.fullDate(value)}
+                    </span>
+                ) : null}
+            </View>
         </Field>
     );
 }

@@ -11,6 +11,7 @@ export { DeadlineBadge } from './deadline-badge';
 export { DesignProvider } from './design-provider';
 export { useDeviceTimeZone } from './device-time-zone';
 export { EmptyState } from './empty-state';
+export { FactRow } from './fact-row';
 export { SubmitButton } from './form-field';
 export { FormSheet } from './form-sheet';
 export { Icon } from './icon';

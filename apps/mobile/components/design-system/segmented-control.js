@@ -30,7 +30,7 @@ export function SegmentedControl({
 
                 return (
                     <Touchable
-                        className="web:!-outline-offset-2 min-h-11 min-w-11 max-w-full grow rounded-full py-1"
+                        className="web:!-outline-offset-2 web:min-w-fit web:basis-0 min-h-11 min-w-11 max-w-full grow rounded-full py-1"
                         key={option.value}
                         onPress={() => onChange(option.value)}
                         role={roles.item}

@@ -16,7 +16,7 @@ const VARIANTS = {
         'font-strong text-[11px] uppercase leading-[15px] tracking-[0.7px]',
     figure: 'font-mono text-[20px] leading-[26px]',
     smallFigure: 'font-mono text-[17px] leading-[26px]',
-    code: 'font-mono text-[15px] leading-[21px]',
+    code: 'font-mono text-[15px] leading-[21px] web:[font-variant-ligatures:none]',
     mono: 'font-mono text-[13px] leading-[18px]',
     tick: 'font-mono text-[10px] leading-[14px]',
 };

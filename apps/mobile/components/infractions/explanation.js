@@ -22,9 +22,9 @@ function Period({ period, isDated, format }) {
 
     return (
         <PeriodRow
+            dates={isDated && format.period(start, end, { withYear: false })}
             figure={counted > 0 ? format.hours(counted) : '–'}
             notes={[
-                isDated && format.period(start, end),
                 reason && t(`rules.reasons.${reason}`),
                 manual &&
                     reason !== 'manual_entry' &&
@@ -53,6 +53,8 @@ export function Explanation({ infraction, activities, timeZone }) {
             <Timeline
                 activities={activities}
                 excess={excess}
+                // A minute too many would not show in a week.
+                marks={excess.slice(0, 1).map(({ start }) => start)}
                 timeZone={timeZone}
                 {...withMargin(stretch)}
             />

@@ -2,8 +2,10 @@ import { routes } from '@tachomira/contract';
 import { describeInfraction } from '@tachomira/locales';
 import { useTranslation } from 'react-i18next';
 import { Form } from '../../lib/form';
+import { useCanOpen, useOpenScreen } from '../../lib/navigation';
 import {
     Banner,
+    Button,
     FormSheet,
     Text,
     TextField,
@@ -16,6 +18,32 @@ import { RemarkButtons } from './remark-buttons';
 import { ReviewStatus } from './review-status';
 import { SeverityBadge } from './severity-badge';
 import { useRemarkForm } from './use-remark-form';
+
+/** A line must not end between "9" and "h". */
+const bindUnits = (text) => text.replace(/(\d) /g, '$1\u00a0');
+
+/** Takes a manager to the setting that would lift this infraction. */
+function InternationalGoodsLink({
+    infraction: { driverId, liftedByInternationalGoods },
+    onClose,
+}) {
+    const { t } = useTranslation();
+    const open = useOpenScreen();
+    const canOpen = useCanOpen();
+    if (!liftedByInternationalGoods || !driverId || !canOpen('Driver'))
+        return null;
+
+    function openDriver() {
+        onClose();
+        open('Driver', { driverId });
+    }
+
+    return (
+        <Button icon="globe" onPress={openDriver} size="sm" variant="secondary">
+            {t('analysis.openDriver')}
+        </Button>
+    );
+}
 
 function OpenSheet({ infraction, onClose, activities, timeZone, own }) {
     const { t } = useTranslation();
@@ -63,7 +91,7 @@ function OpenSheet({ infraction, onClose, activities, timeZone, own }) {
                 title={title}
             >
                 <Text>
-                    {sentenceParts.map((part, index) =>
+                    {sentenceParts.map(bindUnits).map((part, index) =>
                         index % 2 ? (
                             <Text key={index} variant="strong">
                                 {part}
@@ -77,6 +105,10 @@ function OpenSheet({ infraction, onClose, activities, timeZone, own }) {
                     activities={activities}
                     infraction={infraction}
                     timeZone={timeZone}
+                />
+                <InternationalGoodsLink
+                    infraction={infraction}
+                    onClose={onClose}
                 />
                 <Text variant="caption">{source}</Text>
                 {infraction.unverified && (

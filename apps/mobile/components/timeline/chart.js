@@ -1,16 +1,32 @@
-import { clipActivities, countedType } from '@tachomira/hours';
+import { clipActivities, countedType, sumActivities } from '@tachomira/hours';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { useColors } from '../design-system';
+import { useColors, useFormat } from '../design-system';
 import { BAR_HEIGHTS, CHART_HEIGHT, barsPath } from './geometry';
 import { Grow } from './grow';
 import { Hatch } from './hatch';
 
 const GRID = ['0%', '25%', '50%', '75%'];
 
-/** The drawing alone. Whoever shows it also says in words what it holds. */
+/** The chart in words, for screen readers: "Driving: 8 h 43 min, Rest: 15 h 17 min". */
+function useDescription(activities) {
+    const { t } = useTranslation();
+    const format = useFormat();
+
+    const totals = Object.entries(sumActivities(activities))
+        .filter(([, minutes]) => minutes > 0)
+        .map(
+            ([type, minutes]) =>
+                `${t(`analysis.activity.${type}`)}: ${format.duration(minutes)}`,
+        )
+        .join(', ');
+    return t('analysis.timeline', { totals });
+}
+
 export function Chart({ activities, start, end, excess = [], marks = [] }) {
     const colors = useColors();
+    const description = useDescription(activities);
     const share = (minutes) => `${(100 * minutes) / (end - start)}%`;
     const band = (span) => ({
         x: share(span.start - start),
@@ -26,7 +42,7 @@ export function Chart({ activities, start, end, excess = [], marks = [] }) {
     ].filter(([, bars]) => bars.length > 0);
 
     return (
-        <View aria-hidden>
+        <View accessible aria-label={description} role="img">
             <View className="absolute inset-0">
                 <Svg height={CHART_HEIGHT} width="100%">
                     {GRID.map((x) => (

@@ -28,9 +28,9 @@ export function barsPath(activities, origin) {
 /** Widens a span a little, so that its ends and quarters fall on round times. */
 export function withMargin({ start, end }) {
     const step = end - start > DAY / 2 ? HOUR : HOUR / 4;
-    const from = Math.floor(start / step) * step;
+    const from = Math.floor((start - 1) / step) * step;
     return {
         start: from,
-        end: from + Math.ceil((end - from) / (4 * step)) * 4 * step,
+        end: from + Math.ceil((end + 1 - from) / (4 * step)) * 4 * step,
     };
 }

@@ -20,7 +20,10 @@ export function TimelineLegend({ types = Object.keys(SWATCHES) }) {
     const { t } = useTranslation();
 
     return (
-        <View aria-hidden className="flex-row flex-wrap gap-x-3 gap-y-1">
+        <View
+            aria-hidden
+            className="max-w-full flex-row flex-wrap gap-x-3 gap-y-1"
+        >
             {types.map((type) => (
                 <View className="flex-row items-center gap-1" key={type}>
                     <View className="h-[11px] justify-end">

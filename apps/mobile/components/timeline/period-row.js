@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Text } from '../design-system';
 
 /** A line under a chart: when, what and how long. */
-export function PeriodRow({ time, title, notes = [], figure }) {
+export function PeriodRow({ time, dates, title, notes = [], figure }) {
     const note = notes.filter(Boolean).join(' · ');
 
     return (
@@ -14,6 +14,7 @@ export function PeriodRow({ time, title, notes = [], figure }) {
             ) : null}
             <View className="flex-1">
                 <Text>{title}</Text>
+                {dates ? <Text variant="caption">{dates}</Text> : null}
                 {note ? <Text variant="caption">{note}</Text> : null}
             </View>
             <Text variant="code">{figure}</Text>

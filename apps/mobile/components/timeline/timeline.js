@@ -1,10 +1,8 @@
-import { DAY, sumActivities } from '@tachomira/hours';
-import { useTranslation } from 'react-i18next';
+import { DAY } from '@tachomira/hours';
 import { View } from 'react-native';
 import { useFormat } from '../design-system';
 import { Axis } from './axis';
 import { Chart } from './chart';
-import { describeTotals } from './describe-totals';
 import { visibleActivities } from './geometry';
 
 function tickLabels({ start, end }, format) {
@@ -29,18 +27,11 @@ export function Timeline({
     timeZone,
     axis = true,
 }) {
-    const { t } = useTranslation();
     const format = useFormat(timeZone);
     const visible = visibleActivities(activities, { start, end });
-    const totals = describeTotals(sumActivities(visible), { t, format });
 
     return (
-        <View
-            accessible
-            aria-label={t('analysis.timeline', { totals })}
-            className="gap-1"
-            role="img"
-        >
+        <View className="gap-1">
             <Chart
                 activities={visible}
                 end={end}

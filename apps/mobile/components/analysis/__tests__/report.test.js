@@ -53,6 +53,17 @@ test("each week's subtotal follows its days", () => {
     ]);
 });
 
+test('weeks with no record fold into one row', () => {
+    const items = TAB_ITEMS.days(
+        reportOf('D1:00 U359:00 D2:00', '2026-03-08T08:00:00Z', MARCH),
+    );
+
+    expect(items.map(({ kind }) => kind).join(' ')).toBe(
+        'legend day week blank day week',
+    );
+    expect(items[3]).toMatchObject({ from: '2026-03-09', to: '2026-03-22' });
+});
+
 test('presets follow the calendar', () => {
     expect(presetRanges('2028-03-01')).toMatchObject({
         thisWeek: { from: '2028-02-28', to: '2028-03-01' },
