@@ -14,7 +14,6 @@ export default {
         ferry: 'Ferry or train, bunk assumed',
         out: 'Out of scope',
     },
-    openDriver: 'Open the driver’s details',
     timeline: 'Timeline. {{totals}}',
     driven: '{{time}} driving',
     noRecord: 'No record',

@@ -2,10 +2,8 @@ import { routes } from '@tachomira/contract';
 import { describeInfraction } from '@tachomira/locales';
 import { useTranslation } from 'react-i18next';
 import { Form } from '../../lib/form';
-import { useCanOpen, useOpenScreen } from '../../lib/navigation';
 import {
     Banner,
-    Button,
     FormSheet,
     Text,
     TextField,
@@ -14,6 +12,7 @@ import {
 import { RULE_LESSONS } from '../learn/lesson-links';
 import { Comments } from './comments';
 import { Explanation } from './explanation';
+import { InternationalLink } from './international-link';
 import { RemarkButtons } from './remark-buttons';
 import { ReviewStatus } from './review-status';
 import { SeverityBadge } from './severity-badge';
@@ -21,29 +20,6 @@ import { useRemarkForm } from './use-remark-form';
 
 /** A line must not end between "9" and "h". */
 const bindUnits = (text) => text.replace(/(\d) /g, '$1\u00a0');
-
-/** Takes a manager to the setting that would lift this infraction. */
-function InternationalGoodsLink({
-    infraction: { driverId, liftedByInternationalGoods },
-    onClose,
-}) {
-    const { t } = useTranslation();
-    const open = useOpenScreen();
-    const canOpen = useCanOpen();
-    if (!liftedByInternationalGoods || !driverId || !canOpen('Driver'))
-        return null;
-
-    function openDriver() {
-        onClose();
-        open('Driver', { driverId });
-    }
-
-    return (
-        <Button icon="globe" onPress={openDriver} size="sm" variant="secondary">
-            {t('analysis.openDriver')}
-        </Button>
-    );
-}
 
 function OpenSheet({ infraction, onClose, activities, timeZone, own }) {
     const { t } = useTranslation();
@@ -106,10 +82,12 @@ function OpenSheet({ infraction, onClose, activities, timeZone, own }) {
                     infraction={infraction}
                     timeZone={timeZone}
                 />
-                <InternationalGoodsLink
-                    infraction={infraction}
-                    onClose={onClose}
-                />
+                {!draft.isOpen && (
+                    <InternationalLink
+                        infraction={infraction}
+                        onLeave={onClose}
+                    />
+                )}
                 <Text variant="caption">{source}</Text>
                 {infraction.unverified && (
                     <Banner icon="shield-alert" tone="soon">
