@@ -1,3 +1,10 @@
+// Whole numbers, not Infinity: one fraction or infinity in a span makes V8 box
+// the times of every span, which halves the speed of the rules.
+export const NEVER = 1_000_000_000;
+export const ALL_TIME = { start: -NEVER, end: NEVER };
+
+export const allTimeUntil = (end) => ({ start: ALL_TIME.start, end });
+
 export const lengthOf = ({ start, end }) => end - start;
 
 export const holds = ({ start, end }, minute) =>
@@ -37,6 +44,9 @@ export function touching(spans, { start, end }) {
     return spans.slice(first, last);
 }
 
+export const spanHolding = (spans, minute) =>
+    touching(spans, { start: minute, end: minute + 1 })[0];
+
 /** The time that sorted, separate spans leave open between them. */
 export function spansBetween(spans) {
     const open = [];
@@ -51,10 +61,3 @@ export function spansBetween(spans) {
 /** What is left of a span once sorted, separate parts of it are taken out. */
 export const spansAround = (parts, { start, end }) =>
     spansBetween([{ end: start }, ...parts, { start: end }]);
-
-// Whole numbers, not Infinity: one fraction or infinity in a span makes V8 box
-// the times of every span, which halves the speed of the rules.
-export const NEVER = 1_000_000_000;
-export const ALL_TIME = { start: -NEVER, end: NEVER };
-
-export const allTimeUntil = (end) => ({ start: ALL_TIME.start, end });

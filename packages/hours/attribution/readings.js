@@ -1,5 +1,7 @@
 // The ways to read one rest (Article 8(9)). A reading lists the weeks in which
 // it `counts`, the `debts` that this brings, and the minutes it has to `spare`.
+// One that `derogates` is the first or second of two reduced rests in a row, and
+// the next rest to be counted calls in the debts for both.
 import { LIMITS } from '../limits.js';
 import { debtFor } from '../rules/weekly-rest-compensation.js';
 import { isRegular } from '../rules/weekly-rest-two-weeks.js';
@@ -12,6 +14,7 @@ const reading = (rest, counts, spare = 0) => ({
     spare,
     regular: counts.some(({ minutes }) => isRegular(minutes)),
     derogates: counts.some(({ ofTwoReduced }) => ofTwoReduced),
+    callsInDebts: counts[0].ofTwoReduced !== 'second',
     debts: counts
         .filter(({ minutes }) => !isRegular(minutes))
         .map((count) => debtFor(rest, count)),
@@ -29,6 +32,7 @@ export const uncountedReading = (minutes) => ({
     spare: minutes - LIMITS.reducedDailyRest,
     regular: false,
     derogates: false,
+    callsInDebts: false,
     debts: NONE,
 });
 

@@ -70,8 +70,9 @@ const canPay = ({ debts }, { spare }) =>
 
 /** Adds to the group whatever can become of the history under this reading. */
 function extend(group, history, rest, reading) {
-    const isLost = ({ deadline, direct }) =>
-        deadline <= rest.start || (direct && reading.regular);
+    const isLost = (debt) =>
+        debt.deadline <= rest.start ||
+        (debt.direct && reading.callsInDebts && !reading.debts.includes(debt));
     const ways = canPay(history, reading)
         ? waysToPay(history.debts, rest.start, reading)
         : [history.debts];

@@ -1,7 +1,14 @@
 import { byStart } from '../activities.js';
 import { LIMITS } from '../limits.js';
 import { bestRestIn } from '../rules/daily-rest.js';
-import { clip, lengthOf, overlap, spansAround, touching } from '../spans.js';
+import {
+    clip,
+    lengthOf,
+    overlap,
+    spanHolding,
+    spansAround,
+    touching,
+} from '../spans.js';
 import { HOUR } from '../time.js';
 import { piecesOf, restInside } from '../timeline/rests.js';
 import {
@@ -54,10 +61,7 @@ function dutyRows(timeline, span, window) {
 
 /** The recorded part of a rest that ran on after the window closed. */
 function lateRest(timeline, window) {
-    const [rest] = touching(timeline.rests, {
-        start: window.end,
-        end: window.end + 1,
-    });
+    const rest = spanHolding(timeline.rests, window.end);
     if (!rest || rest.minutes < SHORTEST_LISTED_REST) return [];
     const end = Math.min(rest.end, timeline.end, window.end + LIMITS.dailyRest);
     if (end <= window.end) return [];

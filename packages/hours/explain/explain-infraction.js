@@ -1,4 +1,3 @@
-import { clipActivities } from '../activities.js';
 import { LIMITS } from '../limits.js';
 import { RULES } from '../rule-table.js';
 import { touching } from '../spans.js';
@@ -79,9 +78,7 @@ export function explainInfraction(finding, activities) {
         periods: [],
         notes: [],
     };
-    const record = readRecord(
-        clipActivities(activities, explanationSpan(finding)),
-    );
+    const record = readRecord(activities);
     if (!record) return bare;
 
     const timeline = buildTimeline(record, { gapsAsRest: finding.confirmed });

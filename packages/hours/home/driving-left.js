@@ -13,7 +13,7 @@ export const NOTHING_DRIVEN = {
     breakNeeded: LIMITS.fullBreak,
 };
 
-export function drivingSoFar(timeline, now) {
+function drivingIn(timeline, now) {
     const { driving, dailyDriving, dailyRests, end } = timeline;
     const { restarts, needed } = followBreaks(timeline.breaks);
     const week = weekStart(now);
@@ -33,6 +33,24 @@ export function drivingSoFar(timeline, now) {
         dailyLimit: extendedToday?.limit ?? dailyLimitAfter(spent),
         extensionsLeft: Math.max(0, LIMITS.extensionsPerWeek - spent),
         breakNeeded: needed,
+    };
+}
+
+/**
+ * The record as it stands, then as if its gaps were rest. The second can be the
+ * stricter: a rest forgets a break's first part, and makes two days out of one.
+ * The stricter figure holds, so that no manual entry can turn it into a finding.
+ */
+export function drivingSoFar(timelines, now) {
+    const all = timelines.map((timeline) => drivingIn(timeline, now));
+    return {
+        driven: {
+            ...all[0].driven,
+            sinceBreak: Math.max(...all.map(({ driven }) => driven.sinceBreak)),
+        },
+        dailyLimit: Math.min(...all.map((one) => one.dailyLimit)),
+        extensionsLeft: Math.min(...all.map((one) => one.extensionsLeft)),
+        breakNeeded: Math.max(...all.map((one) => one.breakNeeded)),
     };
 }
 

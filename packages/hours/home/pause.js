@@ -5,7 +5,7 @@ import { followBreaks } from '../rules/continuous-driving.js';
 import { allTimeUntil, NEVER } from '../spans.js';
 import { WEEK, weekStart } from '../time.js';
 import { isBreak } from '../timeline/rests.js';
-import { runningTimeline } from '../timeline/timeline.js';
+import { buildTimeline, readRecord } from '../timeline/timeline.js';
 import { nextRests } from './rests-due.js';
 
 const NOTHING_DUE = {
@@ -31,8 +31,9 @@ function runningRest({ known, rests, end }) {
 }
 
 function restsDueAt(minute, { known }, options) {
-    const before = runningTimeline(clipActivities(known, allTimeUntil(minute)));
-    return before ? nextRests(before, options) : NOTHING_DUE;
+    const before = readRecord(clipActivities(known, allTimeUntil(minute)));
+    if (!before) return NOTHING_DUE;
+    return nextRests(buildTimeline(before, { stillRunning: true }), options);
 }
 
 function goal(kind, minutes, done, until) {
@@ -48,12 +49,18 @@ function restGoals(kind, regular, shortest, done, until) {
         : [full];
 }
 
-export function currentPause(timeline, left, now, options) {
-    const { known, breaks, end } = timeline;
+const breakNeededAt = (minute, { breaks }) =>
+    followBreaks(breaks.filter(({ end }) => end <= minute)).needed;
+
+export function currentPause(timelines, left, now, options) {
+    const [timeline] = timelines;
+    const { known, end } = timeline;
     const start = startOfLastRun(known, isBreak);
     if (start === end) return null;
 
-    const { needed } = followBreaks(breaks.filter((one) => one.end <= start));
+    const needed = Math.max(
+        ...timelines.map((one) => breakNeededAt(start, one)),
+    );
     const breakGoal = goal('break', needed, end - start, end);
 
     const rest = runningRest(timeline);

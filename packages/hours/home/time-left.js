@@ -1,7 +1,16 @@
-import { runningTimeline } from '../timeline/timeline.js';
+import { buildTimeline, readRecord } from '../timeline/timeline.js';
 import { drivingLeft, drivingSoFar, NOTHING_DRIVEN } from './driving-left.js';
 import { currentPause, startOfLastRun } from './pause.js';
 import { NO_RESTS_DUE, restsDue } from './rests-due.js';
+
+const NO_RECORD = {
+    recordedUntil: null,
+    ...drivingLeft(NOTHING_DRIVEN),
+    ...NOTHING_DRIVEN,
+    ...NO_RESTS_DUE,
+    current: null,
+    pause: null,
+};
 
 function currentActivity({ known }) {
     const { type } = known.at(-1);
@@ -13,15 +22,21 @@ function currentActivity({ known }) {
  * time since then is unknown and restores nothing, so `now` only picks the week.
  */
 export function timeLeft(activities, now, options = {}) {
-    const timeline = runningTimeline(activities);
-    const soFar = timeline ? drivingSoFar(timeline, now) : NOTHING_DRIVEN;
+    const record = readRecord(activities);
+    if (!record) return NO_RECORD;
+
+    const timelines = (record.hasGaps ? [false, true] : [false]).map(
+        (gapsAsRest) =>
+            buildTimeline(record, { gapsAsRest, stillRunning: true }),
+    );
+    const soFar = drivingSoFar(timelines, now);
     const left = drivingLeft(soFar);
     return {
-        recordedUntil: timeline && timeline.end,
+        recordedUntil: record.end,
         ...left,
         ...soFar,
-        ...(timeline ? restsDue(timeline, options) : NO_RESTS_DUE),
-        current: timeline && currentActivity(timeline),
-        pause: timeline && currentPause(timeline, left, now, options),
+        ...restsDue(timelines[0], options),
+        current: currentActivity(record),
+        pause: currentPause(timelines, left, now, options),
     };
 }

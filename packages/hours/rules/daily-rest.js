@@ -2,7 +2,7 @@
 // rest, or 3 and then 9, or 9 up to three times between weekly rests. A crew
 // needs 9 hours within 30.
 import { LIMITS } from '../limits.js';
-import { holds, indexAfter, NEVER, overlap, touching } from '../spans.js';
+import { indexAfter, NEVER, overlap, spanHolding, touching } from '../spans.js';
 import {
     BRIEF_REST,
     isDailyRest,
@@ -53,8 +53,7 @@ function bestOf(rests, window) {
 export function bestRestIn(timeline, window) {
     const best = bestOf(touching(timeline.rests, window), window);
     if (best.got >= BRIEF_REST) return best;
-    const inside = (rest) => overlap(rest, window);
-    return bestOf(withBriefRests(timeline, window, inside), window);
+    return bestOf(withBriefRests(timeline, window, window), window);
 }
 
 export const isFirstPart = (rest, window) =>
@@ -79,8 +78,16 @@ function secondPartAfter({ dailyRests }, nextRest, window) {
 /** With no daily rest, a new window opens as this one ends (Guidance Note 7). */
 function anchorAfter({ dayEndingRests }, nextRest, window) {
     if (nextRest.start <= window.end) return nextRest.end;
-    const rest = dayEndingRests[indexAfter(dayEndingRests, window.end)];
-    return rest && holds(rest, window.end) ? rest.end : window.end;
+    return spanHolding(dayEndingRests, window.end)?.end ?? window.end;
+}
+
+/** The next minute on duty, other than boarding or leaving a ferry. */
+function nextDuty({ duty, joinedRests }, from) {
+    for (let minute = duty.firstFrom(from); ;) {
+        const rest = spanHolding(joinedRests, minute);
+        if (!rest) return minute;
+        minute = duty.firstFrom(rest.end);
+    }
 }
 
 /**
@@ -88,8 +95,7 @@ function anchorAfter({ dayEndingRests }, nextRest, window) {
  * in it, the reductions `used` before it and whether it `spends` another.
  */
 export function restDays(timeline) {
-    const { duty, rests, dailyRests, weeklyRests, joinedRests } = timeline;
-    const dutyOutsideRests = duty.outside(joinedRests);
+    const { duty, rests, dailyRests, weeklyRests } = timeline;
     const days = [];
     let anchor = rests[0].end;
     let weeklyRestsTaken = 0;
@@ -102,7 +108,7 @@ export function restDays(timeline) {
         const window = { start: anchor, end: anchor + length };
 
         if (duty.firstFrom(anchor) >= Math.min(window.end, nextRest.start)) {
-            anchor = dutyOutsideRests.firstFrom(anchor);
+            anchor = nextDuty(timeline, anchor);
             continue;
         }
         const secondPart = secondPartAfter(timeline, nextRest, window);

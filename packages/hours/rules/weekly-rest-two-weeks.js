@@ -1,6 +1,6 @@
 // Article 8(6): any two adjacent weeks hold two weekly rests, one of them regular.
 import { LIMITS } from '../limits.js';
-import { lengthOf, touching } from '../spans.js';
+import { touching } from '../spans.js';
 import { WEEK, weekSpan, weeksTouching } from '../time.js';
 import { BRIEF_REST, withBriefRests } from '../timeline/rests.js';
 
@@ -41,9 +41,8 @@ export const pairsToJudge = (timeline) =>
 export function advance(progress, pair, { week, minutes, ofTwoReduced }) {
     if (progress >= ONE_REGULAR) return ENOUGH;
     if (isRegular(minutes)) return progress === NOTHING ? ONE_REGULAR : ENOUGH;
-    if (ofTwoReduced === 'first' && week === pair.start) {
-        return FIRST_OF_TWO_REDUCED;
-    }
+    const isFirst = ofTwoReduced === 'first' && week === pair.start;
+    if (isFirst && progress === NOTHING) return FIRST_OF_TWO_REDUCED;
     const isSecond = ofTwoReduced === 'second' && week === pair.start + WEEK;
     return isSecond && progress === FIRST_OF_TWO_REDUCED
         ? ENOUGH
@@ -64,7 +63,7 @@ function longestUnder(limit, rests) {
 export function closestRest(timeline, pair, limit) {
     const longest = longestUnder(limit, touching(timeline.rests, pair));
     if (longest.minutes >= BRIEF_REST) return longest;
-    return longestUnder(limit, withBriefRests(timeline, pair, lengthOf));
+    return longestUnder(limit, withBriefRests(timeline, pair));
 }
 
 /** Gives the pair's finding, or null, for whatever progress it ends with. */

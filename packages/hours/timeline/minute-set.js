@@ -19,8 +19,8 @@ function countUpTo(numbers, size, value) {
 export class MinuteSet {
     constructor(maxRuns) {
         this.runs = 0;
+        this.reached = -NEVER;
         this.starts = new Int32Array(maxRuns);
-        this.ends = new Int32Array(maxRuns);
         /** `sums[n]` is the length of the first n runs. */
         this.sums = new Int32Array(maxRuns + 1);
     }
@@ -28,16 +28,26 @@ export class MinuteSet {
     /** Spans are added in time order. */
     add(start, end) {
         const total = this.sums[this.runs] + end - start;
-        if (this.runs === 0 || this.ends[this.runs - 1] < start) {
+        if (this.reached < start) {
             this.starts[this.runs] = start;
             this.runs += 1;
         }
-        this.ends[this.runs - 1] = end;
+        this.reached = end;
         this.sums[this.runs] = total;
     }
 
+    endOf(run) {
+        return this.starts[run] + this.sums[run + 1] - this.sums[run];
+    }
+
+    /** The first run that ends after the minute. */
+    runAfter(minute) {
+        const begun = countUpTo(this.starts, this.runs, minute);
+        return begun > 0 && this.endOf(begun - 1) > minute ? begun - 1 : begun;
+    }
+
     countBefore(minute) {
-        const run = countUpTo(this.ends, this.runs, minute);
+        const run = this.runAfter(minute);
         const begun = run < this.runs ? minute - this.starts[run] : 0;
         return this.sums[run] + Math.max(0, begun);
     }
@@ -72,9 +82,9 @@ export class MinuteSet {
 
     /** Calls `visit(start, end)` for each whole run that reaches into the span. */
     forEachRun({ start, end }, visit) {
-        let run = countUpTo(this.ends, this.runs, start);
+        let run = this.runAfter(start);
         for (; run < this.runs && this.starts[run] < end; run += 1) {
-            visit(this.starts[run], this.ends[run]);
+            visit(this.starts[run], this.endOf(run));
         }
     }
 
@@ -87,7 +97,7 @@ export class MinuteSet {
             const start = this.starts[run];
             while (next < spans.length && spans[next].end <= start) next += 1;
             if (next === spans.length || start < spans[next].start) {
-                kept.add(start, this.ends[run]);
+                kept.add(start, this.endOf(run));
             }
         }
         return kept;

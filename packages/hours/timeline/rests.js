@@ -73,17 +73,22 @@ export function listBreaks(pausing) {
 
 /**
  * For a span with no better rest: its listed rests and, from each stretch between
- * them, the brief one that `measure` rates highest (the latest on a tie).
+ * them, the brief one with most minutes `within` (the latest on a tie).
  */
-export function withBriefRests({ rests, resting }, span, measure) {
+export function withBriefRests({ rests, resting }, span, within = ALL_TIME) {
     const listed = touching(rests, span);
     const brief = spansAround(listed, span).flatMap((between) => {
-        let best = null;
+        const best = { start: 0, end: 0 };
+        let most = 0;
         resting.forEachRun(between, (start, end) => {
-            const rest = unbrokenRest(start, end, 0);
-            if (!best || measure(rest) >= measure(best)) best = rest;
+            const minutes =
+                Math.min(end, within.end) - Math.max(start, within.start);
+            if (minutes < most) return;
+            most = minutes;
+            best.start = start;
+            best.end = end;
         });
-        return best ?? [];
+        return most > 0 ? unbrokenRest(best.start, best.end, 0) : [];
     });
     return [...listed, ...brief].sort(byStart);
 }

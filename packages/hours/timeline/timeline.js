@@ -100,9 +100,3 @@ export function buildTimeline(record, { gapsAsRest, stillRunning }) {
         dailyDriving: record.driving.outside(joinedRests),
     };
 }
-
-/** The timeline as it stands at the last record, or null if there is none. */
-export function runningTimeline(activities) {
-    const record = readRecord(activities);
-    return record && buildTimeline(record, { stillRunning: true });
-}
