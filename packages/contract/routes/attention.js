@@ -6,7 +6,7 @@ const kind = z.enum([
     'card_download_overdue', // dueAt, daysLeft, day90
     'vu_download_overdue',
     'calibration_overdue',
-    'open_infractions', // count
+    'open_infractions', // count, at (the oldest)
     'files_not_valid', // at, reason (the signature)
     'files_deleted', // at, by, count (the infractions that went with it)
     'card_download_due_soon', // dueAt, daysLeft, day90

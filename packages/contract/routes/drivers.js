@@ -11,7 +11,14 @@ import {
 } from '../fields.js';
 import { driver } from '../records.js';
 
-const filter = z.enum(['all', 'overdue', 'due_soon', 'infractions', 'left']);
+const filter = z.enum([
+    'all',
+    'overdue',
+    'due_soon',
+    'infractions',
+    'expiring',
+    'left',
+]);
 
 const details = z.object({
     fullName: text(100),

@@ -53,10 +53,14 @@ export const createVehicle = {
 export const getVehicle = {
     method: 'GET',
     path: '/vehicles/:id',
-    summary: 'A vehicle',
+    summary: 'A vehicle, with the days missing between its files',
     params: idParams,
     status: 200,
-    reply: vehicle,
+    reply: vehicle.extend({
+        missingPeriods: z.array(
+            z.object({ from: z.iso.date(), to: z.iso.date() }),
+        ),
+    }),
 };
 
 export const updateVehicle = {

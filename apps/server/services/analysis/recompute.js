@@ -4,10 +4,10 @@ import { shareFleet } from '../files/locks.js';
 export const RECOMPUTE_JOB = 'recompute-infractions';
 
 /** After a change of settings. The job is part of the caller's transaction. */
-export const queueRecompute = (context, { companyId, driverId }) =>
+export const queueRecompute = (context, { companyId }) =>
     context.jobs.send(
         RECOMPUTE_JOB,
-        { companyId, driverId },
+        { companyId },
         { transaction: context.database },
     );
 
@@ -17,12 +17,11 @@ export const recomputeDriver = (context, { id, companyId }) =>
     );
 
 /** One transaction for each driver, so that uploads go on meanwhile. */
-export async function recomputeDrivers(context, { companyId, driverId }) {
+export async function recomputeDrivers(context, { companyId }) {
     const drivers = await context.database
         .selectFrom('drivers')
         .select(['id', 'companyId'])
         .where('companyId', '=', companyId)
-        .$if(Boolean(driverId), (query) => query.where('id', '=', driverId))
         .execute();
     for (const driver of drivers) await recomputeDriver(context, driver);
 }

@@ -1,13 +1,12 @@
-import {
-    CARD_EXPIRY_NOTICE_DAYS,
-    addDays,
-    cardExpiryNotice,
-} from '@tachomira/hours';
+import { cardExpiryNotice } from '@tachomira/hours';
+import { sql } from 'kysely';
+import { IS_OPEN } from '../analysis/infractions.js';
 import {
     selectDeadlineRows,
     stateConditions,
     toDeadline,
 } from '../deadlines/deadline-rows.js';
+import { cardIsExpiring } from '../fleet/list-drivers.js';
 import { selectSubjects } from '../fleet/subjects.js';
 import { firstFew } from './first-few.js';
 
@@ -23,23 +22,30 @@ export const expiringCards = (context, { companyId }, { today }) =>
     firstFew(
         selectSubjects(context, companyId, 'driver')
             .select('cardExpiry')
-            .where('cardExpiry', '<=', addDays(today, CARD_EXPIRY_NOTICE_DAYS))
+            .where(cardIsExpiring({ today }))
             .orderBy('cardExpiry')
             .orderBy('id'),
         (row) => ({ ...row, ...cardExpiryNotice(row.cardExpiry, today) }),
     );
 
 const withMost =
-    (subjectType, column) =>
+    (subjectType, column, ...selections) =>
     (context, { companyId }) =>
         firstFew(
             selectSubjects(context, companyId, subjectType)
-                .select(`${column} as count`)
+                .select([`${column} as count`, ...selections])
                 .where(column, '>', 0)
                 .orderBy(column, 'desc')
                 .orderBy('id'),
         );
 
-export const openInfractions = withMost('driver', 'openInfractions');
+const OLDEST_OPEN = sql`(
+    select min(occurred_at) from infractions where driver_id = drivers.id and ${IS_OPEN})`;
+
+export const openInfractions = withMost(
+    'driver',
+    'openInfractions',
+    OLDEST_OPEN.as('at'),
+);
 
 export const missingDays = withMost('vehicle', 'missingDays');

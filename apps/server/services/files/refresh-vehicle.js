@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { missingPeriods } from '../fleet/missing-periods.js';
 
 /**
  * Updates what a locked vehicle's files say about it. A file with no days
@@ -12,7 +13,6 @@ export async function refreshVehicle({ database }, vehicleId) {
                 max(downloaded_at) filter (where not isempty(recorded_days)) as downloaded_at,
                 max(period_end) as period_end,
                 max(last_calibration) as calibration,
-                range_agg(recorded_days) as days,
                 array_agg(tacho_serial order by downloaded_at desc nulls last, sha256)
                     filter (where tacho_serial is not null) as serials
             from files where vehicle_id = ${vehicleId}
@@ -22,8 +22,8 @@ export async function refreshVehicle({ database }, vehicleId) {
             recorded_until = held.period_end,
             file_calibration = held.calibration,
             missing_days = (
-                select coalesce(sum(upper(hole) - lower(hole)), 0)
-                from unnest(multirange(range_merge(held.days)) - held.days) as hole
+                select coalesce(sum(last_day - first_day + 1), 0)
+                from ${missingPeriods(vehicleId)}
             ),
             tacho_serial = case
                 when tacho_serial is null or tacho_serial = any(held.serials)

@@ -2,7 +2,7 @@ import { cardKey } from '@tachomira/tachograph';
 import { inTransaction } from '../../database/transaction.js';
 import { ApiError, fieldError } from '../../errors.js';
 import { createInvite, withdrawInvites } from '../accounts/invites.js';
-import { queueRecompute } from '../analysis/recompute.js';
+import { recomputeDriver } from '../analysis/recompute.js';
 import { adoptDriverFiles } from '../files/adopt.js';
 import { lockFleet } from '../files/locks.js';
 import { getDriver } from './list-drivers.js';
@@ -51,8 +51,7 @@ export const updateDriver = (context, caller, id, changes) =>
             await adoptDriverFiles(context, id);
         }
         if (after.internationalGoods !== before.internationalGoods) {
-            const { companyId } = caller;
-            await queueRecompute(context, { companyId, driverId: id });
+            await recomputeDriver(context, before);
         }
     });
 

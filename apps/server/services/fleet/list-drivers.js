@@ -1,4 +1,8 @@
-import { cardExpiryNotice } from '@tachomira/hours';
+import {
+    CARD_EXPIRY_NOTICE_DAYS,
+    addDays,
+    cardExpiryNotice,
+} from '@tachomira/hours';
 import { sql } from 'kysely';
 import { folded, matchesSearch } from '../../database/expressions.js';
 import { notFound } from '../../errors.js';
@@ -14,6 +18,9 @@ const ORDERS = {
     due: { by: sql`coalesce(last_card_download, 'epoch')`, id: 'drivers.id' },
     name: { by: folded(sql.ref('fullName')), id: 'drivers.id' },
 };
+
+export const cardIsExpiring = ({ today }) =>
+    sql`card_expiry <= ${addDays(today, CARD_EXPIRY_NOTICE_DAYS)}`;
 
 const selectDrivers = ({ database, clock }, { companyId }) =>
     database
@@ -52,6 +59,7 @@ export function listDrivers(context, caller, query) {
         overdue: sql`left_at is null and ${card.overdue}`,
         due_soon: sql`left_at is null and ${card.due_soon}`,
         infractions: sql`left_at is null and open_infractions > 0`,
+        expiring: sql`left_at is null and ${cardIsExpiring(calendar)}`,
         left: sql`left_at is not null`,
     };
     return filteredList(

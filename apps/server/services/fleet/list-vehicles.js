@@ -7,6 +7,7 @@ import {
     toDeadline,
 } from '../deadlines/deadline-rows.js';
 import { filteredList } from './filtered-list.js';
+import { listMissingPeriods } from './missing-periods.js';
 
 const KINDS = ['vu_download', 'calibration'];
 
@@ -56,8 +57,10 @@ export function listVehicles(context, caller, query) {
     );
 }
 
-export const getVehicle = async (context, caller, id) =>
-    present(
-        await visibleVehicle(context, caller, id),
-        calendarOf(context, caller.company),
-    );
+export async function getVehicle(context, caller, id) {
+    const vehicle = await visibleVehicle(context, caller, id);
+    return {
+        ...present(vehicle, calendarOf(context, caller.company)),
+        missingPeriods: await listMissingPeriods(context, id),
+    };
+}
