@@ -48,17 +48,17 @@ function openTab(root, screen, params) {
     root.dispatch(StackActions.popToTop());
 }
 
-/** Returns `open(name, params, { replace })`, which reaches a tab or a pushed screen from anywhere. */
+/** Returns `open(name, params, { replace, merge })`, which reaches a tab or a pushed screen from anywhere. */
 export function useOpenScreen() {
     const root = useContext(NavigationContainerRefContext);
     const navigation = useNavigation();
 
     return useCallback(
-        (name, params, { replace = false } = {}) => {
+        (name, params, { replace = false, merge = false } = {}) => {
             if (isTab(name)) openTab(root, name, params);
             else if (replace)
                 navigation.dispatch(StackActions.replace(name, params));
-            else navigation.navigate(name, params);
+            else navigation.navigate(name, params, { merge });
         },
         [root, navigation],
     );

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useMembership } from '../../lib/session';
-import { RowCard, Text } from '../design-system';
+import { FactRow, RowCard } from '../design-system';
 import { ReassignFile } from './assign-file';
 import { CorrectDownload } from './correct-download';
 import { periodOf } from './describe-file';
@@ -18,22 +17,13 @@ function FactCard({ title, facts, actions }) {
     return (
         <RowCard title={title}>
             {known.map(([name, value]) => (
-                <View
+                <FactRow
                     key={name}
-                    className="min-h-11 flex-row items-center gap-x-3 px-3.5"
-                >
-                    <Text variant="caption" className="w-1/3 py-2">
-                        {t(`files.facts.${name}`)}
-                    </Text>
-                    <Text
-                        selectable
-                        variant={CODES.has(name) ? 'code' : 'body'}
-                        className="flex-1 py-2"
-                    >
-                        {value}
-                    </Text>
-                    {actions[name]}
-                </View>
+                    label={t(`files.facts.${name}`)}
+                    value={value}
+                    isCode={CODES.has(name)}
+                    action={actions[name]}
+                />
             ))}
         </RowCard>
     );

@@ -5,11 +5,11 @@ import { refreshQueries } from '../../lib/api';
 import { useOwnTimeline } from '../../lib/own-timeline';
 import { useMembership } from '../../lib/session';
 import { useNow } from '../../lib/use-now';
+import { FleetAttention } from '../attention/fleet-attention';
 import { QueryState, Screen, useFormat } from '../design-system';
 import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
 import { Columns } from './columns';
 import { DriverColumn } from './driver-column';
-import { FleetColumn } from './fleet-column';
 import { useDriverFrame } from './use-driver-frame';
 
 /** Beside the sidebar, each column is then at least as wide as a phone. */
@@ -44,7 +44,7 @@ export default function HomeScreen() {
             eyebrow={format.longDay(now)}
             footer={footer}
             title={t('home.title')}
-            width={isSplit ? 'full' : 'normal'}
+            width={isSplit || !driverId ? 'full' : 'normal'}
             {...usePullToRefresh()}
         >
             <UploadQueueBanner />
@@ -62,7 +62,7 @@ export default function HomeScreen() {
                         {below}
                     </>
                 )}
-                {isManager && <FleetColumn />}
+                {isManager && <FleetAttention />}
             </Columns>
         </Screen>
     );

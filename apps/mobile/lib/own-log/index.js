@@ -5,6 +5,7 @@ export {
     removeEntry,
     switchActivity,
 } from './entries';
+export { buildOutlook } from './outlook';
 export { useSavedLog } from './store';
 export { useOwnLogAlerts } from './use-alerts';
 export { useOutlook } from './use-outlook';

@@ -1,0 +1,2 @@
+export const countOf = (groups) =>
+    groups.reduce((sum, { count }) => sum + count, 0);

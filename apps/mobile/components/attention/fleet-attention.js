@@ -1,0 +1,93 @@
+import { routes } from '@tachomira/contract';
+import { View } from 'react-native';
+import { useApiQuery } from '../../lib/api';
+import { useMembership } from '../../lib/session';
+import { QueryState, RowCard } from '../design-system';
+import { AttentionCard } from './attention-card';
+import { FirstSteps, StepRow } from './first-steps';
+import { NextDeadlines } from './next-deadlines';
+import { Verdict } from './verdict';
+
+/** An office leaves Home open all day. */
+const REFRESH_MS = 5 * 60_000;
+
+/** One card for each tone, side by side where there is room. */
+function Concerns({ groups }) {
+    const tones = [...new Set(groups.map(({ tone }) => tone))];
+    if (tones.length === 0) return null;
+
+    return (
+        <View className="flex-row flex-wrap items-start gap-2.5">
+            {tones.map((tone) => (
+                <AttentionCard
+                    className="shrink grow basis-[400px]"
+                    groups={groups.filter((group) => group.tone === tone)}
+                    key={tone}
+                    tone={tone}
+                />
+            ))}
+        </View>
+    );
+}
+
+/** The only driver already has their card on Home, among their own figures. */
+function OwnerOperator({ attention: { groups, totals } }) {
+    return (
+        <>
+            <Concerns
+                groups={groups.filter(({ kind }) => !kind.startsWith('card_'))}
+            />
+            {totals.vehicles === 0 && (
+                <RowCard>
+                    <StepRow name="vehicle" totals={totals} />
+                </RowCard>
+            )}
+        </>
+    );
+}
+
+function Office({ attention }) {
+    const { groups, totals } = attention;
+    const isNew = !totals.hasFiles || totals.drivers + totals.vehicles === 0;
+
+    return (
+        <>
+            <Verdict attention={attention} />
+            {isNew && <FirstSteps totals={totals} />}
+            {groups.length > 0 ? (
+                <Concerns groups={groups} />
+            ) : (
+                <NextDeadlines />
+            )}
+        </>
+    );
+}
+
+/** The manager's part of Home: what needs doing, most urgent first. */
+export function FleetAttention() {
+    const { driverId } = useMembership();
+    const query = useApiQuery(
+        routes.getAttention,
+        {},
+        { pinned: true, refetchInterval: REFRESH_MS },
+    );
+    const attention = query.data;
+
+    if (!driverId) {
+        return (
+            <QueryState query={query}>
+                {() => <Office attention={attention} />}
+            </QueryState>
+        );
+    }
+    // A driver's own figures already say when Home is loading or offline.
+    if (!attention)
+        return query.error && !query.error.isUnreachable ? (
+            <QueryState query={query} />
+        ) : null;
+    return attention.totals.drivers === 1 ? (
+        <OwnerOperator attention={attention} />
+    ) : (
+        <Office attention={attention} />
+    );
+}

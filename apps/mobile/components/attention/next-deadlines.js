@@ -1,0 +1,35 @@
+import { routes } from '@tachomira/contract';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../lib/api';
+import { useOpenScreen } from '../../lib/navigation';
+import { RowCard } from '../design-system';
+import { useCompanyFormat } from '../files/use-company-format';
+import { DeadlineRow, dueFacts } from '../roster/deadline';
+import { subjectOf } from './kinds';
+
+const SHOWN = 5;
+
+/** With nothing to do today, what falls due first. */
+export function NextDeadlines() {
+    const { t } = useTranslation();
+    const format = useCompanyFormat();
+    const open = useOpenScreen();
+    const deadlines = useApiQuery(routes.listDeadlines, {
+        query: { limit: SHOWN },
+    }).data?.items;
+    if (!deadlines?.length) return null;
+
+    return (
+        <RowCard title={t('attention.next')}>
+            {deadlines.map((deadline) => (
+                <DeadlineRow
+                    deadline={deadline}
+                    key={`${deadline.kind} ${deadline.subjectId}`}
+                    onPress={() => open(...subjectOf(deadline))}
+                    subtitle={dueFacts(deadline, { t, format })}
+                    title={deadline.subjectName}
+                />
+            ))}
+        </RowCard>
+    );
+}

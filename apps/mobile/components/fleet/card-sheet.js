@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { Banner, FactRow, Rows, Text } from '../design-system';
+import { useCompanyFormat } from '../files/use-company-format';
+import { DownloadSheet } from '../roster';
+
+export function CardSheet({ driver, onClose }) {
+    const { t } = useTranslation();
+    const format = useCompanyFormat();
+    const { cardNumber, cardExpiry, lastCardDownload } = driver;
+
+    return (
+        <DownloadSheet
+            deadline={driver.deadlines[0]}
+            eyebrow={driver.fullName}
+            onClose={onClose}
+            title={t('fleet.card.title')}
+        >
+            <Text tone="muted">{t('fleet.card.duty')}</Text>
+            <Rows>
+                {cardNumber && (
+                    <FactRow
+                        isCode
+                        label={t('files.facts.cardNumber')}
+                        value={cardNumber}
+                    />
+                )}
+                {lastCardDownload && (
+                    <FactRow
+                        label={t('fleet.lastDownload')}
+                        value={format.dateTime(lastCardDownload)}
+                    />
+                )}
+                {cardExpiry && (
+                    <FactRow
+                        label={t('fleet.card.validUntil')}
+                        value={format.fullDate(cardExpiry)}
+                    />
+                )}
+            </Rows>
+            {driver.cardExpiryNotice && (
+                <Banner icon="calendar" tone="soon">
+                    {t('fleet.card.renew')}
+                </Banner>
+            )}
+        </DownloadSheet>
+    );
+}

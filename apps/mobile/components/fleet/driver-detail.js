@@ -1,0 +1,58 @@
+import { routes } from '@tachomira/contract';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../lib/api';
+import { useMembership } from '../../lib/session';
+import { AnalysisView } from '../analysis';
+import { useFormat } from '../design-system';
+import { OwnerFiles } from '../files/owner-files';
+import { RecordState } from '../roster';
+import { DriverActions } from './driver-actions';
+import { DriverStatus } from './driver-status';
+
+/** `params` are the address's: `driverId`, the open `sheet`, and the analysis's tab and days. */
+export function DriverDetail({ params, setParams, onBack }) {
+    const { t } = useTranslation();
+    const { company } = useMembership();
+    const format = useFormat(params.tz === 'UTC' ? 'UTC' : company.timeZone);
+    const query = useApiQuery(routes.getDriver, {
+        params: { id: params.driverId },
+    });
+    const driver = query.data;
+    if (!driver)
+        return (
+            <RecordState
+                onBack={onBack}
+                query={query}
+                title={t('fleet.driver')}
+            />
+        );
+
+    const { id, fullName, recordedUntil } = driver;
+    const address = { params, setParams };
+    const extraTabs = [
+        {
+            value: 'files',
+            label: t('common.tabs.files'),
+            render: () => <OwnerFiles driverId={id} />,
+        },
+    ];
+
+    return (
+        <AnalysisView
+            action={<DriverActions driver={driver} {...address} />}
+            driverId={id}
+            extraTabs={extraTabs}
+            eyebrow={
+                recordedUntil
+                    ? t('fleet.recordedUntil', {
+                          time: format.dateTime(recordedUntil),
+                      })
+                    : t('fleet.driver')
+            }
+            header={<DriverStatus driver={driver} {...address} />}
+            onBack={onBack}
+            title={fullName}
+            {...address}
+        />
+    );
+}

@@ -1,0 +1,92 @@
+import { routes } from '@tachomira/contract';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../lib/api';
+import { buildOutlook } from '../../lib/own-log';
+import { timelineFromApi } from '../../lib/own-timeline/overlay';
+import { useNow } from '../../lib/use-now';
+import {
+    Banner,
+    ListRow,
+    QueryState,
+    RowCard,
+    Sheet,
+    useFormat,
+} from '../design-system';
+import { LeftTiles } from '../home/left-tiles';
+import { DailyRestRow, WeeklyRestRow } from '../home/rest-rows';
+import { useMoment } from '../home/use-moment';
+
+/** The figures of the driver's own Home, from the record alone: their own log stays on their phone. */
+function useDriverOutlook(id) {
+    const now = useNow();
+    const query = useApiQuery(
+        routes.getDriverTimeline,
+        { params: { id } },
+        { select: timelineFromApi },
+    );
+    const timeline = query.data;
+    const data = useMemo(
+        () =>
+            timeline?.recordedUntil
+                ? buildOutlook(timeline, [], now)
+                : undefined,
+        [timeline, now],
+    );
+
+    return { ...query, data };
+}
+
+export function TimeLeftRow({ driver }) {
+    const { t } = useTranslation();
+    const format = useFormat();
+    const moment = useMoment();
+    const query = useDriverOutlook(driver.id);
+    const [isOpen, setIsOpen] = useState(false);
+
+    const summarise = ({ allowance, holdsAt }) =>
+        t('fleet.timeLeft.summary', {
+            duration: format.duration(allowance.driving),
+            time: moment(holdsAt),
+        });
+
+    const drawFigures = (outlook) => (
+        <>
+            <Banner
+                icon="clock"
+                title={summarise(outlook)}
+                tone={outlook.freshness === 'stale' ? 'soon' : 'brand'}
+            >
+                {t('fleet.timeLeft.note')}
+            </Banner>
+            <LeftTiles outlook={outlook} />
+            <RowCard>
+                <DailyRestRow outlook={outlook} />
+                <WeeklyRestRow outlook={outlook} />
+            </RowCard>
+        </>
+    );
+
+    return (
+        <>
+            <ListRow
+                icon="timer"
+                onPress={() => setIsOpen(true)}
+                subtitle={
+                    query.data
+                        ? summarise(query.data)
+                        : t('fleet.timeLeft.about')
+                }
+                title={t('fleet.timeLeft.title')}
+            />
+            <Sheet
+                eyebrow={driver.fullName}
+                onClose={() => setIsOpen(false)}
+                open={isOpen}
+                title={t('fleet.timeLeft.title')}
+            >
+                <QueryState query={query}>{drawFigures}</QueryState>
+            </Sheet>
+        </>
+    );
+}

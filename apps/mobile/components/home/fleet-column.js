@@ -1,4 +1,0 @@
-/** What needs a manager's attention. */
-export function FleetColumn() {
-    return null;
-}

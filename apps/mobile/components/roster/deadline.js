@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { useMembership } from '../../lib/session';
+import { DeadlineBadge, ListRow } from '../design-system';
+import { useCompanyFormat } from '../files/use-company-format';
+
+export const DEADLINE_ICONS = {
+    card_download: 'id-card',
+    card_expiry: 'calendar',
+    vu_download: 'truck',
+    calibration: 'wrench',
+};
+
+/** "Calibration due 8 May". A card's expiry counts as a deadline of the kind `card_expiry`. */
+export function dueText({ kind, dueAt, daysLeft }, { t, format }) {
+    if (!dueAt) return t(`fleet.due.${kind}.missing`);
+    return t(`fleet.due.${kind}.${daysLeft < 0 ? 'past' : 'ahead'}`, {
+        date: format.date(dueAt),
+    });
+}
+
+const day90Text = ({ day90 }, { t, format }) =>
+    day90 && t('fleet.due.day90', { date: format.date(day90) });
+
+export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
+
+/** The due date, and day 90 too when that comes first. */
+export const dueFacts = (deadline, words) =>
+    joinFacts(dueText(deadline, words), day90Text(deadline, words));
+
+export function DueBadge({ deadline }) {
+    return (
+        <DeadlineBadge
+            deadline={deadline}
+            timeZone={useMembership().company.timeZone}
+        />
+    );
+}
+
+export function DeadlineRow({ deadline, note, ...row }) {
+    const words = { t: useTranslation().t, format: useCompanyFormat() };
+
+    return (
+        <ListRow
+            icon={DEADLINE_ICONS[deadline.kind]}
+            subtitle={joinFacts(note, day90Text(deadline, words))}
+            title={dueText(deadline, words)}
+            trailing={<DueBadge deadline={deadline} />}
+            {...row}
+        />
+    );
+}
+
+export const downloadedText = (at, { t, format }) =>
+    at && t('fleet.downloaded', { date: format.date(at) });
+
+/** A new card takes weeks to come, so its notice is a warning from the first day. */
+export const expiryDeadline = (notice) => ({
+    ...notice,
+    kind: 'card_expiry',
+    state: notice.daysLeft < 0 ? 'overdue' : 'due_soon',
+});

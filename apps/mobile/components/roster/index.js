@@ -1,0 +1,14 @@
+export { ActionMenu } from './action-menu';
+export {
+    DeadlineRow,
+    DueBadge,
+    downloadedText,
+    dueFacts,
+    dueText,
+    expiryDeadline,
+} from './deadline';
+export { DownloadSheet } from './download-sheet';
+export { RecordState } from './record-state';
+export { RetireSheet } from './retire-sheet';
+export { RetiredBanner } from './retired-banner';
+export { Roster } from './roster';

@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { useOpenScreen } from '../../lib/navigation';
+import { useMembership } from '../../lib/session';
+import {
+    Button,
+    EmptyState,
+    Screen,
+    SplitView,
+    useIsWide,
+} from '../design-system';
+import { RosterList } from './roster-list';
+
+/**
+ * The Fleet and Vehicles tabs: a list, with the chosen record beside it where there is room.
+ * `kind` says what is listed, and `action` joins the header.
+ */
+export function Roster({ kind, action, route: { params = {} }, navigation }) {
+    const { area, icon, screen, idParam, paramsFor, AddSheet, Detail } = kind;
+    const { t } = useTranslation();
+    const { company } = useMembership();
+    const open = useOpenScreen();
+    const isWide = useIsWide();
+    const selectedId = params[idParam];
+    const deselect = () => navigation.setParams({ [idParam]: undefined });
+
+    function show({ id }, detailParams) {
+        const address = { [idParam]: id, ...detailParams };
+        if (isWide) navigation.setParams(address);
+        else open(screen, address);
+    }
+
+    const list = (
+        <Screen
+            action={
+                <>
+                    <Button
+                        icon="plus"
+                        onPress={() => navigation.setParams({ sheet: 'add' })}
+                        size="sm"
+                    >
+                        {t(`${area}.add`)}
+                    </Button>
+                    {action}
+                </>
+            }
+            eyebrow={company.name}
+            scroll={false}
+            title={t(`common.tabs.${area}`)}
+        >
+            <RosterList
+                filter={params.filter}
+                kind={kind}
+                onFilter={(filter) => navigation.setParams({ filter })}
+                onOpen={(record) => show(record, paramsFor?.[params.filter])}
+                selectedId={selectedId}
+            />
+        </Screen>
+    );
+
+    return (
+        <>
+            <SplitView
+                detail={
+                    selectedId ? (
+                        <Detail
+                            key={selectedId}
+                            onBack={isWide ? undefined : deselect}
+                            params={params}
+                            setParams={navigation.setParams}
+                        />
+                    ) : null
+                }
+                list={list}
+                placeholder={
+                    <EmptyState
+                        icon={icon}
+                        message={t(`${area}.choose.text`)}
+                        title={t(`${area}.choose.title`)}
+                        tone="neutral"
+                    />
+                }
+            />
+            {params.sheet === 'add' && (
+                <AddSheet
+                    onAdded={show}
+                    onClose={() => navigation.setParams({ sheet: undefined })}
+                />
+            )}
+        </>
+    );
+}

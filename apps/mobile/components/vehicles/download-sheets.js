@@ -1,0 +1,51 @@
+import { daysBetween } from '@tachomira/hours';
+import { useTranslation } from 'react-i18next';
+import { ListRow, Rows, Text, useFormat } from '../design-system';
+import { DownloadSheet } from '../roster';
+
+export function VehicleDownloadSheet({ vehicle, onClose }) {
+    const { t } = useTranslation();
+    const [download] = vehicle.deadlines;
+
+    return (
+        <DownloadSheet
+            deadline={download}
+            eyebrow={vehicle.plate}
+            onClose={onClose}
+            title={t('vehicles.download.title')}
+        >
+            <Text tone="muted">{t('vehicles.download.duty')}</Text>
+        </DownloadSheet>
+    );
+}
+
+export function MissingDaysSheet({ vehicle, onClose }) {
+    const { t } = useTranslation();
+    const format = useFormat();
+
+    return (
+        <DownloadSheet
+            eyebrow={vehicle.plate}
+            onClose={onClose}
+            title={t('vehicles.missing.title')}
+        >
+            <Text tone="muted">{t('vehicles.missing.remedy')}</Text>
+            <Rows>
+                {vehicle.missingPeriods.map(({ from, to }) => (
+                    <ListRow
+                        icon="calendar"
+                        key={from}
+                        title={format.range(from, to)}
+                        trailing={
+                            <Text variant="caption">
+                                {t('vehicles.missing.days', {
+                                    count: daysBetween(from, to) + 1,
+                                })}
+                            </Text>
+                        }
+                    />
+                ))}
+            </Rows>
+        </DownloadSheet>
+    );
+}

@@ -1,0 +1,54 @@
+import { routes } from '@tachomira/contract';
+import { useTranslation } from 'react-i18next';
+import { ActionMenu, RetireSheet } from '../roster';
+import { MissingDaysSheet, VehicleDownloadSheet } from './download-sheets';
+import { CalibrationSheet, EditVehicleSheet } from './vehicle-form';
+
+export function VehicleActions({ vehicle, params: { sheet }, setParams }) {
+    const { t } = useTranslation();
+    const { id, plate, deletedAt } = vehicle;
+    const opens = (name) => () => setParams({ sheet: name });
+    const onClose = opens(undefined);
+
+    const actions = [
+        { icon: 'pencil', title: t('vehicles.edit'), onPress: opens('edit') },
+        !deletedAt && {
+            icon: 'wrench',
+            title: t('vehicles.calibration.title'),
+            onPress: opens('calibration'),
+        },
+        !deletedAt && {
+            icon: 'trash-2',
+            tone: 'bad',
+            title: t('vehicles.retire.action'),
+            onPress: opens('delete'),
+        },
+    ];
+
+    return (
+        <>
+            <ActionMenu actions={actions} title={plate} />
+            {sheet === 'edit' && (
+                <EditVehicleSheet onClose={onClose} vehicle={vehicle} />
+            )}
+            {sheet === 'calibration' && (
+                <CalibrationSheet onClose={onClose} vehicle={vehicle} />
+            )}
+            {sheet === 'download' && (
+                <VehicleDownloadSheet onClose={onClose} vehicle={vehicle} />
+            )}
+            {sheet === 'missing' && (
+                <MissingDaysSheet onClose={onClose} vehicle={vehicle} />
+            )}
+            {sheet === 'delete' && (
+                <RetireSheet
+                    area="vehicles"
+                    id={id}
+                    name={plate}
+                    onClose={onClose}
+                    route={routes.deleteVehicle}
+                />
+            )}
+        </>
+    );
+}
