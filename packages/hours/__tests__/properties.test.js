@@ -189,7 +189,7 @@ test('for every rule, the periods of an explanation add up to the figure', () =>
     };
     forCarelessWork(checkExplanations);
     checkExplanations(afterWeekend('D4:00+crew A18:00+crew R9:00 D1:00'));
-    checkExplanations(weeksWithRests(45, 23, 45));
+    checkExplanations(afterWeekend('D4:00 R23:00 D4:00 A140:00'));
     checkExplanations(weeksWithRests(45, 30, 45, 45, 45, 45));
     assert.deepEqual(explained, new Set(RULE_CODES));
 });
