@@ -69,8 +69,8 @@ test('acceptance check 7: 3 h 10 min since the last break and 7 h today leave 1 
             await page.clock.setFixedTime('2026-05-04T08:00:00Z');
             await sees(
                 page,
-                'At 10 Apr, 14:05 you had',
-                'These figures are out of date',
+                'On 10 Apr at 14:05 you had',
+                'Figures are out of date',
                 '4 days',
             );
             await assertAccessible(page);

@@ -10,11 +10,12 @@ export default {
     empty: {
         title: 'No card data yet',
         message:
-            'Read your driver card or upload its file to see how long you can drive and whether you have infractions.',
+            'Read your driver card or upload its file to see your driving time and infractions.',
     },
     headline: {
         canDrive: 'You can drive',
         had: 'At {{time}} you had',
+        hadOn: 'On {{date}} at {{time}} you had',
         ownLog: 'Own log, not tachograph',
         next: {
             break: 'Then take a {{duration}} break',
@@ -103,13 +104,15 @@ export default {
         download: 'Card download',
         due: 'Due {{date}}',
         never: 'Not downloaded yet',
+        hasExpired: 'Expired',
         expiry: 'Driver card',
         expires: 'Expires {{date}}. Apply for a new one.',
-        expired: 'Expired {{date}}. Do not drive with it.',
+        expired: 'Valid until {{date}}. Do not drive with it.',
     },
     stale: {
-        title: 'These figures are out of date',
+        title: 'Figures are out of date',
         message: 'Read your card to see what you have left now.',
+        read: 'Read now',
     },
     unverified: {
         title: 'From a file that is not verified',

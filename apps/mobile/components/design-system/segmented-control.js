@@ -15,8 +15,12 @@ export function SegmentedControl({
     value,
     onChange,
     kind = 'tabs',
+    iconsAbove = false,
 }) {
     const roles = KINDS[kind];
+    const layout = iconsAbove
+        ? 'gap-0.5 rounded-[20px] px-1 py-1.5'
+        : 'flex-row gap-1.5 rounded-full px-2';
 
     return (
         <View
@@ -37,7 +41,7 @@ export function SegmentedControl({
                         {...{ [roles.state]: isChosen }}
                     >
                         <View
-                            className={`grow flex-row items-center justify-center gap-1.5 rounded-full px-2 ${isChosen ? 'bg-raised' : 'bg-alt'}`}
+                            className={`grow items-center justify-center ${layout} ${isChosen ? 'bg-raised' : 'bg-alt'}`}
                         >
                             {option.icon && (
                                 <Icon

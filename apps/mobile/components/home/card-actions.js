@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useOpenScreen } from '../../lib/navigation';
-import { Button, ButtonRow, EmptyState } from '../design-system';
+import { Banner, Button, ButtonRow, EmptyState } from '../design-system';
 
 const ACTIONS = {
     Roadside: { icon: 'shield-check', label: 'home.roadside' },
@@ -26,6 +26,25 @@ export function AddDataButtons() {
             <OpenButton screen="ReadCard" variant="secondary" />
             <OpenButton screen="Upload" variant="secondary" />
         </ButtonRow>
+    );
+}
+
+export function OutOfDate() {
+    const { t } = useTranslation();
+    const open = useOpenScreen();
+
+    return (
+        <Banner
+            action={{
+                label: t('home.stale.read'),
+                onPress: () => open('ReadCard'),
+            }}
+            icon="id-card"
+            title={t('home.stale.title')}
+            tone="soon"
+        >
+            {t('home.stale.message')}
+        </Banner>
     );
 }
 

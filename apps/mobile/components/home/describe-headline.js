@@ -53,6 +53,14 @@ function drivingLeft(outlook, words) {
     };
 }
 
+function whenItHeld({ holdsAt, now }, { t, format }) {
+    const time = format.time(holdsAt);
+
+    return format.isoDate(holdsAt) === format.isoDate(now)
+        ? t('home.headline.had', { time })
+        : t('home.headline.hadOn', { date: format.date(holdsAt), time });
+}
+
 /** Home's one main figure: the driving that is left, or the pause that must come first. */
 export function describeHeadline(outlook, words) {
     const describe = outlook.left.pause?.needs ? pauseNeeded : drivingLeft;
@@ -61,9 +69,7 @@ export function describeHeadline(outlook, words) {
 
     return {
         ...headline,
-        label: words.t('home.headline.had', {
-            time: words.moment(outlook.holdsAt),
-        }),
+        label: whenItHeld(outlook, words),
         tone: 'neutral',
         icon: 'clock',
         note: earlierNote,

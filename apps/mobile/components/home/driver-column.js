@@ -1,9 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { useOutlook } from '../../lib/own-log';
-import { Banner } from '../design-system';
 import { GapQuestion } from '../own-log/gap-question';
 import { OwnLogCard } from '../own-log/own-log-card';
-import { NoCardData } from './card-actions';
+import { NoCardData, OutOfDate } from './card-actions';
 import { Columns } from './columns';
 import { DriverNotices } from './driver-notices';
 import { DrivingCard } from './driving-card';
@@ -13,28 +11,22 @@ import { LeftTiles } from './left-tiles';
 import { PauseCard } from './pause-card';
 
 function Figures({ timeline, isSplit }) {
-    const { t } = useTranslation();
     const outlook = useOutlook(timeline);
     if (!outlook) return null;
     const { freshness, canCount, running, left } = outlook;
     const isStale = freshness === 'stale';
+    // Once the rests are long past, the recorded days matter more and take their place.
+    const due = <DueCard outlook={outlook} timeline={timeline} />;
+    const driving = <DrivingCard outlook={outlook} timeline={timeline} />;
 
     return (
         <Columns isSplit={isSplit}>
             <>
                 <Headline outlook={outlook} />
-                {isStale && (
-                    <Banner
-                        icon="id-card"
-                        title={t('home.stale.title')}
-                        tone="soon"
-                    >
-                        {t('home.stale.message')}
-                    </Banner>
-                )}
+                {isStale && <OutOfDate />}
                 {(!isStale || running) && <GapQuestion outlook={outlook} />}
                 <LeftTiles outlook={outlook} />
-                <DueCard outlook={outlook} timeline={timeline} />
+                {isStale ? driving : due}
             </>
             <>
                 {canCount && (
@@ -43,7 +35,7 @@ function Figures({ timeline, isSplit }) {
                 {freshness === 'current' && left.pause && (
                     <PauseCard pause={left.pause} />
                 )}
-                <DrivingCard outlook={outlook} timeline={timeline} />
+                {isStale ? due : driving}
             </>
         </Columns>
     );

@@ -5,7 +5,13 @@ import {
     toMinutes,
 } from '@tachomira/hours';
 import { useTranslation } from 'react-i18next';
-import { DeadlineBadge, ListRow, RowCard, useFormat } from '../design-system';
+import {
+    Badge,
+    DeadlineBadge,
+    ListRow,
+    RowCard,
+    useFormat,
+} from '../design-system';
 import { DailyRestRow, WeeklyRestRow } from './rest-rows';
 
 /** What falls due: the rests by the phone's clock, and the card by the company's calendar. */
@@ -25,11 +31,16 @@ export function DueCard({ timeline, outlook }) {
         timeZone,
     );
     const expiry = cardExpiryNotice(driver.cardExpiry, dateOf(now, timeZone));
+    const hasExpired = expiry?.state === 'overdue';
+    const isStale = outlook.freshness === 'stale';
+    const rests = [
+        <DailyRestRow key="daily" outlook={outlook} />,
+        <WeeklyRestRow key="weekly" outlook={outlook} />,
+    ];
 
     return (
         <RowCard>
-            <DailyRestRow outlook={outlook} />
-            <WeeklyRestRow outlook={outlook} />
+            {!isStale && rests}
             <ListRow
                 icon="id-card"
                 subtitle={
@@ -48,17 +59,25 @@ export function DueCard({ timeline, outlook }) {
                 <ListRow
                     icon="calendar"
                     subtitle={t(
-                        expiry.state === 'overdue'
-                            ? 'home.card.expired'
-                            : 'home.card.expires',
+                        hasExpired ? 'home.card.expired' : 'home.card.expires',
                         { date: format.date(expiry.dueAt) },
                     )}
                     title={t('home.card.expiry')}
                     trailing={
-                        <DeadlineBadge deadline={expiry} timeZone={timeZone} />
+                        hasExpired ? (
+                            <Badge icon="circle-alert" tone="bad">
+                                {t('home.card.hasExpired')}
+                            </Badge>
+                        ) : (
+                            <DeadlineBadge
+                                deadline={expiry}
+                                timeZone={timeZone}
+                            />
+                        )
                     }
                 />
             )}
+            {isStale && rests}
         </RowCard>
     );
 }

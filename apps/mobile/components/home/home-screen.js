@@ -36,7 +36,8 @@ export default function HomeScreen() {
     const { driverId, isManager } = useMembership();
     const query = useOwnTimeline();
     const { action, footer, below } = useDriverFrame(query.data);
-    const isSplit = Boolean(driverId) && width >= TWO_COLUMNS_FROM;
+    const isEmpty = query.data?.recordedUntil === null;
+    const isSplit = Boolean(driverId) && !isEmpty && width >= TWO_COLUMNS_FROM;
 
     return (
         <Screen

@@ -2,10 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { ListRow, RowCard, useFormat } from '../design-system';
 import { useMoment } from './use-moment';
 
-/** The longest goal reached, and the next. A reduced rest comes with the regular one. */
-function goalsInView(goals) {
+/** The longest goal reached, and the next that matters. A reduced rest comes with the regular one. */
+function goalsInView({ goals, needs }) {
     const reached = goals.filter(({ remaining }) => remaining === 0);
-    const ahead = goals.filter(({ remaining }) => remaining > 0);
+    const needed = goals.find(({ kind }) =>
+        [needs, `reduced_${needs}`].includes(kind),
+    );
+    const ahead = goals.filter(
+        ({ remaining }) => remaining >= (needed?.remaining || 1),
+    );
     const isReduced = ahead[0]?.kind.startsWith('reduced_');
 
     return [...reached.slice(-1), ...ahead.slice(0, isReduced ? 2 : 1)];
@@ -23,26 +28,24 @@ export function PauseCard({ pause }) {
                 duration: format.duration(pause.minutes),
             })}
         >
-            {goalsInView(pause.goals).map(
-                ({ kind, minutes, remaining, at }) => (
-                    <ListRow
-                        icon={remaining ? 'timer' : 'circle-check'}
-                        key={kind}
-                        subtitle={
-                            remaining
-                                ? t('home.pause.remaining', {
-                                      duration: format.duration(remaining),
-                                      time: moment(at),
-                                  })
-                                : t('home.pause.done')
-                        }
-                        title={t(`home.pause.goals.${kind}`, {
-                            duration: format.duration(minutes),
-                        })}
-                        tone={remaining ? 'neutral' : 'ok'}
-                    />
-                ),
-            )}
+            {goalsInView(pause).map(({ kind, minutes, remaining, at }) => (
+                <ListRow
+                    icon={remaining ? 'timer' : 'circle-check'}
+                    key={kind}
+                    subtitle={
+                        remaining
+                            ? t('home.pause.remaining', {
+                                  duration: format.duration(remaining),
+                                  time: moment(at),
+                              })
+                            : t('home.pause.done')
+                    }
+                    title={t(`home.pause.goals.${kind}`, {
+                        duration: format.duration(minutes),
+                    })}
+                    tone={remaining ? 'neutral' : 'ok'}
+                />
+            ))}
         </RowCard>
     );
 }

@@ -22,7 +22,7 @@ function stageOf(kind, startBy, { now, holdsAt, freshness, left }) {
 
 function RestRow({ kind, icon, startBy, facts, outlook }) {
     const { t } = useTranslation();
-    const moment = useMoment();
+    const moment = useMoment(outlook.timeZone);
     const { stage, time, tone } = stageOf(kind, startBy, outlook);
 
     return (

@@ -4,9 +4,9 @@ import { useFormat } from '../design-system';
 
 const DAYS_A_WEEKDAY_IS_CLEAR = 6;
 
-/** Writes a time in the phone's zone, with no more of its date than it needs. */
-export function useMoment() {
-    const format = useFormat();
+/** Writes a time with no more of its date than it needs, by default in the phone's zone. */
+export function useMoment(timeZone) {
+    const format = useFormat(timeZone);
     const today = format.isoDate(useNow());
 
     return (moment) => {

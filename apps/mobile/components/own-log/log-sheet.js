@@ -58,6 +58,11 @@ export function LogSheet({ timeline, outlook, onClose }) {
         .sort((a, b) => b.start - a.start);
     const editor = { outlook, onClose: () => setChosen(null) };
 
+    if (chosen?.type) {
+        return <EntrySheet entry={chosen} timeline={timeline} {...editor} />;
+    }
+    if (chosen) return <AnswerSheet gap={chosen} {...editor} />;
+
     function clear() {
         save([]);
         onClose();
@@ -92,10 +97,6 @@ export function LogSheet({ timeline, outlook, onClose }) {
                 ))}
             </Rows>
             {periods.length === 0 && <Text>{t('home.log.empty')}</Text>}
-            {chosen?.type && (
-                <EntrySheet entry={chosen} timeline={timeline} {...editor} />
-            )}
-            {chosen && !chosen.type && <AnswerSheet gap={chosen} {...editor} />}
             <ConfirmSheet
                 confirmLabel={t('common.clear')}
                 message={t('home.log.clear.message')}

@@ -1,14 +1,14 @@
+import { DAY } from '@tachomira/hours';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { reportError } from '../../lib/crash-reports';
 import { useOpenScreen } from '../../lib/navigation';
 import { useNotificationPermission } from '../../lib/notifications/use-permission';
 import { switchActivity } from '../../lib/own-log';
 import { useMembership } from '../../lib/session';
-import { ListRow, RowCard, SegmentedControl } from '../design-system';
+import { ListRow, RowCard } from '../design-system';
 import { useMoment } from '../home/use-moment';
-import { activityOptions } from './activities';
+import { ActivitySwitch } from './activity-switch';
 import { AnswerSheet, useGapQuestion } from './answer-sheet';
 import { LogSheet } from './log-sheet';
 import { useSaveLog } from './use-save-log';
@@ -44,6 +44,7 @@ export function OwnLogCard({ timeline, outlook }) {
     const [asked, setAsked] = useState(null);
     const [isLogOpen, setIsLogOpen] = useState(false);
     const { entries, running, assumed, longHole, now } = outlook;
+    const lateTaps = assumed.filter(({ end }) => end > now - DAY);
     const logRow = describeLog(outlook, { t, moment });
 
     function tap(type) {
@@ -63,17 +64,7 @@ export function OwnLogCard({ timeline, outlook }) {
     return (
         <>
             <RowCard title={t(running ? 'home.log.title' : 'home.log.start')}>
-                <View className="px-3.5 pb-3.5 pt-2.5">
-                    <SegmentedControl
-                        kind="choice"
-                        label={t('home.log.doing')}
-                        onChange={tap}
-                        options={activityOptions((type) =>
-                            t(`home.log.taps.${type}`),
-                        )}
-                        value={running?.type}
-                    />
-                </View>
+                <ActivitySwitch onChange={tap} value={running?.type} />
                 {logRow && (
                     <ListRow
                         icon="pencil"
@@ -81,7 +72,7 @@ export function OwnLogCard({ timeline, outlook }) {
                         {...logRow}
                     />
                 )}
-                {assumed.map((hole) => (
+                {lateTaps.map((hole) => (
                     <ListRow
                         icon="circle-question-mark"
                         key={hole.start}

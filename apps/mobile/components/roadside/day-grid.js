@@ -46,7 +46,7 @@ function GridRow({ days }) {
                 <View className="flex-1" key={column}>
                     {day && (
                         <DayCell
-                            className="rounded-xs wide:min-h-8 min-h-[19px]"
+                            className={`rounded-xs ${hasRoomForDates ? 'min-h-8' : 'aspect-square'}`}
                             number={
                                 hasRoomForDates && Number(day.date.slice(-2))
                             }

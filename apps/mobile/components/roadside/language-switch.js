@@ -7,19 +7,21 @@ import { Button, OptionSheet } from '../design-system';
 export function LanguageSwitch({ value, onChange }) {
     const { t } = useTranslation();
     const [isOpen, setIsOpen] = useState(false);
+    const code = value.toUpperCase();
 
     return (
         <>
             <Button
                 aria-label={t('roadside.languageButton', {
                     language: LANGUAGE_NAMES[value],
+                    code,
                 })}
                 icon="languages"
                 onPress={() => setIsOpen(true)}
                 size="sm"
                 variant="secondary"
             >
-                {value.toUpperCase()}
+                {code}
             </Button>
             <OptionSheet
                 onChange={onChange}

@@ -15,24 +15,26 @@ export function VerdictCard({ period }) {
     const { tone, icon } = LOOKS[period.verdict];
 
     return (
-        <Card tone={tone}>
-            <View className="flex-row items-center gap-3.5 p-1">
-                <Icon color={tone} name={icon} size={40} />
-                <View className="flex-1">
-                    <Text level={2} tone={tone} variant="title">
-                        {describeVerdict(period, t)}
-                    </Text>
-                    <Text>{t('roadside.recent')}</Text>
-                    {period.holdsUntil !== null && (
-                        <Text variant="caption">
-                            {t('roadside.holdsUntil', {
-                                time: format.dateTime(period.holdsUntil),
-                            })}
+        <View className="bg-card rounded-lg">
+            <Card tone={tone}>
+                <View className="flex-row items-center gap-3.5 p-1">
+                    <Icon color={tone} name={icon} size={40} />
+                    <View className="flex-1">
+                        <Text level={2} tone={tone} variant="title">
+                            {describeVerdict(period, t)}
                         </Text>
-                    )}
+                        <Text>{t('roadside.recent')}</Text>
+                        {period.holdsUntil !== null && (
+                            <Text variant="caption">
+                                {t('roadside.holdsUntil', {
+                                    time: format.dateTime(period.holdsUntil),
+                                })}
+                            </Text>
+                        )}
+                    </View>
                 </View>
-            </View>
-        </Card>
+            </Card>
+        </View>
     );
 }
 

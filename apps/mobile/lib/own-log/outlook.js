@@ -55,8 +55,13 @@ export function buildOutlook(timeline, saved, now) {
         [...entries, ...assumed.map((hole) => ({ ...hole, type: 'driving' }))],
         holdsAt,
     );
-    const left = timeLeft(counted, now, options);
     const freshness = freshnessAt(now - holdsAt);
+    // Stale figures keep their own week. A later one would show in full, though nothing is known of it.
+    const left = timeLeft(
+        counted,
+        freshness === 'stale' ? holdsAt : now,
+        options,
+    );
 
     return {
         now,

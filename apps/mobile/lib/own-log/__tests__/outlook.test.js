@@ -24,6 +24,13 @@ test.each([
     },
 );
 
+test('a week of which nothing is known is not offered as time left', () => {
+    const monday = 3 * DAY;
+
+    expect(after(monday).left.week).toBe(49 * HOUR);
+    expect(after(monday, [entry('rest', 0)]).left.week).toBe(56 * HOUR);
+});
+
 test('a running tap carries the figures on', () => {
     expect(after(50, [entry('driving', 0)])).toMatchObject({
         freshness: 'current',
