@@ -26,6 +26,8 @@ await ensureDatabase(DATABASE_URL).catch((error) => {
 
 const host = '127.0.0.1';
 const port = Number(process.env.PORT) || (await getPort({ host, port: 3000 }));
+const sftpPort =
+    Number(process.env.SFTP_PORT) || (await getPort({ host, port: 2222 }));
 const url = `http://${host}:${port}`;
 
 const database = connectDatabase(DATABASE_URL);
@@ -45,6 +47,7 @@ const server = await buildServer({
         from: 'Tachomira <mail@example.com>',
     }),
     publicUrl: url,
+    sftp: { host, port: sftpPort },
     roots: [...EUROPEAN_ROOTS, ...TEST_ROOTS],
     logLevel: 'warn',
 });
@@ -84,5 +87,6 @@ Tachomira is at ${url}
   Manager        ${manager.email}  password: ${manager.password}
   Driver         ${driver.email}   password: ${driver.password}
   Files to try   ${relative(process.cwd(), folder)}
+  SFTP drop      sftp://${host}:${sftpPort}  (add a source in Settings, Remote sources)
 
 Mail is printed here. Ctrl-C stops everything.`);

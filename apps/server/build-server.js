@@ -7,6 +7,7 @@ import { RequestLog, loggerOptions } from './http/logging.js';
 import { securityHeaders } from './http/security-headers.js';
 import { jobs } from './jobs/index.js';
 import { createJobQueue } from './jobs/queue.js';
+import { createSftpDrop } from './services/remote/sftp/drop.js';
 
 const MAX_JSON_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -14,7 +15,10 @@ const CLOSE_GRACE_MS = 15_000;
 
 const systemClock = { now: () => new Date() };
 
-/** The whole server, over the parts that an entry point hands in. Jobs run while it listens. */
+/**
+ * The whole server, over the parts that an entry point hands in. Jobs run while
+ * it listens, and so does the SFTP drop when `sftp` gives its `host` and `port`.
+ */
 export async function buildServer({
     database,
     mailer,
@@ -22,6 +26,7 @@ export async function buildServer({
     clock = systemClock,
     roots,
     webApp,
+    sftp,
     trustProxy = false,
     logLevel = 'info',
     logStream,
@@ -52,6 +57,11 @@ export async function buildServer({
     server.addHook('onReady', () => context.jobs.start());
     server.addHook('onClose', () => context.jobs.stop());
     server.addHook('preClose', async () => releaseConnections(server.server));
+    if (sftp) {
+        context.sftpDrop = createSftpDrop(context, sftp);
+        server.addHook('onReady', context.sftpDrop.start);
+        server.addHook('preClose', context.sftpDrop.stop);
+    }
     server.setErrorHandler(handleError);
 
     await server.register(

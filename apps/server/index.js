@@ -29,6 +29,10 @@ async function start(settings) {
             from: settings.MAIL_FROM,
         }),
         webApp: isBuilt ? staticWebApp(WEB_APP_FOLDER) : undefined,
+        sftp: settings.SFTP_PORT !== undefined && {
+            host: settings.SFTP_HOST ?? settings.HOST,
+            port: settings.SFTP_PORT,
+        },
         publicUrl: settings.PUBLIC_URL,
         trustProxy: settings.TRUST_PROXY,
         logLevel: settings.LOG_LEVEL,

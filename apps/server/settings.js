@@ -26,6 +26,7 @@ const schema = z.object({
         .includes('@', 'must hold an e-mail address'),
     HOST: z.string().default('127.0.0.1'),
     PORT: port.default(3000),
+    SFTP_HOST: z.string().optional(),
     SFTP_PORT: port.optional(),
     TRUST_PROXY: z.string().optional(),
     DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),

@@ -11,9 +11,15 @@ import { createTestDatabase } from './database.js';
 /**
  * The real server on a free port, with a database, mail catcher and clock of its own.
  * For a second server, hand in the first one's `databaseUrl`, `mail` and `clock`.
+ * `sftp` is true, or `{ limits }`, for the SFTP drop on `sftpPort`.
  * Other options go to `buildServer`.
  */
-export async function startTestServer({ now, poolSize = 4, ...given } = {}) {
+export async function startTestServer({
+    now,
+    sftp,
+    poolSize = 4,
+    ...given
+} = {}) {
     const ownDatabase = given.databaseUrl ? null : await createTestDatabase();
     const ownMail = given.mail ? null : await startMailCatcher();
     const {
@@ -50,12 +56,14 @@ export async function startTestServer({ now, poolSize = 4, ...given } = {}) {
             publicUrl: 'http://tachomira.test',
             logLevel: 'warn',
             roots: [...EUROPEAN_ROOTS, ...TEST_ROOTS],
+            sftp: sftp && { host: '127.0.0.1', port: 0, ...sftp },
             ...options,
         });
         const url = await server.listen({ host: '127.0.0.1', port: 0 });
         const { context } = server;
         return {
             url,
+            sftpPort: context.sftpDrop?.address().port,
             databaseUrl,
             database,
             context,

@@ -42,9 +42,19 @@ export async function createSampleCompany(server) {
     const { body: file } = await driver.upload(writeCardFile(CARD), {
         name: 'hidden.ddd',
     });
-    await manager.upload(writeVehicleFile({ ...VEHICLE, drivers: [CARD] }));
+    await manager.upload(
+        writeVehicleFile({
+            ...VEHICLE,
+            drivers: [CARD],
+            withoutCard: timeline(GAP.start, [['driving', 10]]),
+        }),
+    );
     const [infraction] = (await manager.call(routes.listInfractions)).items;
     const [reason] = routes.createGapNote.body.shape.reason.options;
+    const vehicleNote = await manager.call(routes.createVehicleNote, {
+        params: { id: vehicleId },
+        body: { ...GAP, kind: 'driving', reason: 'other', text: 'Hidden' },
+    });
 
     /** A path parameter's value, by the part of the path before it. */
     const records = {
@@ -58,6 +68,10 @@ export async function createSampleCompany(server) {
         infractions: infraction.id,
         invites: await create(routes.createManagerInvite),
         members: membershipId,
+        'remote-sources': await create(routes.createRemoteSource, {
+            name: 'Hidden portal',
+        }),
+        'vehicle-notes': vehicleNote.id,
         vehicles: vehicleId,
     };
 

@@ -11,11 +11,8 @@ export async function api(server, { context }) {
     server.decorateRequest('caller', null);
     server.setValidatorCompiler(validatorCompiler);
     server.setSerializerCompiler(serializerCompiler);
-    server.addContentTypeParser(
-        'application/octet-stream',
-        { parseAs: 'buffer' },
-        async (request, bytes) => bytes,
-    );
+    // Like a form, a raw body is left for its handler to read.
+    server.addContentTypeParser('application/octet-stream', async () => {});
     server.addHook('onRequest', async ({ headers }, reply) => {
         reply.header('cache-control', 'no-store');
         // Many clients name a content type even when they send nothing.

@@ -3,11 +3,14 @@ import analysis from './analysis.js';
 import companies from './companies.js';
 import deadlines from './deadlines.js';
 import drivers from './drivers.js';
+import events from './events.js';
 import files from './files.js';
 import fleet from './fleet.js';
 import infractions from './infractions.js';
 import members from './members.js';
+import remote from './remote.js';
 import system from './system.js';
+import vehicleAnalysis from './vehicle-analysis.js';
 import vehicles from './vehicles.js';
 
 /** Each is `{ route, policy, handler(context, request, reply), options? }`. */
@@ -17,10 +20,13 @@ export const endpoints = [
     ...companies,
     ...deadlines,
     ...drivers,
+    ...events,
     ...files,
     ...fleet,
     ...infractions,
     ...members,
+    ...remote,
     ...system,
+    ...vehicleAnalysis,
     ...vehicles,
 ];

@@ -14,12 +14,19 @@ const kind = z.enum([
     'calibration_due_soon',
     'card_expiry', // dueAt, daysLeft
     'missing_days', // count
+    'remote_silent', // at (the last delivery, if any)
     'files_failed', // at, reason (an error code)
     'files_unassigned', // at
 ]);
 
 const item = z.object({
-    subjectType: z.enum(['driver', 'vehicle', 'file', 'deletion']),
+    subjectType: z.enum([
+        'driver',
+        'vehicle',
+        'file',
+        'deletion',
+        'remote_source',
+    ]),
     subjectId: id,
     subjectName: z.string(),
     dueAt: z.iso.date().nullish(),

@@ -133,8 +133,15 @@ export default {
         'This file is over 5 MB. Download a shorter period and send that.',
     file_unreadable:
         'This file could not be read. Download the card or vehicle again.',
+    wrong_secret: 'The secret is wrong, or its source was revoked.',
+    transfer_broken:
+        'The file did not arrive whole, so it was not stored. Send it again from the start.',
+    too_many_at_once: 'Too many files at once. Send fewer at a time.',
+    invalid_path: 'The name of this file or folder is too long or not allowed.',
     invalid_upload:
         'Send one file, as the part named "file" of a multipart form.',
+    nothing_to_explain:
+        'The vehicle’s record no longer shows this, so it needs no note.',
     not_a_gap: 'There is no gap at that time. A newer file may have filled it.',
     range_reversed: 'The last day cannot be before the first.',
     range_too_long: 'Choose dates at most 2,000 days apart.',

@@ -2,3 +2,5 @@
 export * as '001-accounts' from './001-accounts.js';
 export * as '002-fleet' from './002-fleet.js';
 export * as '003-files' from './003-files.js';
+export * as '004-remote' from './004-remote.js';
+export * as '005-vehicle-records' from './005-vehicle-records.js';

@@ -26,6 +26,8 @@ export const limits = {
     // Anyone can make a code that is right, so a right one clears nothing.
     invite: defineLimit('invite', { strikes: 10, wait: 15, memory: 24 * 60 }),
     inviteFrom: defineLimit('invite-from', FOR_ONE_ADDRESS),
+    sftpPassword: defineLimit('sftp-password', FOR_ONE_PERSON),
+    unknownSourceFrom: defineLimit('unknown-source-from', FOR_ONE_ADDRESS),
 };
 
 /** Runs `guess`, which gives something falsy when it was wrong, and counts that as a strike. */

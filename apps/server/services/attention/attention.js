@@ -14,6 +14,7 @@ import {
     missingDays,
     openInfractions,
 } from './fleet-sources.js';
+import { silentRemoteSources } from './silent-sources.js';
 
 /** By tone and kind, most urgent first. A source is `(context, caller, calendar) => firstFew(…)`. */
 const SOURCES = {
@@ -31,6 +32,7 @@ const SOURCES = {
         calibration_due_soon: deadlines('calibration', 'due_soon'),
         card_expiry: expiringCards,
         missing_days: missingDays,
+        remote_silent: silentRemoteSources,
         files_failed: failedFiles,
         files_unassigned: unassignedFiles,
     },

@@ -21,7 +21,7 @@ export const sha256Of = (bytes) =>
 const cardMismatch = () => new ApiError(403, 'card_mismatch');
 
 /** One printable line with no folders. A long name keeps its end, and so its extension. */
-const tidyName = (name = '') =>
+export const tidyName = (name = '') =>
     name
         .split(/[/\\]/)
         .at(-1)

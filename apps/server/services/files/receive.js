@@ -37,10 +37,13 @@ async function readParts(request) {
     return form;
 }
 
-/** Reads a form with one part named `file`, as `{ bytes, name, fields }`. */
-export async function receiveMultipart(request) {
+const readRaw = async ({ raw }) => ({
+    bytes: await readWhole(raw.iterator({ destroyOnReturn: false })),
+});
+
+async function receive(request, read) {
     try {
-        return await readParts(request);
+        return await read(request);
     } catch (error) {
         // Many clients read no answer until they have sent their whole body.
         request.raw.unpipe().resume();
@@ -49,6 +52,12 @@ export async function receiveMultipart(request) {
             : new ApiError(400, 'invalid_upload');
     }
 }
+
+/** Reads a form with one part named `file`, as `{ bytes, name, fields }`. */
+export const receiveMultipart = (request) => receive(request, readParts);
+
+/** Reads a body that is the file itself, as `{ bytes }`. */
+export const receiveRaw = (request) => receive(request, readRaw);
 
 /** Refuses bytes that are not what the sender hashed. */
 export function checkDigest(bytes, digest = '') {
