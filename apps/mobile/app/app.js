@@ -1,7 +1,7 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { watchConnection } from '../lib/connection';
 import { startCrashReports } from '../lib/crash-reports';
-import { followLanguage } from '../lib/i18n';
+import { followLanguage, useHasTexts } from '../lib/i18n';
 import { restoreSession, useSession } from '../lib/session';
 import { BackgroundWork } from './background-work';
 import { Providers } from './providers';
@@ -16,12 +16,13 @@ restoreSession();
 /** An entry point hands in the card reader. Its `children` are drawn over the screens. */
 export function App({ cardReader, children }) {
     const isRestored = useSession((session) => session.isRestored);
+    const hasTexts = useHasTexts();
     const userId = useSession((session) => session.user?.id);
 
     return (
         <Providers cardReader={cardReader}>
-            {isRestored && <RootNavigator />}
-            {userId && <BackgroundWork key={userId} />}
+            {isRestored && hasTexts && <RootNavigator />}
+            {userId && hasTexts && <BackgroundWork key={userId} />}
             {children}
         </Providers>
     );

@@ -44,7 +44,7 @@ export function RootNavigator() {
     const { t } = useTranslation();
     const membership = useMembership();
     const screens = useMemo(() => screensFor(membership), [membership]);
-    usePreload(screens);
+    usePreload(screens, Boolean(membership.user));
 
     return (
         <ScreensContext value={screens}>

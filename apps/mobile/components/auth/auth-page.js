@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LANGUAGE_OPTIONS } from '../../lib/i18n';
+import { LANGUAGE_OPTIONS, changeLanguage } from '../../lib/i18n';
 import {
     Button,
     IconButton,
@@ -34,7 +34,7 @@ function LanguageButton() {
                 title={t('settings.language.title')}
                 options={LANGUAGE_OPTIONS}
                 value={i18n.language}
-                onChange={(language) => i18n.changeLanguage(language)}
+                onChange={changeLanguage}
                 onClose={() => setIsOpen(false)}
             />
         </>

@@ -1,8 +1,17 @@
 import './plural-rules';
-import { LANGUAGES, LANGUAGE_NAMES, createI18n } from '@tachomira/locales';
+import {
+    LANGUAGES,
+    LANGUAGE_NAMES,
+    createI18n,
+    hasLanguage,
+    loadLanguage,
+} from '@tachomira/locales';
 import { getLocales } from 'expo-localization';
+import { useSyncExternalStore } from 'react';
 import { Platform } from 'react-native';
 import { useSession } from '../session/store';
+
+const RETRY_MS = 3000;
 
 export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({
     value,
@@ -20,19 +29,46 @@ const deviceLanguage = () =>
 
 export const i18n = createI18n(deviceLanguage());
 
+let wanted = i18n.language;
+
+async function speakWanted() {
+    const language = wanted;
+    try {
+        await loadLanguage(i18n, language);
+        if (language === wanted) i18n.changeLanguage(language);
+    } catch {
+        setTimeout(speakWanted, RETRY_MS);
+    }
+}
+
+/** A browser keeps to the old language until the new one's texts have arrived. */
+export function changeLanguage(language) {
+    wanted = language;
+    speakWanted();
+}
+
 /** The app speaks the device's language until an account says otherwise. */
 export function followLanguage() {
-    useSession.subscribe(({ user }, before) => {
-        if (user?.locale === before.user?.locale) return;
-        const language = firstSpoken([user?.locale]);
-        if (language) i18n.changeLanguage(language);
+    useSession.subscribe(({ user, isRestored }, before) => {
+        if (!isRestored) return;
+        if (before.isRestored && user?.locale === before.user?.locale) return;
+        changeLanguage(firstSpoken([user?.locale]) ?? wanted);
     });
 
     if (Platform.OS === 'web') {
-        const tellScreenReaders = (language) => {
+        // Screen readers choose their voice by it.
+        i18n.on('languageChanged', (language) => {
             globalThis.document.documentElement.lang = language;
-        };
-        tellScreenReaders(i18n.language);
-        i18n.on('languageChanged', tellScreenReaders);
+        });
     }
 }
+
+function onLanguageChange(listener) {
+    i18n.on('languageChanged', listener);
+    return () => i18n.off('languageChanged', listener);
+}
+
+export const useHasTexts = () =>
+    useSyncExternalStore(onLanguageChange, () =>
+        hasLanguage(i18n, i18n.language),
+    );
