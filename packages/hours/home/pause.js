@@ -91,7 +91,9 @@ export function currentPause(timelines, left, now, options) {
     if (left.week === 0 || left.fortnight === 0) {
         waitFor('new_week', weekStart(now) + WEEK);
     }
-    if (left.day === 0 || resumeAt >= dailyRest.startBy) {
+    // From nine hours on this is the daily rest, so with no reduction left it must reach eleven.
+    const endsTheDay = rested >= LIMITS.reducedDailyRest;
+    if (left.day === 0 || endsTheDay || resumeAt >= dailyRest.startBy) {
         waitFor('daily_rest', daily[0].at);
     }
     if (resumeAt >= weeklyRest.startBy) waitFor('weekly_rest', weekly[0].at);

@@ -95,6 +95,18 @@ test('a night with the card out restores nothing until the driver calls it rest'
     });
 });
 
+test('with no reduction left, nine hours of rest after a short day do not allow driving', () => {
+    const record = `R45:00 ${'D2:00 A12:00 R10:00 '.repeat(3)} D3:00`;
+    const pauseAfter = (hours) =>
+        after(hours * HOUR, [entry('rest', 0)], record).left.pause;
+
+    expect(pauseAfter(9)).toMatchObject({
+        needs: 'daily_rest',
+        remaining: 2 * HOUR,
+    });
+    expect(pauseAfter(11).needs).toBeNull();
+});
+
 test('the log gives way to a newer record', () => {
     const log = [entry('rest', -200, -100), entry('work', -100)];
 
