@@ -36,8 +36,8 @@ export default {
         earlier: {
             break: 'Driving left before a break',
             day: 'Driving left that day',
-            week: 'Driving left this week',
-            fortnight: 'Driving left in these two weeks',
+            week: 'Driving left in the week',
+            fortnight: 'Driving left in the two weeks',
             daily_rest: 'Driving left before the daily rest',
             weekly_rest: 'Driving left before the weekly rest',
         },

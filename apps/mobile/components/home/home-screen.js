@@ -35,7 +35,7 @@ export default function HomeScreen() {
     const { width } = useWindowDimensions();
     const { driverId, isManager } = useMembership();
     const query = useOwnTimeline();
-    const { action, footer, below } = useDriverFrame(query.data);
+    const { action, footer, below } = useDriverFrame(query);
     const isEmpty = query.data?.recordedUntil === null;
     const isSplit = Boolean(driverId) && !isEmpty && width >= TWO_COLUMNS_FROM;
 

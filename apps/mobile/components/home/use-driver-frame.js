@@ -20,9 +20,11 @@ function CardReadBadge({ readAt }) {
 }
 
 /** Where a driver's buttons go: in the header's `action`, the pinned `footer`, or `below` the figures. */
-export function useDriverFrame(timeline) {
+export function useDriverFrame({ data: timeline, error }) {
     const isWide = useIsWide();
     const { height, fontScale } = useWindowDimensions();
+    // A card can be read with no server, and its figures show at once.
+    if (error && !timeline) return { footer: <AddDataButtons /> };
     if (!timeline?.recordedUntil) return {};
 
     const badge = <CardReadBadge readAt={timeline.lastCardDownload} />;

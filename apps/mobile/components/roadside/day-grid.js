@@ -46,7 +46,11 @@ function GridRow({ days }) {
                 <View className="flex-1" key={column}>
                     {day && (
                         <DayCell
-                            className={`rounded-xs ${hasRoomForDates ? 'min-h-8' : 'aspect-square'}`}
+                            className={
+                                hasRoomForDates
+                                    ? 'rounded-xs min-h-8'
+                                    : 'aspect-square rounded-[5px]'
+                            }
                             number={
                                 hasRoomForDates && Number(day.date.slice(-2))
                             }
