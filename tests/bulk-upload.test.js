@@ -148,4 +148,18 @@ test('an archive becomes a fleet', async (t) => {
             await expectSummary({ 'Already there': 31, Added: 0, Failed: 1 });
         },
     );
+
+    await t.test('the Fleet and Vehicles tabs are full', async () => {
+        await button('Open Fleet').click();
+        await page.getByRole('radio', { name: 'All 4' }).waitFor();
+        for (const letter of 'ABCD')
+            await button(
+                new RegExp(`DRIVER ${letter} Downloaded.*2 open infractions`),
+            ).waitFor();
+        await button('1 driver who left').waitFor();
+
+        await page.getByRole('link', { name: 'Vehicles' }).click();
+        for (const letter of 'ABCD') await button(`LORRY ${letter}`).waitFor();
+        await button('1 deleted vehicle').waitFor();
+    });
 });

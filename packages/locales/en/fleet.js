@@ -38,25 +38,22 @@ export default {
     },
     due: {
         card_download: {
-            ahead: 'Card download due {{date}}',
-            past: 'Card download was due {{date}}',
+            on: 'Card download due {{date}}',
             missing: 'Card never downloaded',
         },
         card_expiry: {
-            ahead: 'Card expires {{date}}',
+            on: 'Card expires {{date}}',
             past: 'Card expired {{date}}',
         },
         vu_download: {
-            ahead: 'Download due {{date}}',
-            past: 'Download was due {{date}}',
+            on: 'Download due {{date}}',
             missing: 'Never downloaded',
         },
         calibration: {
-            ahead: 'Calibration due {{date}}',
-            past: 'Calibration was due {{date}}',
+            on: 'Calibration due {{date}}',
             missing: 'No calibration date',
         },
-        day90: 'Day 90 is {{date}}',
+        day90: 'Day 90: {{date}}',
     },
     empty: {
         title: 'No drivers yet',
@@ -77,7 +74,7 @@ export default {
             'Optional. It is field 5b on the card, and matches files to this driver.',
         international: 'International goods transport',
         internationalHint:
-            'Allows two reduced weekly rests in a row, when both begin abroad.',
+            'Allows two reduced weekly rests in a row. Both must begin abroad, and the analysis assumes that they did.',
     },
     invite: {
         title: 'Invite code',
@@ -106,6 +103,7 @@ export default {
         title: 'Time left',
         about: 'Driving and rest',
         summary: '{{duration}} of driving, as of {{time}}',
+        resting: 'Resting at {{time}}, free to drive from {{resume}}',
         note: 'These figures hold at the last record. What happened since is not counted.',
     },
     retire: {

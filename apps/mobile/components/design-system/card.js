@@ -30,15 +30,18 @@ export function Card({
     children,
     ...props
 }) {
-    const surface = tone
-        ? `${TONES[tone].border} ${TONES[tone].tint}`
-        : 'border-line bg-card';
+    const border = tone ? TONES[tone].border : 'border-line';
 
     return (
         <View
-            className={`gap-2.5 rounded-lg border p-3.5 ${surface} ${className}`}
+            className={`bg-card gap-2.5 rounded-lg border p-3.5 ${border} ${className}`}
             {...props}
         >
+            {tone && (
+                <View
+                    className={`pointer-events-none absolute inset-0 rounded-lg ${TONES[tone].tint}`}
+                />
+            )}
             <CardHeading action={action} title={title} />
             {children}
         </View>

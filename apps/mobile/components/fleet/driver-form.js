@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../lib/api';
 import { SheetForm, useForm } from '../../lib/form';
 import { Rows, SwitchRow, TextField, toast } from '../design-system';
+import { changedFields } from '../roster';
 
 function DriverForm({ driver, onSubmit, ...sheet }) {
     const { t } = useTranslation();
@@ -13,7 +14,7 @@ function DriverForm({ driver, onSubmit, ...sheet }) {
             cardNumber: driver?.cardNumber ?? '',
             internationalGoods: driver?.internationalGoods ?? false,
         },
-        onSubmit,
+        onSubmit: (body) => onSubmit(changedFields(body, form.initialValues)),
     });
 
     return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../lib/api';
 import { buildOutlook } from '../../lib/own-log';
 import { timelineFromApi } from '../../lib/own-timeline/overlay';
+import { useMembership } from '../../lib/session';
 import { useNow } from '../../lib/use-now';
 import {
     Banner,
@@ -18,7 +19,7 @@ import { DailyRestRow, WeeklyRestRow } from '../home/rest-rows';
 import { useMoment } from '../home/use-moment';
 
 /** The figures of the driver's own Home, from the record alone: their own log stays on their phone. */
-function useDriverOutlook(id) {
+function useDriverOutlook(id, timeZone) {
     const now = useNow();
     const query = useApiQuery(
         routes.getDriverTimeline,
@@ -29,9 +30,9 @@ function useDriverOutlook(id) {
     const data = useMemo(
         () =>
             timeline?.recordedUntil
-                ? buildOutlook(timeline, [], now)
+                ? { ...buildOutlook(timeline, [], now), timeZone }
                 : undefined,
-        [timeline, now],
+        [timeline, now, timeZone],
     );
 
     return { ...query, data };
@@ -40,15 +41,23 @@ function useDriverOutlook(id) {
 export function TimeLeftRow({ driver }) {
     const { t } = useTranslation();
     const format = useFormat();
-    const moment = useMoment();
-    const query = useDriverOutlook(driver.id);
+    const { timeZone } = useMembership().company;
+    const moment = useMoment(timeZone);
+    const query = useDriverOutlook(driver.id, timeZone);
     const [isOpen, setIsOpen] = useState(false);
 
-    const summarise = ({ allowance, holdsAt }) =>
-        t('fleet.timeLeft.summary', {
-            duration: format.duration(allowance.driving),
-            time: moment(holdsAt),
-        });
+    function summarise({ allowance, holdsAt, left: { pause } }) {
+        const time = moment(holdsAt);
+        return pause?.needs
+            ? t('fleet.timeLeft.resting', {
+                  time,
+                  resume: moment(pause.resumeAt),
+              })
+            : t('fleet.timeLeft.summary', {
+                  time,
+                  duration: format.duration(allowance.driving),
+              });
+    }
 
     const drawFigures = (outlook) => (
         <>

@@ -13,7 +13,8 @@ export const DEADLINE_ICONS = {
 /** "Calibration due 8 May". A card's expiry counts as a deadline of the kind `card_expiry`. */
 export function dueText({ kind, dueAt, daysLeft }, { t, format }) {
     if (!dueAt) return t(`fleet.due.${kind}.missing`);
-    return t(`fleet.due.${kind}.${daysLeft < 0 ? 'past' : 'ahead'}`, {
+    const hasExpired = kind === 'card_expiry' && daysLeft < 0;
+    return t(`fleet.due.${kind}.${hasExpired ? 'past' : 'on'}`, {
         date: format.date(dueAt),
     });
 }
@@ -21,11 +22,13 @@ export function dueText({ kind, dueAt, daysLeft }, { t, format }) {
 const day90Text = ({ day90 }, { t, format }) =>
     day90 && t('fleet.due.day90', { date: format.date(day90) });
 
+const joinLines = (...lines) => lines.filter(Boolean).join('\n');
+
 export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
 
 /** The due date, and day 90 too when that comes first. */
 export const dueFacts = (deadline, words) =>
-    joinFacts(dueText(deadline, words), day90Text(deadline, words));
+    joinLines(dueText(deadline, words), day90Text(deadline, words));
 
 export function DueBadge({ deadline }) {
     return (
@@ -42,7 +45,7 @@ export function DeadlineRow({ deadline, note, ...row }) {
     return (
         <ListRow
             icon={DEADLINE_ICONS[deadline.kind]}
-            subtitle={joinFacts(note, day90Text(deadline, words))}
+            subtitle={joinLines(note, day90Text(deadline, words))}
             title={dueText(deadline, words)}
             trailing={<DueBadge deadline={deadline} />}
             {...row}

@@ -1,4 +1,5 @@
 export { ActionMenu } from './action-menu';
+export { changedFields } from './changed-fields';
 export {
     DeadlineRow,
     DueBadge,

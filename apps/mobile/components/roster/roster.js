@@ -12,9 +12,9 @@ import { RosterList } from './roster-list';
 
 /**
  * The Fleet and Vehicles tabs: a list, with the chosen record beside it where there is room.
- * `kind` says what is listed, and `action` joins the header.
+ * `kind` says what is listed, and `footer` stays under the list.
  */
-export function Roster({ kind, action, route: { params = {} }, navigation }) {
+export function Roster({ kind, footer, route: { params = {} }, navigation }) {
     const { area, icon, screen, idParam, paramsFor, AddSheet, Detail } = kind;
     const { t } = useTranslation();
     const { company } = useMembership();
@@ -24,7 +24,8 @@ export function Roster({ kind, action, route: { params = {} }, navigation }) {
     const deselect = () => navigation.setParams({ [idParam]: undefined });
 
     function show({ id }, detailParams) {
-        const address = { [idParam]: id, ...detailParams };
+        const { tab, from, to } = params;
+        const address = { [idParam]: id, tab, from, to, ...detailParams };
         if (isWide) navigation.setParams(address);
         else open(screen, address);
     }
@@ -32,7 +33,6 @@ export function Roster({ kind, action, route: { params = {} }, navigation }) {
     const list = (
         <Screen
             action={
-                <>
                     <Button
                         icon="plus"
                         onPress={() => navigation.setParams({ sheet: 'add' })}
@@ -40,10 +40,9 @@ export function Roster({ kind, action, route: { params = {} }, navigation }) {
                     >
                         {t(`${area}.add`)}
                     </Button>
-                    {action}
-                </>
             }
             eyebrow={company.name}
+            footer={footer}
             scroll={false}
             title={t(`common.tabs.${area}`)}
         >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../lib/api';
 import { SheetForm, useForm } from '../../lib/form';
 import { DateField, Text, TextField, toast, useFormat } from '../design-system';
+import { changedFields } from '../roster';
 
 const CODE_INPUT = {
     autoCapitalize: 'characters',
@@ -42,7 +43,7 @@ function VehicleForm({ vehicle, onSubmit, ...sheet }) {
             tachoSerial: vehicle?.tachoSerial ?? '',
             lastCalibration: vehicle?.lastCalibration ?? '',
         },
-        onSubmit,
+        onSubmit: (body) => onSubmit(changedFields(body, form.initialValues)),
     });
 
     return (
