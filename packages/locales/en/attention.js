@@ -26,6 +26,7 @@ export default {
         calibration_due_soon: 'Calibrations due soon',
         card_expiry: 'Cards that expire soon',
         missing_days: 'Vehicles with missing days',
+        remote_silent: 'Silent remote sources',
         files_failed: 'Files that could not be read',
         files_unassigned: 'Unassigned files',
     },
@@ -35,6 +36,10 @@ export default {
         failed: 'File of {{date}} could not be read',
         unassigned: 'File of {{date}} is not assigned yet',
         deleted: '{{name}} deleted a file on {{date}}',
+    },
+    remote: {
+        since: 'Remote source has sent nothing since {{date}}',
+        never: 'Remote source has never sent a file',
     },
     steps: {
         title: 'First steps',

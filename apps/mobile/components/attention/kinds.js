@@ -42,6 +42,7 @@ const files = (icon, filter) => ({
     }),
 });
 
+const REMOTE_SOURCES = ['SettingsSection', { section: 'remote' }];
 const DELETION_LOG = ['Files', { filter: 'deleted' }];
 
 /**
@@ -66,13 +67,7 @@ export const KINDS = {
         all: ['Fleet', { filter: 'infractions' }],
         describe: (item, { t, format }) => ({
             text: t('fleet.openInfractions', { count: item.count }),
-            fix: subjectOf(
-                item,
-                infractionsSince(
-                    format.isoDate(item.at),
-                    format.isoDate(new Date()),
-                ),
-            ),
+            fix: subjectOf(item, infractionsSince(item.at, format)),
         }),
     },
     missing_days: {
@@ -81,6 +76,16 @@ export const KINDS = {
         describe: (item, { t }) => ({
             text: t('vehicles.missing.count', { count: item.count }),
             fix: subjectOf(item, { sheet: 'missing' }),
+        }),
+    },
+    remote_silent: {
+        icon: 'cloud-download',
+        all: REMOTE_SOURCES,
+        describe: ({ at }, { t, format }) => ({
+            text: at
+                ? t('attention.remote.since', { date: format.date(at) })
+                : t('attention.remote.never'),
+            fix: REMOTE_SOURCES,
         }),
     },
     files_not_valid: files('shield-alert', 'untrusted'),

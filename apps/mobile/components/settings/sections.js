@@ -1,4 +1,5 @@
 import { LANGUAGE_NAMES } from '@tachomira/locales';
+import { RemoteSection } from '../remote/remote-section';
 import { CompaniesSection } from './companies-section';
 import { CompanySection } from './company-section';
 import { DeleteAccountSection } from './delete-account-section';
@@ -71,6 +72,15 @@ const SECTIONS = [
         summary: 'settings.invites.summary',
         managersOnly: true,
         Content: InvitesSection,
+    },
+    {
+        id: 'remote',
+        group: 'company',
+        icon: 'cloud-download',
+        title: 'remote.title',
+        summary: 'remote.summary',
+        managersOnly: true,
+        Content: RemoteSection,
     },
     {
         id: 'rules',

@@ -1,0 +1,74 @@
+import { routes } from '@tachomira/contract';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../lib/api';
+import { Card, CopyValue, QueryState, Text } from '../design-system';
+
+const BLANKS = { secret: 'SECRET', file: 'FILE.ddd' };
+
+/** Double quotes work in Unix shells and in Windows' command prompt alike. */
+const curlLine = (url, secret = BLANKS.secret) =>
+    `curl --fail-with-body -H "Authorization: Bearer ${secret}" -F "file=@${BLANKS.file}" ${url}`;
+
+function SftpCard({ sftp, username }) {
+    const { t } = useTranslation();
+    const values = sftp
+        ? {
+              host: sftp.host,
+              port: String(sftp.port),
+              username,
+              fingerprint: sftp.fingerprint,
+          }
+        : {};
+
+    return (
+        <Card title={t('remote.sftp.title')}>
+            <Text tone="muted">
+                {t(sftp ? 'remote.sftp.text' : 'remote.sftp.off')}
+            </Text>
+            {Object.entries(values).map(([name, value]) => (
+                <CopyValue
+                    key={name}
+                    label={t(`remote.sftp.${name}`)}
+                    value={value}
+                />
+            ))}
+        </Card>
+    );
+}
+
+function HttpsCard({ url, secret }) {
+    const { t } = useTranslation();
+
+    return (
+        <Card title={t('remote.https.title')}>
+            <Text tone="muted">
+                {t(
+                    secret
+                        ? 'remote.https.text'
+                        : 'remote.https.textWithoutSecret',
+                    BLANKS,
+                )}
+            </Text>
+            <CopyValue
+                label={t('remote.https.command')}
+                value={curlLine(url, secret)}
+            />
+        </Card>
+    );
+}
+
+/** What to paste into a portal or a script. Only a new source has its `secret`. */
+export function ConnectionDetails({ source }) {
+    const addresses = useApiQuery(routes.getRemoteAddresses);
+
+    return (
+        <QueryState query={addresses}>
+            {({ sftp, uploadUrl }) => (
+                <>
+                    <SftpCard sftp={sftp} username={source.username} />
+                    <HttpsCard url={uploadUrl} secret={source.secret} />
+                </>
+            )}
+        </QueryState>
+    );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { errorMessage } from '../../lib/api';
+import { Icon, RowCard, Text } from '../design-system';
+import { useCompanyFormat } from '../files/use-company-format';
+
+export function Failures({ failures }) {
+    const { t } = useTranslation();
+    const format = useCompanyFormat();
+    if (failures.length === 0) return null;
+
+    return (
+        <RowCard title={t('remote.failures.title')}>
+            {failures.map(({ id, code, fileName, at, count }) => (
+                <View key={id} className="flex-row gap-2.5 px-3.5 py-[11px]">
+                    <Icon name="circle-alert" color="bad" />
+                    <View className="flex-1 gap-0.5">
+                        {fileName && <Text variant="strong">{fileName}</Text>}
+                        <Text>{errorMessage({ code }, t)}</Text>
+                        <Text variant="caption">
+                            {t('remote.failures.when', {
+                                count,
+                                time: format.dateTime(at),
+                            })}
+                        </Text>
+                    </View>
+                </View>
+            ))}
+        </RowCard>
+    );
+}

@@ -1,0 +1,94 @@
+import { useIsFocused } from '@react-navigation/native';
+import { routes } from '@tachomira/contract';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiList, useApiMutation } from '../../lib/api';
+import { Button, EmptyState, QueryState, RowCard } from '../design-system';
+import { Note } from '../settings/parts';
+import { NameSheet } from './name-sheet';
+import { NewSource } from './new-source';
+import { SourceRow } from './source-row';
+import { SourceSheet } from './source-sheet';
+
+/** A manager who sets up a portal watches here for its first file. */
+const POLL_MS = 5000;
+
+export function RemoteSection() {
+    const { t } = useTranslation();
+    const [isAdding, setIsAdding] = useState(false);
+    const [openId, setOpenId] = useState(null);
+    const sources = useApiList(
+        routes.listRemoteSources,
+        {},
+        { refetchInterval: useIsFocused() && POLL_MS },
+    );
+    // Its reply holds the secret, which is forgotten with it.
+    const create = useApiMutation(routes.createRemoteSource, { gcTime: 0 });
+
+    if (create.data)
+        return <NewSource source={create.data} onDone={create.reset} />;
+
+    const open = sources.items.find(({ id }) => id === openId);
+    const addButton = (className) => (
+        <Button
+            icon="plus"
+            className={className}
+            onPress={() => setIsAdding(true)}
+        >
+            {t('remote.add')}
+        </Button>
+    );
+
+    const drawEmpty = () => (
+        <EmptyState
+            icon="cloud-download"
+            title={t('remote.empty.title')}
+            message={t('remote.empty.text')}
+        >
+            {addButton()}
+        </EmptyState>
+    );
+
+    const drawList = () => (
+        <>
+            <RowCard>
+                {sources.items.map((source) => (
+                    <SourceRow
+                        key={source.id}
+                        source={source}
+                        onPress={() => setOpenId(source.id)}
+                    />
+                ))}
+            </RowCard>
+            {sources.hasNextPage && (
+                <Button
+                    variant="ghost"
+                    loading={sources.isFetchingNextPage}
+                    onPress={sources.loadMore}
+                >
+                    {t('settings.showMore')}
+                </Button>
+            )}
+            <Note>{t('remote.note')}</Note>
+            {addButton('wide:self-start')}
+        </>
+    );
+
+    return (
+        <>
+            <QueryState query={sources}>
+                {sources.items.length === 0 ? drawEmpty : drawList}
+            </QueryState>
+            {isAdding && (
+                <NameSheet
+                    title={t('remote.add')}
+                    onSave={(body) => create.mutateAsync({ body })}
+                    onClose={() => setIsAdding(false)}
+                />
+            )}
+            {open && (
+                <SourceSheet source={open} onClose={() => setOpenId(null)} />
+            )}
+        </>
+    );
+}
