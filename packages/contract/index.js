@@ -9,3 +9,5 @@ export * from './file-records.js';
 export * from './findings.js';
 export * from './limits.js';
 export * from './packed-activities.js';
+export * from './vehicle-records.js';
+export * from './statement-days.js';

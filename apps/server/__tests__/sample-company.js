@@ -55,9 +55,14 @@ export async function createSampleCompany(server) {
         params: { id: vehicleId },
         body: { ...GAP, kind: 'driving', reason: 'other', text: 'Hidden' },
     });
+    const statements = await manager.call(routes.issueStatements, {
+        body: { from: '2026-12-01', to: '2026-12-31' },
+    });
 
     /** A path parameter's value, by the part of the path before it. */
     const records = {
+        // Whoever holds a real link may use it, so an outsider can only guess.
+        downloads: 'a-guessed-token',
         drivers: driverId,
         files: file.id,
         'gap-notes': await create(routes.createGapNote, {
@@ -72,6 +77,7 @@ export async function createSampleCompany(server) {
             name: 'Hidden portal',
         }),
         'vehicle-notes': vehicleNote.id,
+        statements: statements.ids[0],
         vehicles: vehicleId,
     };
 

@@ -1,4 +1,10 @@
-const TABLES = ['sessions', 'resetCodes', 'invites', 'strikes'];
+const TABLES = [
+    'sessions',
+    'resetCodes',
+    'invites',
+    'strikes',
+    'downloadLinks',
+];
 
 export default {
     name: 'delete-expired',

@@ -143,6 +143,16 @@ export default {
     nothing_to_explain:
         'The vehicle’s record no longer shows this, so it needs no note.',
     not_a_gap: 'There is no gap at that time. A newer file may have filled it.',
+    link_expired:
+        'This link has been used or has expired. Start the download again.',
+    too_many_rows:
+        'A spreadsheet holds up to 62,000 driver days. Choose a shorter period.',
+    statement_too_long:
+        'A statement covers up to a year. Choose a shorter period.',
+    nothing_recorded: 'Nothing is recorded for this driver in these days.',
+    no_statements: 'No statement has been issued for these days.',
+    already_acknowledged:
+        'This statement has been acknowledged, so it can no longer be changed.',
     range_reversed: 'The last day cannot be before the first.',
     range_too_long: 'Choose dates at most 2,000 days apart.',
     wrong_owner_kind:

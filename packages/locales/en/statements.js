@@ -1,1 +1,66 @@
-export default {};
+export default {
+    title: 'Infraction statement',
+    list: 'Infraction statements',
+    card: 'Card {{cardNumber}}',
+    issued: 'Issued on {{date}} by {{name}}',
+    unverified: 'Some of these days come from a file that is not verified.',
+    declaration:
+        'I have read this statement and have been reminded of the rules on driving times, breaks and rest. Acknowledging it does not mean that I agree with it.',
+    comment: 'Driver’s comment',
+    acknowledgedBy: 'Acknowledged in the app by {{name}} on {{time}}',
+    signedBy: 'Signature on paper recorded by {{name}} on {{time}}',
+    status: {
+        waiting: 'Waiting',
+        acknowledged: 'Acknowledged',
+        signed: 'Signed',
+    },
+    waiting: 'Not acknowledged yet',
+    notice_one: 'A statement to read',
+    notice_other: '{{count}} statements to read',
+    own: 'My statements',
+    empty: {
+        title: 'No statements',
+        message: 'Statements show here once a manager has issued them.',
+    },
+    acknowledge: {
+        action: 'Acknowledge',
+        title: 'Acknowledge this statement',
+        comment: 'Your comment (optional)',
+        hint: 'It stays on the statement and cannot be changed later.',
+        submit: 'I have read it',
+    },
+    language: 'Language of this statement',
+    download: 'Download PDF',
+    paper: {
+        action: 'Mark as signed on paper',
+        title: 'Has the driver signed?',
+        message:
+            'Keep the signed printout for an inspection. This cannot be undone.',
+        confirm: 'Mark as signed',
+    },
+    withdraw: {
+        action: 'Withdraw',
+        title: 'Withdraw this statement?',
+        message:
+            'The driver will no longer see it. Its infractions stay, and you can issue a new one.',
+    },
+    issue: {
+        text: 'Proof that infractions were taken up with the drivers. They acknowledge in the app, or sign a printout.',
+        unstated_one: '{{count}} infraction is on no statement yet',
+        unstated_other: '{{count}} infractions are on no statement yet',
+        allStated: 'No infraction is waiting for a statement',
+        action_one: 'Issue {{count}} statement',
+        action_other: 'Issue {{count}} statements',
+        single: 'Issue statement',
+        progress: 'Issuing statements',
+        done_one: '{{count}} statement issued',
+        done_other: '{{count}} statements issued',
+        answered: '{{answered}} of {{issued}} acknowledged',
+    },
+    pdf: {
+        acknowledgement: 'Acknowledgement',
+        driverSignature: 'Date and driver’s signature',
+        companySignature: 'Date and signature for the company',
+        page: 'Page {{page}} of {{pages}}',
+    },
+};

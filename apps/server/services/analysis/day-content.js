@@ -1,5 +1,5 @@
 import { packActivities, unpackActivities } from '@tachomira/contract';
-import { DAY } from '@tachomira/hours';
+import { clip, DAY } from '@tachomira/hours';
 
 /** No real day has more; it keeps a crafted file from filling the database. */
 const MAX_VEHICLE_USES_A_DAY = 50;
@@ -37,21 +37,20 @@ function packVehicleUses(uses, day) {
 }
 
 /** Cuts a driver's record at each UTC midnight, and packs each day. */
-export function packDays({ activities, vehicleUses }) {
+export function packDays({ activities, vehicleUses, distances }) {
     const days = new Map();
     for (const activity of activities) {
         for (let day = dayOf(activity.start); day * DAY < activity.end; day++) {
             if (!days.has(day)) days.set(day, []);
-            days.get(day).push({
-                ...activity,
-                start: Math.max(activity.start, day * DAY),
-                end: Math.min(activity.end, (day + 1) * DAY),
-            });
+            days.get(day).push(
+                clip(activity, { start: day * DAY, end: (day + 1) * DAY }),
+            );
         }
     }
     return Array.from(days, ([day, pieces]) => ({
         day,
         activities: pack(pieces),
         vehicles: packVehicleUses(vehicleUses, day),
+        distanceKm: distances?.get(day * DAY) ?? null,
     }));
 }

@@ -8,7 +8,7 @@ const MS_PER_MINUTE = 60_000;
 export function loadVersions({ database }, { driverId, firstDay, lastDay }) {
     return database
         .selectFrom('dayVersions')
-        .select(['day', 'id', 'activities', 'vehicles'])
+        .select(['day', 'id', 'activities', 'vehicles', 'distanceKm'])
         .select(['holders', 'fileId', 'rank', 'uncovered'])
         .where('driverId', '=', driverId)
         .where((where) => where.between('day', firstDay, lastDay))
@@ -59,10 +59,10 @@ export async function insertVersions({ database }, { driverId }, versions) {
     if (versions.length === 0) return [];
     const { rows } = await sql`
         insert into day_versions
-            (driver_id, day, activities, vehicles, holders, file_id, rank, uncovered)
+            (driver_id, day, activities, vehicles, distance_km, holders, file_id, rank, uncovered)
         select ${driverId}, *
         from json_to_recordset(${JSON.stringify(versions)}) as version (
-            day integer, activities text, vehicles text,
+            day integer, activities text, vehicles text, "distanceKm" integer,
             holders integer, "fileId" bigint, rank integer, uncovered text)
         returning id
     `.execute(database);

@@ -1,5 +1,6 @@
 import { compareSources, mergeActivities } from '@tachomira/hours';
 import { cardKey } from '@tachomira/tachograph';
+import { groupBy } from '../../group-by.js';
 import { pack, packDays, unpack } from './day-content.js';
 import {
     deleteVersions,
@@ -17,14 +18,7 @@ import {
 // their `uncovered` minutes. A day is merged again only when its ranking changes.
 // Callers hold the driver's lock.
 
-function groupByDay(versions) {
-    const days = new Map();
-    for (const version of versions) {
-        if (!days.has(version.day)) days.set(version.day, []);
-        days.get(version.day).push(version);
-    }
-    return days;
-}
+const groupByDay = (versions) => groupBy(versions, ({ day }) => day);
 
 /** Sorts a day's versions, best first, and tells whether any of them moved. */
 function rankDay(versions, sources) {
@@ -68,15 +62,24 @@ async function settle(context, scope, { days, sources, changed }) {
     return insertVersions(context, scope, added);
 }
 
-function findOrAddVersion(days, { day, activities, vehicles }) {
+function findOrAddVersion(days, { day, activities, vehicles, distanceKm }) {
     const versions = days.get(day) ?? [];
     const known = versions.find(
         (version) =>
-            version.activities === activities && version.vehicles === vehicles,
+            version.activities === activities &&
+            version.vehicles === vehicles &&
+            version.distanceKm === distanceKm,
     );
     if (known) return known;
 
-    const added = { day, activities, vehicles, holders: 0, fileId: null };
+    const added = {
+        day,
+        activities,
+        vehicles,
+        distanceKm,
+        holders: 0,
+        fileId: null,
+    };
     days.set(day, [...versions, added]);
     return added;
 }

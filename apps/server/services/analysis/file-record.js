@@ -1,4 +1,3 @@
-import { joinActivities } from '@tachomira/hours';
 import { isSameCard } from '@tachomira/tachograph';
 
 // A record is one timeline out of a decoded file, with the vehicles it was made in.
@@ -10,6 +9,9 @@ export const cardRecord = (card) => ({
     issuingState: card.issuingState,
     holderName: card.holderName,
     activities: card.activities,
+    distances: new Map(
+        card.days.map(({ start, distanceKm }) => [start, distanceKm]),
+    ),
     // A use that was never closed lasts until the next one.
     vehicleUses: card.vehicleUses.map(
         ({ start, end, plate, vin }, index, uses) => ({
@@ -23,17 +25,16 @@ export const cardRecord = (card) => ({
 
 /** Any timeline of a vehicle file: a driver's, or a slot's. */
 export function vehicleRecord({ vehicleId, plate, vin }, timeline) {
-    const spans = timeline.activities.map(({ start, end }) => ({ start, end }));
-    return {
-        ...timeline,
-        vehicleUses: joinActivities(spans).map(({ start, end }) => ({
-            start,
-            end,
-            plate,
-            vin,
-            vehicleId,
-        })),
-    };
+    const vehicleUses = [];
+    let use;
+    for (const { start, end } of timeline.activities) {
+        if (use?.end !== start) {
+            use = { start, end, plate, vin, vehicleId };
+            vehicleUses.push(use);
+        }
+        use.end = end;
+    }
+    return { ...timeline, vehicleUses };
 }
 
 /** What a vehicle file holds about a card, if anything. */

@@ -76,9 +76,11 @@ export function columnsOf({ decoded, verdict, error, readable }) {
         cardKey: found.cardNumber ? cardKey(found.cardNumber) : null,
         issuingState: found.issuingState ?? null,
         holderName: found.holderName || null,
+        holderSurname: found.surname || null,
         cardExpiry: found.cardExpiry ?? null,
         vin: found.vin ?? null,
         plate: found.plate || null,
+        registrationState: found.nation ?? null,
         tachoSerial: found.tachoSerial ?? null,
         lastCalibration: found.lastCalibration ?? null,
         recordedDays:
