@@ -16,7 +16,7 @@ import { presetRanges, rangeProblem } from './ranges';
 function ZoneSwitch({ isUtc, onChange }) {
     const { t } = useTranslation();
     const localName = useFormat(useMembership().company.timeZone).zoneName();
-    if (localName === 'UTC') return null;
+    if (isUtc === undefined || localName === 'UTC') return null;
 
     return (
         <View className="gap-1.5">
@@ -103,7 +103,7 @@ function RangeSheet({ range, presets, isUtc, onChange, onClose }) {
     );
 }
 
-/** The header's date button. `onChange` gets `{ from, to }` or `{ isUtc }`. */
+/** The header's date button. `onChange` gets `{ from, to }`, or `{ isUtc }` if that is given. */
 export function RangePicker({ range, report, timeZone, isUtc, onChange }) {
     const { t } = useTranslation();
     const format = useFormat(timeZone);

@@ -19,6 +19,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Copy from 'lucide-react-native/icons/copy';
@@ -26,6 +27,7 @@ import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import Folder from 'lucide-react-native/icons/folder';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -50,6 +52,7 @@ import Share from 'lucide-react-native/icons/share';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Ship from 'lucide-react-native/icons/ship';
+import Signature from 'lucide-react-native/icons/signature';
 import SquareSlash from 'lucide-react-native/icons/square-slash';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Timer from 'lucide-react-native/icons/timer';
@@ -86,6 +89,7 @@ export const ICONS = {
     'circle-dashed': CircleDashed,
     'circle-question-mark': CircleQuestionMark,
     'circle-x': CircleX,
+    'clipboard-check': ClipboardCheck,
     clock: Clock,
     'cloud-download': CloudDownload,
     copy: Copy,
@@ -93,6 +97,7 @@ export const ICONS = {
     ellipsis: Ellipsis,
     eye: Eye,
     'eye-off': EyeOff,
+    'file-spreadsheet': FileSpreadsheet,
     'file-text': FileText,
     folder: Folder,
     gauge: Gauge,
@@ -117,6 +122,7 @@ export const ICONS = {
     'shield-alert': ShieldAlert,
     'shield-check': ShieldCheck,
     ship: Ship,
+    signature: Signature,
     'square-slash': SquareSlash,
     sunrise: Sunrise,
     timer: Timer,

@@ -1,15 +1,21 @@
 import { routes } from '@tachomira/contract';
 import { useTranslation } from 'react-i18next';
+import { useInspectionAction } from '../exports/use-inspection-action';
 import { ActionMenu, RetireSheet } from '../roster';
 import { CardSheet } from './card-sheet';
 import { EditDriverSheet } from './driver-form';
 import { InviteSheet } from './invite-sheet';
 
-export function DriverActions({ driver, params: { sheet }, setParams }) {
+export function DriverActions({
+    driver,
+    params: { sheet, from, to },
+    setParams,
+}) {
     const { t } = useTranslation();
     const { id, fullName, userId, leftAt } = driver;
     const opens = (name) => () => setParams({ sheet: name });
     const onClose = opens(undefined);
+    const inspection = useInspectionAction({ driverId: id, from, to });
 
     const actions = [
         { icon: 'pencil', title: t('fleet.edit'), onPress: opens('edit') },
@@ -24,6 +30,7 @@ export function DriverActions({ driver, params: { sheet }, setParams }) {
             title: t('fleet.card.title'),
             onPress: opens('card'),
         },
+        inspection,
         !leftAt && {
             icon: 'log-out',
             tone: 'bad',

@@ -1,6 +1,7 @@
 import { useOutlook } from '../../lib/own-log';
 import { GapQuestion } from '../own-log/gap-question';
 import { OwnLogCard } from '../own-log/own-log-card';
+import { PastStatements } from '../statements/own-statements';
 import { NoCardData, OutOfDate } from './card-actions';
 import { Columns } from './columns';
 import { DriverNotices } from './driver-notices';
@@ -36,6 +37,7 @@ function Figures({ timeline, isSplit }) {
                     <PauseCard pause={left.pause} />
                 )}
                 {isStale ? due : driving}
+                <PastStatements />
             </>
         </Columns>
     );

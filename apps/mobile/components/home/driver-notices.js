@@ -2,6 +2,7 @@ import { WEEK } from '@tachomira/hours';
 import { useTranslation } from 'react-i18next';
 import { useOpenScreen } from '../../lib/navigation';
 import { Banner } from '../design-system';
+import { WaitingStatements } from '../statements/own-statements';
 
 /** Compensation, the figure that looks back furthest, comes from a rest up to four weeks old. */
 const FIGURES_LOOK_BACK = 4 * WEEK;
@@ -19,6 +20,7 @@ export function DriverNotices({ timeline }) {
 
     return (
         <>
+            <WaitingStatements />
             {restsOnUnverified(timeline) && (
                 <Banner
                     action={{

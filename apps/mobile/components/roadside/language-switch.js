@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LANGUAGE_OPTIONS } from '../../lib/i18n';
 import { Button, OptionSheet } from '../design-system';
 
-export function LanguageSwitch({ value, onChange }) {
+export function LanguageSwitch({ title, value, onChange }) {
     const { t } = useTranslation();
     const [isOpen, setIsOpen] = useState(false);
     const code = value.toUpperCase();
@@ -28,7 +28,7 @@ export function LanguageSwitch({ value, onChange }) {
                 onClose={() => setIsOpen(false)}
                 open={isOpen}
                 options={LANGUAGE_OPTIONS}
-                title={t('roadside.language')}
+                title={title ?? t('roadside.language')}
                 value={value}
             />
         </>

@@ -8,7 +8,9 @@ import {
     SplitView,
     useIsWide,
 } from '../design-system';
+import { useCompanyFormat } from '../files/use-company-format';
 import { RosterList } from './roster-list';
+import { useRoster } from './use-roster';
 
 /**
  * The Fleet and Vehicles tabs: a list, with the chosen record beside it where there is room.
@@ -20,6 +22,8 @@ export function Roster({ kind, footer, route: { params = {} }, navigation }) {
     const { company } = useMembership();
     const open = useOpenScreen();
     const isWide = useIsWide();
+    const format = useCompanyFormat();
+    const roster = useRoster(kind.listRoute, params.filter);
     const selectedId = params[idParam];
     const deselect = () => navigation.setParams({ [idParam]: undefined });
 
@@ -33,13 +37,13 @@ export function Roster({ kind, footer, route: { params = {} }, navigation }) {
     const list = (
         <Screen
             action={
-                    <Button
-                        icon="plus"
-                        onPress={() => navigation.setParams({ sheet: 'add' })}
-                        size="sm"
-                    >
-                        {t(`${area}.add`)}
-                    </Button>
+                <Button
+                    icon="plus"
+                    onPress={() => navigation.setParams({ sheet: 'add' })}
+                    size="sm"
+                >
+                    {t(`${area}.add`)}
+                </Button>
             }
             eyebrow={company.name}
             footer={footer}
@@ -47,38 +51,45 @@ export function Roster({ kind, footer, route: { params = {} }, navigation }) {
             title={t(`common.tabs.${area}`)}
         >
             <RosterList
-                filter={params.filter}
                 kind={kind}
                 onFilter={(filter) => navigation.setParams({ filter })}
-                onOpen={(record) => show(record, paramsFor?.[params.filter])}
+                onOpen={(record) =>
+                    show(record, paramsFor?.[roster.filter]?.(record, format))
+                }
+                roster={roster}
                 selectedId={selectedId}
             />
         </Screen>
     );
 
+    const detail = selectedId ? (
+        <Detail
+            key={selectedId}
+            onBack={isWide ? undefined : deselect}
+            params={params}
+            setParams={navigation.setParams}
+        />
+    ) : null;
+    const placeholder = (
+        <EmptyState
+            icon={icon}
+            message={t(`${area}.choose.text`)}
+            title={t(`${area}.choose.title`)}
+            tone="neutral"
+        />
+    );
+
     return (
         <>
-            <SplitView
-                detail={
-                    selectedId ? (
-                        <Detail
-                            key={selectedId}
-                            onBack={isWide ? undefined : deselect}
-                            params={params}
-                            setParams={navigation.setParams}
-                        />
-                    ) : null
-                }
-                list={list}
-                placeholder={
-                    <EmptyState
-                        icon={icon}
-                        message={t(`${area}.choose.text`)}
-                        title={t(`${area}.choose.title`)}
-                        tone="neutral"
-                    />
-                }
-            />
+            {roster.isEmpty && !detail ? (
+                list
+            ) : (
+                <SplitView
+                    detail={detail}
+                    list={list}
+                    placeholder={placeholder}
+                />
+            )}
             {params.sheet === 'add' && (
                 <AddSheet
                     onAdded={show}

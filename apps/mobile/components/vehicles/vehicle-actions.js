@@ -1,14 +1,20 @@
 import { routes } from '@tachomira/contract';
 import { useTranslation } from 'react-i18next';
+import { useInspectionAction } from '../exports/use-inspection-action';
 import { ActionMenu, RetireSheet } from '../roster';
 import { MissingDaysSheet, VehicleDownloadSheet } from './download-sheets';
 import { CalibrationSheet, EditVehicleSheet } from './vehicle-form';
 
-export function VehicleActions({ vehicle, params: { sheet }, setParams }) {
+export function VehicleActions({
+    vehicle,
+    params: { sheet, from, to },
+    setParams,
+}) {
     const { t } = useTranslation();
     const { id, plate, deletedAt } = vehicle;
     const opens = (name) => () => setParams({ sheet: name });
     const onClose = opens(undefined);
+    const inspection = useInspectionAction({ vehicleId: id, from, to });
 
     const actions = [
         { icon: 'pencil', title: t('vehicles.edit'), onPress: opens('edit') },
@@ -17,6 +23,7 @@ export function VehicleActions({ vehicle, params: { sheet }, setParams }) {
             title: t('vehicles.calibration.title'),
             onPress: opens('calibration'),
         },
+        inspection,
         !deletedAt && {
             icon: 'trash-2',
             tone: 'bad',

@@ -3,12 +3,18 @@ import { safeFileName } from './file-name';
 /** A browser does not say when it has finished reading a download's address. */
 const KEEP_URL_MS = 60_000;
 
-function download(name, contents, type) {
+/** The browser streams it to disk, and shows the progress among its downloads. */
+export function saveFromLink({ url, name }) {
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([contents], { type }));
+    link.href = url;
     link.download = safeFileName(name);
     link.click();
-    setTimeout(() => URL.revokeObjectURL(link.href), KEEP_URL_MS);
+}
+
+function download(name, contents, type) {
+    const url = URL.createObjectURL(new Blob([contents], { type }));
+    saveFromLink({ url, name });
+    setTimeout(() => URL.revokeObjectURL(url), KEEP_URL_MS);
 }
 
 export async function saveFile({

@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { Card, Icon, TONES, Text } from '../design-system';
+
+/** One of the things that an inspector asks for. */
+export function StepCard({ icon, title, text, children }) {
+    return (
+        <Card aria-label={title} role="region">
+            <View className="flex-row gap-3">
+                <View className="bg-brand/10 size-10 items-center justify-center rounded-full">
+                    <Icon color="brand" name={icon} />
+                </View>
+                <View className="flex-1 gap-0.5">
+                    <Text level={2} variant="strong">
+                        {title}
+                    </Text>
+                    <Text variant="caption">{text}</Text>
+                </View>
+            </View>
+            {children}
+        </Card>
+    );
+}
+
+/** Whether a step is ready, in one line. */
+export function StepStatus({ isReady, children }) {
+    const { color } = TONES[isReady ? 'ok' : 'soon'];
+
+    return (
+        <View aria-live="polite" className="flex-row items-center gap-2 pt-1">
+            <Icon
+                color={color}
+                name={isReady ? 'circle-check' : 'circle-alert'}
+                size={18}
+            />
+            <Text className="flex-1" tone={color} variant="label">
+                {children}
+            </Text>
+        </View>
+    );
+}
