@@ -20,11 +20,13 @@ const typed = z
 
 const oneLine = typed.overwrite((value) => value.replace(/\s+/g, ' ').trim());
 
-/** A code as people copy it: in any case, and grouped by spaces or dashes. */
+/** People copy a code in any case, and grouped by spaces or dashes. */
+export const tidyCode = (value) =>
+    value.replace(/[\s\p{Pd}\p{Cf}]/gu, '').toUpperCase();
+
 const code = (length, error) =>
     typed
-        .overwrite((value) => value.replace(/[\s\p{Pd}\p{Cf}]/gu, ''))
-        .toUpperCase()
+        .overwrite(tidyCode)
         .min(1, 'required')
         .regex(new RegExp(`^[A-Z0-9]{${length}}$`), error);
 
@@ -64,6 +66,7 @@ export const count = z.int().min(0);
 export const flag = z.union([z.boolean(), z.stringbool()], 'invalid');
 
 export const email = typed
+    .overwrite((value) => value.replace(/\p{Cf}/gu, ''))
     .trim()
     .toLowerCase()
     .min(1, 'required')
@@ -94,9 +97,18 @@ export const country = code(2, 'invalid_country').regex(
 
 export const timeZone = text(64).refine(isTimeZone, 'invalid_time_zone');
 
-export const locale = text(35).regex(/^[a-z]{2,3}(-[a-z0-9]+)*$/i, 'invalid');
+export const locale = text(35)
+    .overwrite((value) => value.replaceAll('_', '-'))
+    .regex(/^[a-z]{2,3}(-[a-z0-9]+)*$/i, 'invalid');
 
 export const search = oneLine.max(200, 'too_long').optional();
+
+/** The days of an analysis, both included. */
+export const dateRange = z.object({
+    from: date.optional(),
+    to: date.optional(),
+    tz: timeZone.optional(),
+});
 
 /** Spread into the query of every list. */
 export const page = {

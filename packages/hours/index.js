@@ -12,6 +12,7 @@ export {
     dateOf,
     dayBounds,
     daysBetween,
+    listDays,
     localTime,
     rangeBounds,
     weekdayOf,
@@ -28,6 +29,7 @@ export { compareSources, mergeActivities } from './merge.js';
 export { roadsideCheck } from './roadside.js';
 export * from './rule-table.js';
 export { isInEuTable } from './severity.js';
+export { clip, lengthOf, overlap, touching } from './spans.js';
 export {
     DAY,
     HOUR,

@@ -1,5 +1,5 @@
 import { notAllowed, notFound } from '../errors.js';
-import { visibleDriver } from './records.js';
+import { visibleDriver, visibleVehicle } from './records.js';
 
 /** What belongs to a driver is seen by whoever may see that driver. */
 async function visibleThroughDriver(context, caller, table, id) {
@@ -19,5 +19,15 @@ export async function deletableGapNote(context, caller, id) {
     const note = await visibleThroughDriver(context, caller, 'gapNotes', id);
     if (caller.role !== 'manager' && note.authorId !== caller.userId)
         throw notAllowed();
+    return note;
+}
+
+export async function visibleVehicleNote(context, caller, id) {
+    const note = await context.database
+        .selectFrom('vehicleNotes')
+        .selectAll()
+        .where('id', '=', id)
+        .executeTakeFirstOrThrow(notFound);
+    await visibleVehicle(context, caller, note.vehicleId);
     return note;
 }

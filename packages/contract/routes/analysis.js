@@ -8,27 +8,21 @@ import {
 import {
     count,
     date,
+    dateRange,
     id,
     idParams,
     instant,
     longText,
     orNull,
     text,
-    timeZone,
 } from '../fields.js';
-
-const range = z.object({
-    from: date.optional(),
-    to: date.optional(),
-    tz: timeZone.optional(),
-});
 
 export const getDriverAnalysis = {
     method: 'GET',
     path: '/drivers/:id/analysis',
     summary: "A driver's merged record, for the last 28 days by default",
     params: idParams,
-    query: range,
+    query: dateRange,
     status: 200,
     reply: analysisRecord,
 };
@@ -38,7 +32,7 @@ export const getFileAnalysis = {
     path: '/files/:id/analysis',
     summary: 'One file alone, for its period by default',
     params: idParams,
-    query: range.extend({ cardNumber: text(40).optional() }),
+    query: dateRange.extend({ cardNumber: text(40).optional() }),
     status: 200,
     reply: analysisRecord,
 };

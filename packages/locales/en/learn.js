@@ -26,6 +26,7 @@ export default {
         wrong: 'Not quite. Try another answer.',
     },
     about: {
+        card: 'About the card',
         'driving-limits': 'About driving limits',
         breaks: 'About breaks',
         rest: 'About rest',

@@ -5,7 +5,6 @@ import {
 } from '@tachomira/contract';
 import {
     clipActivities,
-    dateOf,
     DAY,
     explanationSpan,
     rangeBounds,
@@ -17,7 +16,7 @@ import { isOnlyDriver } from '../files/matching.js';
 import { dayOf } from './day-content.js';
 import { withNotes } from './gap-notes.js';
 import { loadInfractions } from './infractions.js';
-import { resolveRange } from './range.js';
+import { driverRange } from './range.js';
 import { ruleOptions } from './rule-options.js';
 import { loadTimeline, loadVehicleUses } from './timeline.js';
 import { withVehicles } from './vehicles-used.js';
@@ -56,10 +55,8 @@ function spanToLoad(bounds, findings) {
 
 /** Reads what is stored: it decodes no original and runs no rule. */
 export async function analyseDriver(context, company, driver, query) {
-    const timeZone = query.tz ?? company.timeZone;
-    const lastDate = dateOf(toMinutes(context.clock.now()), timeZone);
-    const range = resolveRange(query, { lastDate, timeZone });
-    const bounds = rangeBounds(range.from, range.to, timeZone);
+    const range = driverRange(context, company, query);
+    const bounds = rangeBounds(range.from, range.to, range.timeZone);
 
     const infractions = await loadInfractions(context, driver.id, bounds);
     const findings = infractions.map(findingFromApi);

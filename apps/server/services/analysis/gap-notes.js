@@ -6,11 +6,11 @@ import { loadTimeline } from './timeline.js';
 
 const overlaps = (a) => (b) => a.start < b.end && b.start < a.end;
 
-const selectNotes = (database) =>
+export const selectNotes = (database, table = 'gapNotes') =>
     database
-        .selectFrom('gapNotes')
+        .selectFrom(table)
         .leftJoin('users', 'users.id', 'authorId')
-        .selectAll('gapNotes')
+        .selectAll(table)
         .select([
             'startAt as start',
             'endAt as end',

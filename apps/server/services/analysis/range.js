@@ -1,5 +1,11 @@
 import { DEFAULT_RANGE_DAYS, MAX_RANGE_DAYS } from '@tachomira/contract';
-import { addDays, daysBetween } from '@tachomira/hours';
+import {
+    addDays,
+    addMonths,
+    dateOf,
+    daysBetween,
+    toMinutes,
+} from '@tachomira/hours';
 import { fieldError } from '../../errors.js';
 
 const clamp = (date, earliest, latest) => [earliest, date, latest].sort()[1];
@@ -28,4 +34,21 @@ export function resolveRange(query, { firstDate, lastDate, timeZone }) {
     if (daysBetween(from, to) > MAX_RANGE_DAYS)
         throw fieldError(400, 'to', 'range_too_long');
     return { from, to, timeZone };
+}
+
+export function driverRange({ clock }, company, query) {
+    const timeZone = query.tz ?? company.timeZone;
+    const lastDate = dateOf(toMinutes(clock.now()), timeZone);
+    return resolveRange(query, { lastDate, timeZone });
+}
+
+/** A vehicle is downloaded every 3 months, so its range defaults to the last 3 that are recorded. */
+export function vehicleRange({ clock }, company, { recordedUntil }, query) {
+    const timeZone = query.tz ?? company.timeZone;
+    const lastDate = dateOf(
+        toMinutes(recordedUntil ?? clock.now()) - 1,
+        timeZone,
+    );
+    const firstDate = addMonths(query.to ?? lastDate, -3);
+    return resolveRange(query, { firstDate, lastDate, timeZone });
 }

@@ -1,4 +1,5 @@
 import { driverDays } from './driver-days.js';
+import { entries } from './entries.js';
 import { heldCards } from './held-cards.js';
 
 /**
@@ -8,4 +9,4 @@ import { heldCards } from './held-cards.js';
  * go through this list, so a new kind of derived data needs only a step here.
  * Unassigned files pass through it too.
  */
-export const DERIVATIONS = [heldCards, driverDays];
+export const DERIVATIONS = [heldCards, driverDays, entries];

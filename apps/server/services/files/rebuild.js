@@ -1,7 +1,9 @@
 import { RULES_VERSION } from '@tachomira/hours';
 import { DECODER_VERSION } from '@tachomira/tachograph';
 import { recomputeDriver } from '../analysis/recompute.js';
+import { tryEach } from '../try-each.js';
 import { changeRecords, touchDrivers } from './changes.js';
+import { forgetEntries } from './entries.js';
 import { refile } from './filing.js';
 import { lockFile, lockFleet, shareFleet } from './locks.js';
 import { NOBODY } from './matching.js';
@@ -18,23 +20,6 @@ async function reread(context, fileId) {
     const reading = await readOriginal(context, file);
     const changes = { ...columnsOf(reading), ...(reading.error && NOBODY) };
     await refile(context, file, changes, reading.decoded);
-}
-
-/** One record's fault must not keep the others waiting. Resolves to how many were done. */
-async function tryEach({ log }, records, work) {
-    let done = 0;
-    for (const record of records) {
-        try {
-            await work(record);
-            done += 1;
-        } catch (error) {
-            log.error(
-                { err: error, id: record.id },
-                'A record was not rebuilt',
-            );
-        }
-    }
-    return done;
 }
 
 /** Finishes the files whose request ended after the original was stored. */
@@ -102,6 +87,7 @@ export function rebuildCompany(context, companyId) {
                 .where('driverId', 'in', idsOf('drivers'))
                 .execute();
         }
+        await forgetEntries(context, companyId);
         for (const { id } of await idsOf('files').execute())
             await reread(context, id);
     });
