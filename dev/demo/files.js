@@ -8,7 +8,7 @@ import {
 } from '@tachomira/hours';
 import { tamper, writeCardFile, writeVehicleFile } from '../writer/index.js';
 import { COMPANY } from './fleet.js';
-import { HISTORY_DAYS, incidentsAround } from './work.js';
+import { cardEventsOf, HISTORY_DAYS, incidentsAround } from './work.js';
 
 const DAYS_BETWEEN_CARD_READS = 27;
 const CARD_READS = 3;
@@ -50,6 +50,10 @@ export function cardFile(driver, work, readAt, { vehicle, cardExpiry } = {}) {
             cardExpiry,
             activities,
             vehicleUses: vehicle && dailyUses(vehicle, activities),
+            events: cardEventsOf(driver, work, readAt).map((event) => ({
+                ...event,
+                plate: vehicle?.plate,
+            })),
         }),
     };
 }
@@ -83,11 +87,12 @@ export function vehicleFiles(vehicle, { driver, work, otherDriver }, now) {
     } = vehicle;
     const lastRead = now - readDaysAgo * DAY;
     const lastStart = lastRead - DAYS_IN_VEHICLE_FILE * DAY;
+    const withCard = (event) => ({ ...event, cardNumber: driver.cardNumber });
 
     const write = (
         periodStart,
         downloadedAt,
-        { otherDrivers = [], overspeeds = [], ...incidents } = {},
+        { otherDrivers = [], events = [], overspeeds = [], ...incidents } = {},
     ) => ({
         name: `M_${dateOf(downloadedAt)}_${vin}.ddd`,
         bytes: writeVehicleFile({
@@ -100,10 +105,11 @@ export function vehicleFiles(vehicle, { driver, work, otherDriver }, now) {
                 { ...holderOf(driver), activities: work },
                 ...otherDrivers,
             ],
-            overspeeds: overspeeds.map((each) => ({
-                ...each,
-                cardNumber: driver.cardNumber,
-            })),
+            events: [
+                ...events,
+                ...cardEventsOf(driver, work, downloadedAt).map(withCard),
+            ],
+            overspeeds: overspeeds.map(withCard),
         }),
     });
 

@@ -40,12 +40,18 @@ export const DRIVERS = [
         generation: '2v2',
         readDaysAgo: 22,
         habits: { ferryRate: 0.15 },
+        cardEvents: [{ type: 'no_position', daysAgo: 24, minutes: 195 }],
     },
     {
         name: 'Jürgen Köhler',
         generation: '2v1',
         readDaysAgo: 1,
         habits: { infractionRate: 0.2, gapRate: 0.05 },
+        cardEvents: [
+            { type: 'insertion_while_driving', daysAgo: 5 },
+            { type: 'motion_conflict', daysAgo: 12, minutes: 34 },
+            { type: 'card_not_closed', daysAgo: 40, minutes: 1 },
+        ],
     },
     {
         name: 'Chloé Marchand',

@@ -69,3 +69,17 @@ export function incidentsAround(activities, until, otherDriver) {
         })),
     };
 }
+
+/** What a driver's card has noted by the minute `until`. Each event is at the start of a drive. */
+export function cardEventsOf({ cardEvents = [] }, activities, until) {
+    const now = activities.at(-1).end;
+    return cardEvents
+        .map(({ type, daysAgo, minutes = 0 }) => {
+            const { start } = activities.findLast(
+                (each) =>
+                    each.type === 'driving' && each.start < now - daysAgo * DAY,
+            );
+            return { type, start, end: start + minutes };
+        })
+        .filter(({ end }) => end < until);
+}

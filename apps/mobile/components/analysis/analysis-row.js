@@ -51,7 +51,17 @@ function BlankDays({ item: { from, to, follows } }) {
     );
 }
 
-function Day({ day, follows, ...row }) {
+export function UnverifiedMark() {
+    const { t } = useTranslation();
+
+    return (
+        <View aria-label={t('analysis.unverified.mark')} role="img">
+            <Icon color="soon" name="shield-alert" size={16} />
+        </View>
+    );
+}
+
+function DriverDay({ day, ...row }) {
     const { t } = useTranslation();
     const count = day.infractions.length;
     const fault =
@@ -60,11 +70,7 @@ function Day({ day, follows, ...row }) {
             : t('analysis.infractionCount', { count });
     const badge = (
         <>
-            {day.unverified && (
-                <View aria-label={t('analysis.unverified.mark')} role="img">
-                    <Icon color="soon" name="shield-alert" size={16} />
-                </View>
-            )}
+            {day.unverified && <UnverifiedMark />}
             {count > 0 && (
                 <Badge icon="triangle-alert" tone="bad">
                     {fault}
@@ -73,18 +79,7 @@ function Day({ day, follows, ...row }) {
         </>
     );
 
-    return (
-        <>
-            <RuleAbove follows={follows} />
-            <DayRow
-                badge={badge}
-                day={day}
-                marks={day.marks}
-
-                {...row}
-            />
-        </>
-    );
+    return <DayRow badge={badge} day={day} marks={day.marks} {...row} />;
 }
 
 /** One row of any tab. It is memoised so that opening a sheet redraws no chart. */
@@ -93,6 +88,7 @@ export const AnalysisRow = memo(function AnalysisRow({
     timeZone,
     namesZone,
     onOpen,
+    Day = DriverDay,
 }) {
     const row = { timeZone, onPress: () => onOpen(item.key) };
 
@@ -100,7 +96,12 @@ export const AnalysisRow = memo(function AnalysisRow({
         case 'legend':
             return <Legend namesZone={namesZone} timeZone={timeZone} />;
         case 'day':
-            return <Day day={item.day} follows={item.follows} {...row} />;
+            return (
+                <>
+                    <RuleAbove follows={item.follows} />
+                    <Day day={item.day} {...row} />
+                </>
+            );
         case 'blank':
             return <BlankDays item={item} />;
         case 'week':

@@ -1,94 +1,52 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useMembership } from '../../lib/session';
-import { QueryState, Screen, Spinner, useFormat } from '../design-system';
 import { AnalysisBody } from './analysis-body';
+import { AnalysisFrame } from './analysis-frame';
 import { FileHeader } from './file-header';
-import { RangePicker } from './range-picker';
 import { useAnalysis } from './use-analysis';
-import { paramsFromView, viewFromParams } from './view-params';
+import { useView } from './use-view';
 
 function Analysis({
     driverId,
     fileId,
     uploadId,
     title,
-    eyebrow,
-    onBack,
-    action,
-    header,
     extraTabs = [],
-    params,
-    setParams,
+    ...frame
 }) {
     const { t } = useTranslation();
-    const { company, driverId: ownId } = useMembership();
-    const view = viewFromParams(params);
-    const timeZone = view.isUtc ? 'UTC' : company.timeZone;
-    const format = useFormat(timeZone);
+    const { driverId: ownId } = useMembership();
+    const { view } = useView(frame.params);
     const query = useAnalysis({ driverId, fileId, uploadId }, view);
-    const { from, to } = view.from ? view : (query.data ?? {});
     const colleague =
         (uploadId || (driverId && driverId !== ownId)) && query.data?.name;
 
-    const change = (changes) =>
-        setParams(paramsFromView({ ...view, ...changes }));
-
-    const actions = (
-        <>
-            {from && (
-                <RangePicker
-                    isUtc={view.isUtc}
-                    onChange={change}
-                    range={{ from, to }}
-                    report={query.data}
-                    timeZone={timeZone}
-                />
-            )}
-            {action}
-        </>
-    );
-    const headers = (
-        <>
-            {header}
-            {fileId && (
-                <FileHeader
-                    cardNumber={view.cardNumber}
-                    fileId={fileId}
-                    onChange={change}
-                />
-            )}
-        </>
-    );
-
     return (
-        <Screen
-            action={actions}
-            eyebrow={eyebrow ?? format.zoneName()}
-            onBack={onBack}
-            scroll={false}
+        <AnalysisFrame
+            query={query}
             title={title || colleague || t('analysis.title')}
-            width="full"
+            {...frame}
         >
-            <QueryState query={query}>
-                {() => (
-                    <AnalysisBody
-                        extraTabs={extraTabs}
-                        header={headers}
-                        isFile={Boolean(fileId)}
-                        namesZone={eyebrow != null}
-                        onChange={change}
-                        query={query}
-                        tab={view.tab}
-                    />
-                )}
-            </QueryState>
-            {query.isPlaceholderData && (
-                <View className="bg-page/60 absolute inset-0">
-                    <Spinner />
-                </View>
+            {({ header, ...body }) => (
+                <AnalysisBody
+                    extraTabs={extraTabs}
+                    header={
+                        <>
+                            {header}
+                            {fileId && (
+                                <FileHeader
+                                    cardNumber={view.cardNumber}
+                                    fileId={fileId}
+                                    onChange={body.onChange}
+                                />
+                            )}
+                        </>
+                    }
+                    isFile={Boolean(fileId)}
+                    {...body}
+                />
             )}
-        </Screen>
+        </AnalysisFrame>
     );
 }
 

@@ -50,7 +50,14 @@ function Activities({ activities, format }) {
     );
 }
 
-export function DaySheet({ day, activities, timeZone, own, onClose }) {
+export function DaySheet({
+    day,
+    activities,
+    timeZone,
+    own,
+    onClose,
+    children,
+}) {
     const { t } = useTranslation();
     const format = useFormat(timeZone);
     const [openId, setOpenId] = useState(null);
@@ -65,6 +72,7 @@ export function DaySheet({ day, activities, timeZone, own, onClose }) {
             <Timeline
                 activities={day.activities}
                 end={day.end}
+                excess={day.excess}
                 marks={day.marks}
                 start={day.start}
                 timeZone={timeZone}
@@ -87,6 +95,7 @@ export function DaySheet({ day, activities, timeZone, own, onClose }) {
                     ))}
                 </RowCard>
             )}
+            {children}
             <Activities activities={day.activities} format={format} />
             <InfractionSheet
                 activities={activities}

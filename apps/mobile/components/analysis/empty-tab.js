@@ -27,10 +27,29 @@ function NoData() {
     );
 }
 
+export function EmptyRange({ report, onChange }) {
+    const { t } = useTranslation();
+    const format = useFormat(report.timeZone);
+    const latest = lastRecordedDays(report);
+
+    return (
+        <EmptyState
+            icon="calendar"
+            message={t('analysis.empty.rangeMessage', {
+                date: format.fullDate(latest.to),
+            })}
+            title={t('analysis.empty.range')}
+        >
+            <Button onPress={() => onChange(latest)}>
+                {t('analysis.empty.showLatest')}
+            </Button>
+        </EmptyState>
+    );
+}
+
 /** Why a tab has no rows. With no record in the range, "No infractions" would promise too much. */
 export function EmptyTab({ tab, report, isFile, onChange }) {
     const { t } = useTranslation();
-    const format = useFormat(report.timeZone);
 
     if (!report.recordedUntil) {
         return isFile ? (
@@ -44,20 +63,7 @@ export function EmptyTab({ tab, report, isFile, onChange }) {
         );
     }
     if (report.days.length === 0) {
-        const latest = lastRecordedDays(report);
-        return (
-            <EmptyState
-                icon="calendar"
-                message={t('analysis.empty.rangeMessage', {
-                    date: format.fullDate(latest.to),
-                })}
-                title={t('analysis.empty.range')}
-            >
-                <Button onPress={() => onChange(latest)}>
-                    {t('analysis.empty.showLatest')}
-                </Button>
-            </EmptyState>
-        );
+        return <EmptyRange onChange={onChange} report={report} />;
     }
     if (tab === 'gaps') {
         return (

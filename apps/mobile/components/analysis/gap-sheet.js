@@ -2,18 +2,11 @@ import { GAP_REASONS, routes } from '@tachomira/contract';
 import { HOUR, spanToMinutes } from '@tachomira/hours';
 import { useTranslation } from 'react-i18next';
 import { Form } from '../../lib/form';
-import {
-    Banner,
-    FormSheet,
-    SelectField,
-    Text,
-    TextField,
-    useFormat,
-} from '../design-system';
+import { Banner, FormSheet, Text, useFormat } from '../design-system';
 import { RemarkButtons, useRemarkForm } from '../infractions';
 import { GAP_LESSON } from '../learn/lesson-links';
 import { Timeline, withMargin } from '../timeline';
-import { GapNote } from './gap-note';
+import { Note, NoteFields } from './notes';
 
 /** The gap between its neighbours. It is drawn whole even where the range cuts it. */
 function GapPicture({ gap, activities, timeZone }) {
@@ -56,30 +49,6 @@ function Question({ ruleCodes }) {
     );
 }
 
-function NoteFields() {
-    const { t } = useTranslation();
-    const reasons = GAP_REASONS.map((value) => ({
-        value,
-        label: t(`analysis.gaps.reasons.${value}`),
-    }));
-
-    return (
-        <>
-            <SelectField
-                label={t('analysis.gaps.reason')}
-                name="reason"
-                options={reasons}
-            />
-            <TextField
-                hint={t('analysis.gaps.noteHint')}
-                label={t('analysis.gaps.details')}
-                multiline
-                name="text"
-            />
-        </>
-    );
-}
-
 /** Notes need a `driverId`: a file that belongs to nobody has no record to keep them on. */
 export function GapSheet({ gap, driverId, activities, timeZone, onClose }) {
     const { t } = useTranslation();
@@ -90,6 +59,7 @@ export function GapSheet({ gap, driverId, activities, timeZone, onClose }) {
         reason: '',
         text: '',
     });
+    const nameOf = (reason) => t(`analysis.gaps.reasons.${reason}`);
 
     return (
         <Form form={draft.form}>
@@ -115,12 +85,24 @@ export function GapSheet({ gap, driverId, activities, timeZone, onClose }) {
                     timeZone={timeZone}
                 />
                 {draft.isOpen ? (
-                    <NoteFields />
+                    <NoteFields
+                        hint={t('analysis.gaps.noteHint')}
+                        label={t('analysis.gaps.reason')}
+                        nameOf={nameOf}
+                        reasons={GAP_REASONS}
+                    />
                 ) : (
                     <Question ruleCodes={gap.ruleCodes} />
                 )}
                 {gap.notes.map((note) => (
-                    <GapNote key={note.id} note={note} timeZone={timeZone} />
+                    <Note
+                        deleteMessage={t('analysis.gaps.deleteMessage')}
+                        deleteRoute={routes.deleteGapNote}
+                        key={note.id}
+                        note={note}
+                        timeZone={timeZone}
+                        title={nameOf(note.reason)}
+                    />
                 ))}
             </FormSheet>
         </Form>

@@ -1,3 +1,10 @@
+export { AnalysisFrame } from './analysis-frame';
+export { AnalysisRow, UnverifiedMark } from './analysis-row';
 export { AnalysisView } from './analysis-view';
+export { DaySheet } from './day-sheet';
+export { EmptyRange } from './empty-tab';
 export { GapRow } from './gap-row';
+export { Note, NoteFields } from './notes';
 export { RangePicker } from './range-picker';
+export { UnverifiedBanner } from './unverified-banner';
+export { useView } from './use-view';

@@ -104,7 +104,14 @@ function RangeSheet({ range, presets, isUtc, onChange, onClose }) {
 }
 
 /** The header's date button. `onChange` gets `{ from, to }`, or `{ isUtc }` if that is given. */
-export function RangePicker({ range, report, timeZone, isUtc, onChange }) {
+export function RangePicker({
+    range,
+    report,
+    timeZone,
+    isUtc,
+    onChange,
+    className,
+}) {
     const { t } = useTranslation();
     const format = useFormat(timeZone);
     const [isOpen, setIsOpen] = useState(false);
@@ -114,7 +121,7 @@ export function RangePicker({ range, report, timeZone, isUtc, onChange }) {
         <>
             <Button
                 aria-label={t('analysis.range.button', { dates })}
-                className="min-[390px]:max-w-[188px] sm:max-w-full"
+                className={className}
                 icon="calendar"
                 onPress={() => setIsOpen(true)}
                 size="sm"

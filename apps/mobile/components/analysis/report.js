@@ -10,7 +10,7 @@ import {
 } from '@tachomira/hours';
 
 /** The days from the first record in the range to the last, newest first. */
-function recordedDays(activities, infractions, timeZone) {
+export function recordedDays(activities, infractions, timeZone) {
     if (activities.length === 0) return [];
     const recorded = { start: activities[0].start, end: activities.at(-1).end };
     const timed = infractions.map((infraction) => ({
@@ -76,7 +76,7 @@ const hasContent = ({ activities, infractions }) =>
  * The legend, then the days, with each week's subtotal under its oldest day. A run of days with
  * no record is one row.
  */
-function dayItems({ days, weeks }) {
+export function dayItems({ days, weeks }) {
     if (days.length === 0) return [];
     const weekByStart = new Map(
         weeks.map((week) => [toMinutes(week.start), week]),

@@ -1,9 +1,9 @@
 import { routes } from '@tachomira/contract';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../lib/api';
-import { useMembership } from '../../lib/session';
-import { AnalysisView } from '../analysis';
+import { AnalysisView, useView } from '../analysis';
 import { useFormat } from '../design-system';
+import { useEventsTab } from '../events';
 import { OwnerFiles } from '../files/owner-files';
 import { RecordState } from '../roster';
 import { DriverActions } from './driver-actions';
@@ -12,11 +12,11 @@ import { DriverStatus } from './driver-status';
 /** `params` are the address's: `driverId`, the open `sheet`, and the analysis's tab and days. */
 export function DriverDetail({ params, setParams, onBack }) {
     const { t } = useTranslation();
-    const { company } = useMembership();
-    const format = useFormat(params.tz === 'UTC' ? 'UTC' : company.timeZone);
+    const format = useFormat(useView(params).timeZone);
     const query = useApiQuery(routes.getDriver, {
         params: { id: params.driverId },
     });
+    const eventsTab = useEventsTab({ driverId: params.driverId }, params);
     const driver = query.data;
     if (!driver)
         return (
@@ -30,6 +30,7 @@ export function DriverDetail({ params, setParams, onBack }) {
     const { id, fullName, recordedUntil } = driver;
     const address = { params, setParams };
     const extraTabs = [
+        eventsTab,
         {
             value: 'files',
             label: t('common.tabs.files'),

@@ -7,12 +7,12 @@ import { visibleActivities } from './geometry';
 
 const ROW = 'gap-1.5 px-3.5 pb-3.5 pt-2.5';
 
-/** One calendar day. `figure` replaces its driving time. */
+/** One calendar day. `figure` replaces its driving time, and `caption` goes under the chart. */
 export function DayRow({
     day,
     timeZone,
     badge,
-
+    caption,
     figure,
     excess,
     marks,
@@ -42,6 +42,7 @@ export function DayRow({
                 marks={marks}
                 start={day.start}
             />
+            {caption ? <Text variant="caption">{caption}</Text> : null}
         </>
     );
 

@@ -1,18 +1,19 @@
 import { routes } from '@tachomira/contract';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../lib/api';
-import { AsOfBanner, Screen, SegmentedControl } from '../design-system';
+import { useView } from '../analysis';
+import { useFormat } from '../design-system';
 import { OwnerFiles } from '../files/owner-files';
-import { useCompanyFormat } from '../files/use-company-format';
 import { RecordState } from '../roster';
+import { VehicleAnalysisView } from '../vehicle-analysis';
 import { VehicleActions } from './vehicle-actions';
 import { VehicleFacts } from './vehicle-facts';
 import { VehicleStatus } from './vehicle-status';
 
-/** `params` are the address's: `vehicleId`, the open `sheet` and the `tab`. */
+/** `params` are the address's: `vehicleId`, the open `sheet`, and the analysis's tab and days. */
 export function VehicleDetail({ params, setParams, onBack }) {
     const { t } = useTranslation();
-    const format = useCompanyFormat();
+    const format = useFormat(useView(params).timeZone);
     const query = useApiQuery(routes.getVehicle, {
         params: { id: params.vehicleId },
     });
@@ -27,7 +28,7 @@ export function VehicleDetail({ params, setParams, onBack }) {
         );
 
     const { id, plate, recordedUntil } = vehicle;
-    const tabs = [
+    const extraTabs = [
         {
             value: 'files',
             label: t('common.tabs.files'),
@@ -39,10 +40,10 @@ export function VehicleDetail({ params, setParams, onBack }) {
             render: () => <VehicleFacts vehicle={vehicle} />,
         },
     ];
-    const tab = tabs.find(({ value }) => value === params.tab) ?? tabs[0];
+    const tab = params.tab ?? (recordedUntil ? 'days' : 'files');
 
     return (
-        <Screen
+        <VehicleAnalysisView
             action={
                 <VehicleActions
                     params={params}
@@ -57,19 +58,14 @@ export function VehicleDetail({ params, setParams, onBack }) {
                       })
                     : t('vehicles.vehicle')
             }
+            extraTabs={extraTabs}
+            header={<VehicleStatus setParams={setParams} vehicle={vehicle} />}
+            key={id}
             onBack={onBack}
+            params={{ ...params, tab }}
+            setParams={setParams}
             title={plate}
-            width="full"
-        >
-            <AsOfBanner query={query} />
-            <VehicleStatus setParams={setParams} vehicle={vehicle} />
-            <SegmentedControl
-                label={t('vehicles.vehicle')}
-                onChange={(value) => setParams({ tab: value })}
-                options={tabs}
-                value={tab.value}
-            />
-            {tab.render()}
-        </Screen>
+            vehicleId={id}
+        />
     );
 }

@@ -1,15 +1,20 @@
-import { routes } from '@tachomira/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../lib/api';
 import { useMembership } from '../../lib/session';
-import { ConfirmSheet, IconButton } from '../design-system';
+import {
+    ConfirmSheet,
+    IconButton,
+    SelectField,
+    TextField,
+} from '../design-system';
 import { Remark } from '../infractions';
 
-export function GapNote({ note, timeZone }) {
+/** A reason that someone gave. Its author or a manager can delete it, through `deleteRoute`. */
+export function Note({ note, title, deleteRoute, deleteMessage, timeZone }) {
     const { t } = useTranslation();
     const { user, isManager } = useMembership();
-    const remove = useApiMutation(routes.deleteGapNote);
+    const remove = useApiMutation(deleteRoute);
     const [isAsking, setIsAsking] = useState(false);
     const canDelete = isManager || note.authorId === user.id;
 
@@ -29,17 +34,40 @@ export function GapNote({ note, timeZone }) {
                 }
                 remark={note}
                 timeZone={timeZone}
-                title={t(`analysis.gaps.reasons.${note.reason}`)}
+                title={title}
             />
             <ConfirmSheet
                 confirmLabel={t('common.delete')}
-                message={t('analysis.gaps.deleteMessage')}
+                message={deleteMessage}
                 onClose={() => setIsAsking(false)}
                 onConfirm={() =>
                     remove.mutateAsync({ params: { id: note.id } })
                 }
                 open={isAsking}
                 title={t('analysis.gaps.deleteTitle')}
+            />
+        </>
+    );
+}
+
+export function NoteFields({ label, reasons, nameOf, hint }) {
+    const { t } = useTranslation();
+
+    return (
+        <>
+            <SelectField
+                label={label}
+                name="reason"
+                options={reasons.map((value) => ({
+                    value,
+                    label: nameOf(value),
+                }))}
+            />
+            <TextField
+                hint={hint}
+                label={t('analysis.gaps.details')}
+                multiline
+                name="text"
             />
         </>
     );

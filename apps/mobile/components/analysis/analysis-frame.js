@@ -1,0 +1,84 @@
+import { useWindowDimensions, View } from 'react-native';
+import { QueryState, Screen, Spinner, useFormat } from '../design-system';
+import { RangePicker } from './range-picker';
+import { useView } from './use-view';
+import { paramsFromView } from './view-params';
+
+/** In a narrower window, a header beside a list has room for only one button. */
+const TWO_BUTTONS_FROM = 1200;
+
+/**
+ * The screen around any analysis: its title, its dates and the states of its `query`.
+ * `children({ query, header, tab, namesZone, onChange })` draws the list, with `header` on top.
+ */
+export function AnalysisFrame({
+    query,
+    params,
+    setParams,
+    title,
+    eyebrow,
+    onBack,
+    action,
+    header,
+    children,
+}) {
+    const { view, timeZone } = useView(params);
+    const format = useFormat(timeZone);
+    const { from, to } = view.from ? view : (query.data ?? {});
+
+    const onChange = (changes) =>
+        setParams(paramsFromView({ ...view, ...changes }));
+
+    const picker = from && (
+        <RangePicker
+            isUtc={view.isUtc}
+            onChange={onChange}
+            range={{ from, to }}
+            report={query.data}
+            timeZone={timeZone}
+        />
+    );
+    const isPickerInBody =
+        useWindowDimensions().width < TWO_BUTTONS_FROM &&
+        Boolean(action && query.data);
+    const actions = (
+        <>
+            {!isPickerInBody && picker}
+            {action}
+        </>
+    );
+    const headers = (
+        <>
+            {header}
+            {isPickerInBody && picker}
+        </>
+    );
+
+    return (
+        <Screen
+            action={actions}
+            eyebrow={eyebrow ?? format.zoneName()}
+            onBack={onBack}
+            scroll={false}
+            title={title}
+            width="full"
+        >
+            <QueryState query={query}>
+                {() =>
+                    children({
+                        query,
+                        header: headers,
+                        tab: view.tab,
+                        namesZone: eyebrow != null,
+                        onChange,
+                    })
+                }
+            </QueryState>
+            {query.isPlaceholderData && (
+                <View className="bg-page/60 absolute inset-0">
+                    <Spinner />
+                </View>
+            )}
+        </Screen>
+    );
+}

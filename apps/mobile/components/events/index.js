@@ -1,0 +1,1 @@
+export { useEventsTab } from './use-events-tab';

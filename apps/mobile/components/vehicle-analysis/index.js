@@ -1,0 +1,1 @@
+export { VehicleAnalysisView } from './vehicle-analysis-view';
