@@ -101,6 +101,8 @@ export default {
             manager: 'Sees and changes everything in the company',
             driver: 'Sees only their own card and infractions',
         },
+        codesReplaced:
+            'When a manager is removed or made a driver, all unused invite codes stop working. Invited drivers get new codes for you to share.',
         remove: 'Remove from company',
         removeQuestion: 'Remove {{name}}?',
         removeMessage:

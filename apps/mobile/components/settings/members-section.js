@@ -50,6 +50,11 @@ function MemberSheet({ member, isSelf, onClose }) {
                 value={form.values.role}
                 onChange={(role) => form.setFieldValue('role', role)}
             />
+            {member.role === 'manager' && (
+                <Text variant="caption">
+                    {t('settings.members.codesReplaced')}
+                </Text>
+            )}
             {!isSelf && (
                 <Button variant="danger" onPress={() => setIsRemoving(true)}>
                     {t('settings.members.remove')}

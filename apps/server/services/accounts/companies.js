@@ -32,6 +32,7 @@ export const createCompany = (context, { userId }, { solo, ...details }) =>
 
 export const updateCompany = (context, caller, changes) =>
     inTransaction(context, async (context) => {
+        await lockFleet(context, caller.companyId);
         const company = await context.database
             .updateTable('companies')
             .set({ name: sql.ref('name'), ...changes })

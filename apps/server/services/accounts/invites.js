@@ -11,13 +11,15 @@ import { randomCode } from './secrets.js';
 const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const INVITE_DAYS = 14;
 
+const newCode = () => randomCode(ALPHABET, INVITE_CODE_LENGTH);
+
 const unknownCode = () => fieldError(404, 'code', 'invite_not_found');
 const alreadyMember = () => fieldError(409, 'code', 'already_member');
 
 /** Replaces a driver's code. With no driver, it adds one that invites a manager. */
 export function createInvite({ database, clock }, { companyId, driverId }) {
     const fresh = {
-        code: randomCode(ALPHABET, INVITE_CODE_LENGTH),
+        code: newCode(),
         expiresAt: addDays(clock.now(), INVITE_DAYS),
     };
     return database
@@ -34,8 +36,22 @@ export async function withdrawInvites({ database }, { companyId, driverId }) {
     await database
         .deleteFrom('invites')
         .where('companyId', '=', companyId)
-        .where('driverId', driverId ? '=' : 'is', driverId)
+        .where('driverId', '=', driverId)
         .execute();
+}
+
+/** A manager who goes has seen every open code, and could come back with one. */
+export async function replaceSeenInvites(context, companyId) {
+    const seen = await context.database
+        .deleteFrom('invites')
+        .where('companyId', '=', companyId)
+        .returning(['companyId', 'driverId', 'expiresAt'])
+        .execute();
+    const fresh = seen
+        .filter(({ driverId }) => driverId)
+        .map((invite) => ({ ...invite, code: newCode() }));
+    if (fresh.length === 0) return;
+    await context.database.insertInto('invites').values(fresh).execute();
 }
 
 export const listManagerInvites = ({ database, clock }, caller, page) =>

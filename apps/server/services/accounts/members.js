@@ -5,7 +5,7 @@ import { paginate } from '../../database/paging.js';
 import { inTransaction } from '../../database/transaction.js';
 import { ApiError, notFound } from '../../errors.js';
 import { visibleDriver, visibleMembership } from '../../policies/records.js';
-import { withdrawInvites } from './invites.js';
+import { replaceSeenInvites, withdrawInvites } from './invites.js';
 import {
     ensureDriverRecord,
     otherManagers,
@@ -98,6 +98,5 @@ async function stepDown(context, { companyId, userId }) {
         userId,
     }).executeTakeFirstOrThrow(() => new ApiError(409, 'last_manager'));
     await passOnOwnership(context, { companyId, userId });
-    // They have seen the open manager codes, and could come back with one.
-    await withdrawInvites(context, { companyId, driverId: null });
+    await replaceSeenInvites(context, companyId);
 }

@@ -1,8 +1,12 @@
 import { inTransaction } from '../../database/transaction.js';
-import { ApiError, fieldError } from '../../errors.js';
+import { fieldError } from '../../errors.js';
 import { limitGuesses, limits } from './guess-limits.js';
 import { hashSecret, verifySecret } from './secrets.js';
-import { endOtherSessions, startSession } from './sessions.js';
+import {
+    endOtherSessions,
+    startSession,
+    wrongCredentials,
+} from './sessions.js';
 import { findUserByEmail, getUser } from './users.js';
 
 const isRightPassword = (context, { email, passwordHash }, password) =>
@@ -13,7 +17,7 @@ const isRightPassword = (context, { email, passwordHash }, password) =>
 export async function signIn(context, { email, password }) {
     const user = await findUserByEmail(context, email);
     if (!(await isRightPassword(context, user ?? { email }, password))) {
-        throw new ApiError(401, 'wrong_credentials');
+        throw wrongCredentials();
     }
     return startSession(context, user);
 }

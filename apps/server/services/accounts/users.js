@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 import { whenDuplicate } from '../../database/errors.js';
 import { inTransaction } from '../../database/transaction.js';
 import { fieldError, notFound } from '../../errors.js';
+import { clearStrikes, limits } from './guess-limits.js';
+import { replaceSeenInvites } from './invites.js';
 import { listOwnMemberships, passOnOwnership } from './memberships.js';
 import { hashSecret } from './secrets.js';
 import { startSession } from './sessions.js';
@@ -39,6 +41,8 @@ export async function register(context, input) {
         .returningAll()
         .executeTakeFirst()
         .catch(whenDuplicate(() => fieldError(409, 'email', 'email_taken')));
+    // People often try to sign in before they notice that they have no account.
+    await clearStrikes(context, limits.password(user.email));
     return startSession(context, user);
 }
 
@@ -60,10 +64,15 @@ export const updateMe = ({ database }, { userId }, changes) =>
         .returningAll()
         .executeTakeFirstOrThrow(notFound);
 
-export const deleteAccount = (context, { userId, memberships }) =>
+export const deleteAccount = (context, { userId }) =>
     inTransaction(context, async (context) => {
-        for (const { companyId } of memberships) {
+        const memberships = await listOwnMemberships(context, userId);
+        for (const { companyId, role, soleManager } of memberships) {
             await passOnOwnership(context, { companyId, userId });
+            // With no manager left, nobody could hand out the new codes.
+            if (role === 'manager' && !soleManager) {
+                await replaceSeenInvites(context, companyId);
+            }
         }
         await context.database
             .deleteFrom('users')

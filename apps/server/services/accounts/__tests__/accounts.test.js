@@ -6,6 +6,8 @@ import {
     signUp,
     startTestServer,
 } from '@tachomira/dev/testing/index.js';
+import { startSession } from '../sessions.js';
+import { findUserByEmail } from '../users.js';
 
 const server = await startTestServer({
     now: '2027-01-07T09:00:00Z',
@@ -45,8 +47,10 @@ async function askForCode(user) {
 
 test('an address is the same in any case and with stray spaces', async () => {
     const { user, password } = await signUp(server, {
-        email: ' Ana.Ruiz@Example.TEST ',
+        email: ' Ana.Ruiz@Example.TEST \u200b',
+        locale: 'es_ES',
     });
+    assert.equal(user.locale, 'es-ES');
     assert.equal(user.email, 'ana.ruiz@example.test');
     assert.ok(!('passwordHash' in user));
 
@@ -130,6 +134,22 @@ test('a reset code works once, and ends the other sessions', async () => {
     assert.equal(await statusOfMe(user), 401);
     assert.equal((await signIn(user)).status, 401);
     assert.equal((await confirm(user, code)).status, 400);
+});
+
+test('a sign-in that checked the old password gets no session after a reset', async () => {
+    const user = await signUp(server);
+    const checked = await findUserByEmail(server.context, user.email);
+    await confirm(user, await askForCode(user));
+    await assert.rejects(startSession(server.context, checked), {
+        status: 401,
+    });
+});
+
+test('failed sign-ins from before an account existed do not block it', async () => {
+    const account = { email: 'early@example.test', password: 'not yet known' };
+    await Promise.all(Array.from({ length: 10 }, () => signIn(account)));
+    await signUp(server, account);
+    assert.equal((await signIn(account)).status, 200);
 });
 
 test('a reset code ends after five tries, or 30 minutes', async () => {

@@ -136,6 +136,34 @@ test('two managers who step down at once leave one in charge', async () => {
     assert.equal((await redeem(stepped, spare.code)).status, 404);
 });
 
+test('a manager who goes cannot use a code that they saw', async () => {
+    const owner = await signUpManager(server);
+    const exits = [
+        (other) => owner.call(routes.removeMember, member(other)),
+        (other) =>
+            owner.call(routes.updateMember, member(other, { role: 'driver' })),
+        (other) => other.call(routes.deleteAccount),
+    ];
+    for (const leave of exits) {
+        const other = await signUpDriver(owner);
+        await owner.call(
+            routes.updateMember,
+            member(other, { role: 'manager' }),
+        );
+        const driver = await invite(owner);
+        const { code } = await owner.call(routes.createManagerInvite);
+        await leave(other);
+
+        const newcomer = await signUp(server);
+        const { inviteCode } = await owner.call(routes.getDriver, {
+            params: driver,
+        });
+        assert.equal((await redeem(newcomer, code)).status, 404);
+        assert.equal((await redeem(newcomer, driver.inviteCode)).status, 404);
+        assert.equal((await redeem(newcomer, inviteCode)).status, 200);
+    }
+});
+
 test('company data outlives the account of the manager who handed it over', async () => {
     const manager = await signUpManager(server);
     const driver = await signUpDriver(manager);
