@@ -2,7 +2,6 @@ import deleteExpired from './delete-expired.js';
 import finishUploads from './finish-uploads.js';
 import mailReminders from './mail-reminders.js';
 import rebuildOutdated from './rebuild-outdated.js';
-import recomputeInfractions from './recompute-infractions.js';
 import sendMail from './send-mail.js';
 import sendResetCode from './send-reset-code.js';
 
@@ -12,7 +11,6 @@ export const jobs = [
     finishUploads,
     mailReminders,
     rebuildOutdated,
-    recomputeInfractions,
     sendMail,
     sendResetCode,
 ];

@@ -1,27 +1,22 @@
 import { changeRecords, touchDrivers } from '../files/changes.js';
 import { shareFleet } from '../files/locks.js';
 
-export const RECOMPUTE_JOB = 'recompute-infractions';
+const OUTDATED = 0;
 
-/** After a change of settings. The job is part of the caller's transaction. */
-export const queueRecompute = (context, { companyId }) =>
-    context.jobs.send(
-        RECOMPUTE_JOB,
-        { companyId },
-        { transaction: context.database },
-    );
+/**
+ * After a change of settings, under `lockFleet`. Each driver stays marked until
+ * a job has redone them, so a crash halfway leaves nobody on the old rules.
+ */
+export async function queueRecompute({ database, jobs }, { companyId }) {
+    await database
+        .updateTable('drivers')
+        .set({ rulesVersion: OUTDATED })
+        .where('companyId', '=', companyId)
+        .execute();
+    await jobs.send('rebuild-outdated', {}, { transaction: database });
+}
 
 export const recomputeDriver = (context, { id, companyId }) =>
     changeRecords(context, companyId, shareFleet, (context) =>
         touchDrivers(context, companyId, { ids: [id] }),
     );
-
-/** One transaction for each driver, so that uploads go on meanwhile. */
-export async function recomputeDrivers(context, { companyId }) {
-    const drivers = await context.database
-        .selectFrom('drivers')
-        .select(['id', 'companyId'])
-        .where('companyId', '=', companyId)
-        .execute();
-    for (const driver of drivers) await recomputeDriver(context, driver);
-}

@@ -9,6 +9,7 @@ import {
 } from '@tachomira/hours';
 import { inTransaction } from '../../database/transaction.js';
 import { queueMail } from '../mail/queue-mail.js';
+import { tryEach } from '../try-each.js';
 import { calendarOf } from './deadline-rows.js';
 import { followedDeadlines } from './followed-deadlines.js';
 import { writeDigest } from './write-digest.js';
@@ -29,7 +30,7 @@ export async function mailReminders(context) {
         .orderBy('m.id')
         .execute();
 
-    for (const person of people) {
+    await tryEach(context, people, async (person) => {
         const { now, today, timeZone } = calendarOf(context, person);
         const since =
             person.remindedOn ?? dateOf(toMinutes(person.createdAt), timeZone);
@@ -37,7 +38,7 @@ export async function mailReminders(context) {
         if (days > 0 && now >= localTime(today, MORNING, timeZone)) {
             await remindOnce(context, person, today, days);
         }
-    }
+    });
 }
 
 /** The day is claimed and its mail queued in one transaction, so no restart or rival repeats it. */
