@@ -12,7 +12,7 @@ export const folded = (text) => sql`lower(unaccent(${text}))`;
 export function matchesSearch(columns, search = '') {
     if (!search) return sql`true`;
     const patterns = search
-        .split(/[ -]/)
+        .split(/[ \p{Pd}]/u)
         .map((word) => folded(`%${word.replace(/[\\%_]/g, '\\$&')}%`));
     const joined = sql`concat_ws(e'\n', ${sql.join(columns.map(sql.ref))})`;
     // The subquery folds the patterns once, not for every row.

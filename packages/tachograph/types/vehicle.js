@@ -9,8 +9,9 @@ export function readOdometer(bytes, at) {
     return km === UNSET_ODOMETER ? null : km;
 }
 
-/** VehicleIdentificationNumber (2.164). */
-export const readVin = (bytes, at) => readText(bytes, at, 17).trim() || null;
+/** VehicleIdentificationNumber (2.164). A workshop types it, in either case. */
+export const readVin = (bytes, at) =>
+    readText(bytes, at, 17).trim().toUpperCase() || null;
 
 /** VehicleRegistrationNumber (2.167). */
 export const readPlate = (bytes, at) => readCodedText(bytes, at, 13);

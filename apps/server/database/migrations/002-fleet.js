@@ -41,12 +41,13 @@ export async function up(database) {
             company_id bigint not null references companies on delete cascade,
             plate text not null,
             vin text not null,
-            tacho_serial text,
+            typed_serial text,
             typed_calibration date,
             deleted_at timestamptz,
             created_at timestamptz not null,
 
             -- Derived from files.
+            tacho_serial text,
             file_calibration date,
             last_calibration date generated always as
                 (greatest(typed_calibration, file_calibration)) stored,

@@ -1,4 +1,8 @@
-import { describeRange, withInfractionIds } from '@tachomira/contract';
+import {
+    describeRange,
+    tidyCode,
+    withInfractionIds,
+} from '@tachomira/contract';
 import {
     dateOf,
     findInfractions,
@@ -24,8 +28,13 @@ import { ruleOptions } from './rule-options.js';
 import { fromFile } from './timeline.js';
 import { withVehicles } from './vehicles-used.js';
 
+/** A typed card number as the file has it, where it may hold a space. */
+const asInFile = ({ drivers }, typed) =>
+    drivers.find(({ cardNumber }) => tidyCode(cardNumber) === tidyCode(typed))
+        ?.cardNumber ?? tidyCode(typed);
+
 /** The timeline that was asked for. A driver is only ever given their own. */
-async function chooseRecord(context, caller, file, cardNumber) {
+async function chooseRecord(context, caller, file, typedCard) {
     if (file.status !== 'parsed') return EMPTY_RECORD;
 
     const decoded = await decodeOriginal(context, file);
@@ -34,6 +43,7 @@ async function chooseRecord(context, caller, file, cardNumber) {
         return maySee ? cardRecord(decoded) : EMPTY_RECORD;
     }
 
+    const cardNumber = typedCard && asInFile(decoded, typedCard);
     if (!isManager(caller)) {
         const own = await findDriver(context, caller.driverId);
         if (cardNumber && !isSameCard(own, { cardNumber })) throw notFound();

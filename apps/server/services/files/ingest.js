@@ -26,7 +26,7 @@ export const tidyName = (name = '') =>
         .split(/[/\\]/)
         .at(-1)
         .slice(-MAX_NAME_LENGTH)
-        .replace(/[\p{Cc}\p{Cf}\p{Cs}]/gu, '')
+        .replace(/[\p{Cc}\p{Cf}\p{Cs}\p{Zl}\p{Zp}]/gu, '')
         .trim() || UNNAMED;
 
 /** Commits the original. Resolves to nothing if the company already has it. */
@@ -50,10 +50,12 @@ function storeOriginal({ database }, row, bytes) {
 
 /** A driver may send no card but their own, and nothing of another is stored. */
 async function refuseOtherCard(context, sender, reading) {
-    if (reading.decoded?.kind !== 'card') return;
+    // A file that fails may still say whose card it is.
+    const { decoded = reading.readable, verdict = {} } = reading;
+    if (!decoded?.cardNumber) return;
     const { driverId } = await inTransaction(context, async (context) => {
         await shareFleet(context, sender.companyId);
-        return matchOwner(context, sender, reading);
+        return matchOwner(context, sender, { decoded, verdict });
     });
     if (!driverId) throw cardMismatch();
 }

@@ -3,8 +3,8 @@ import { missingPeriods } from '../fleet/missing-periods.js';
 
 /**
  * Updates what a locked vehicle's files say about it. A file with no days
- * moves no download deadline. A typed serial number stays, and one that came
- * from a file follows the newest, since tachographs get replaced.
+ * moves no download deadline. A typed serial number stays, unless the files
+ * show that its tachograph was replaced.
  */
 export async function refreshVehicle({ database }, vehicleId) {
     await sql`
@@ -26,8 +26,8 @@ export async function refreshVehicle({ database }, vehicleId) {
                 from ${missingPeriods(vehicleId)}
             ),
             tacho_serial = case
-                when tacho_serial is null or tacho_serial = any(held.serials)
-                then held.serials[1] else tacho_serial end
+                when typed_serial is null or typed_serial = any(held.serials)
+                then held.serials[1] else typed_serial end
         from held where id = ${vehicleId}
     `.execute(database);
 }

@@ -6,6 +6,7 @@ import { visibleVehicle } from '../../policies/records.js';
 import { calendarOf } from '../deadlines/deadline-rows.js';
 import { adoptVehicleFiles } from '../files/adopt.js';
 import { lockFleet } from '../files/locks.js';
+import { refreshVehicle } from '../files/refresh-vehicle.js';
 import { getVehicle } from './list-vehicles.js';
 
 const vinTaken = () => fieldError(409, 'vin', 'vin_taken');
@@ -31,6 +32,7 @@ export const createVehicle = (context, caller, details) =>
             .returning('id')
             .executeTakeFirstOrThrow(vinTaken);
         await adoptVehicleFiles(context, id);
+        await refreshVehicle(context, id);
         return getVehicle(context, caller, id);
     });
 
@@ -39,7 +41,10 @@ export const updateVehicle = (context, caller, id, changes) =>
         await lockFleet(context, caller.companyId);
         const before = await visibleVehicle(context, caller, id);
         const columns = toColumns(context, caller, changes);
-        // A form sends back the date that it showed. A file's date must still go with that file.
+        // A form sends back what it showed. What came from a file must still go with that file.
+        if (changes.tachoSerial === before.tachoSerial) {
+            delete columns.typedSerial;
+        }
         if (changes.lastCalibration === before.lastCalibration) {
             delete columns.typedCalibration;
         }
@@ -51,6 +56,7 @@ export const updateVehicle = (context, caller, id, changes) =>
             .executeTakeFirst()
             .catch(whenDuplicate(vinTaken));
         if (vin !== before.vin) await adoptVehicleFiles(context, id);
+        await refreshVehicle(context, id);
         return getVehicle(context, caller, id);
     });
 
@@ -63,10 +69,15 @@ export async function deleteVehicle(context, caller, id) {
 export const restoreVehicle = (context, caller, id) =>
     updateVehicle(context, caller, id, { deletedAt: null });
 
-function toColumns(context, { company }, { lastCalibration, ...columns }) {
+function toColumns(context, { company }, details) {
+    const { lastCalibration, tachoSerial, ...columns } = details;
     // The manager's own day may be one ahead of the company's.
     if (lastCalibration > addDays(calendarOf(context, company).today, 1)) {
         throw fieldError(400, 'lastCalibration', 'date_in_future');
     }
-    return { ...columns, typedCalibration: lastCalibration };
+    return {
+        ...columns,
+        typedCalibration: lastCalibration,
+        typedSerial: tachoSerial,
+    };
 }

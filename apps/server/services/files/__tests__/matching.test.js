@@ -280,3 +280,31 @@ test('a driver deletes only what they uploaded, and managers see that they did',
         [['own.ddd', driver.user.id, 1]],
     );
 });
+
+test('a VIN or card number matches however it was typed', async () => {
+    const manager = await signUpManager(server);
+    const vehicle = await addVehicle(manager);
+    const file = await add(
+        manager,
+        vehicleFile(TWO_DRIVERS, { vin: vehicle.vin.toLowerCase() }),
+    );
+    assert.equal(file.vehicleId, vehicle.id);
+
+    const query = { cardNumber: ' test-0000 0000 0200' };
+    assert.equal(
+        drivingIn(
+            await manager.call(routes.getFileAnalysis, byId(file, { query })),
+        ),
+        180,
+    );
+});
+
+test("a download that stopped halfway fails if it is the driver's, and is refused if not", async () => {
+    const { manager, driver } = await withDriver(CARD);
+    const sendHalf = (cardNumber) =>
+        driver.upload(cardFile(LAWFUL_DAY, { cardNumber }).slice(0, 12_000));
+
+    assertRefused(await sendHalf(OTHER_CARD), 403, 'card_mismatch');
+    assert.deepEqual(await listIds(manager), []);
+    assertRefused(await sendHalf(CARD), 422, 'file_cut_short');
+});

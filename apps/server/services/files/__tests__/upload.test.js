@@ -287,6 +287,27 @@ test('vehicle files give the serial, calibration, download time and missing days
     ]);
 });
 
+test("a file's serial number goes with it, and a typed one stays", async () => {
+    for (const typed of [null, 'TYPED']) {
+        const manager = await signUpManager(server);
+        const vehicle = await addVehicle(manager, { tachoSerial: typed });
+        const save = async (body) =>
+            (await manager.call(routes.updateVehicle, byId(vehicle, { body })))
+                .tachoSerial;
+
+        const file = await add(
+            manager,
+            vehicleFile(undefined, { tachoSerial: '77' }),
+        );
+        assert.equal(
+            await save({ tachoSerial: await save({}) }),
+            typed ?? '77',
+        );
+        await manager.call(routes.deleteFile, byId(file));
+        assert.equal(await save({}), typed);
+    }
+});
+
 test('the list filters and pages, newest first', async () => {
     const manager = await signUpManager(server);
     const driver = await addDriver(manager);

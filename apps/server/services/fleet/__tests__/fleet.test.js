@@ -62,7 +62,7 @@ test('search ignores case, accents, word order and grouping', async () => {
     const find = (q) => driverNames(manager, { q });
 
     assert.deepEqual(await find('ZOLC lukasz'), ['Łukasz Żółć']);
-    assert.deepEqual(await find('testa-0000 0000'), ['Łukasz Żółć']);
+    assert.deepEqual(await find('testa-0000 00–00'), ['Łukasz Żółć']);
     assert.deepEqual(await find(' nun\u0303ez '), ['José Núñez']);
     assert.deepEqual(await find('%'), ['Zoe 100%']);
     assert.deepEqual(await driverNames(manager, { sort: 'name', limit: 1 }), [
@@ -86,6 +86,7 @@ test('drivers come most urgent first, in pages, with a count for each filter', a
         overdue: 2,
         due_soon: 1,
         infractions: 1,
+        expiring: 0,
         left: 0,
     });
 });
@@ -220,6 +221,8 @@ test('attention lists each kind of trouble, most urgent first', async () => {
         '1 files_failed',
         '1 files_unassigned',
     ]);
+
+    assert.deepEqual(await driverNames(manager, { filter: 'expiring' }), ['A']);
 
     await manager.upload(cardFile('B', shift('2027-01-05')));
     assert.ok(!(await attention()).includes('1 files_not_valid'));
