@@ -2,7 +2,8 @@ import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { api } from './http/api.js';
-import { handleError } from './http/handle-error.js';
+import { hangUpOnEndlessBody, releaseConnections } from './http/connections.js';
+import { handleClientError, handleError } from './http/handle-error.js';
 import { RequestLog, loggerOptions } from './http/logging.js';
 import { securityHeaders } from './http/security-headers.js';
 import { jobs } from './jobs/index.js';
@@ -11,7 +12,6 @@ import { createSftpDrop } from './services/remote/sftp/drop.js';
 
 const MAX_JSON_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
-const CLOSE_GRACE_MS = 15_000;
 
 const systemClock = { now: () => new Date() };
 
@@ -38,6 +38,7 @@ export async function buildServer({
         logger: loggerOptions(logLevel, logStream),
         logController: new RequestLog(),
         frameworkErrors: handleError,
+        clientErrorHandler: handleClientError,
         return503OnClosing: false,
         trustProxy,
         bodyLimit: MAX_JSON_BYTES,
@@ -62,6 +63,7 @@ export async function buildServer({
         server.addHook('onReady', context.sftpDrop.start);
         server.addHook('preClose', context.sftpDrop.stop);
     }
+    server.addHook('onResponse', hangUpOnEndlessBody);
     server.setErrorHandler(handleError);
 
     await server.register(
@@ -76,17 +78,4 @@ export async function buildServer({
     await server.register(api, { prefix: '/api', context });
     if (webApp) await server.register(webApp);
     return server;
-}
-
-/** Lets open requests finish, but waits for no idle or stalled client. */
-function releaseConnections(http) {
-    const idle = setInterval(() => http.closeIdleConnections(), 100).unref();
-    const stalled = setTimeout(
-        () => http.closeAllConnections(),
-        CLOSE_GRACE_MS,
-    ).unref();
-    http.once('close', () => {
-        clearInterval(idle);
-        clearTimeout(stalled);
-    });
 }

@@ -1,4 +1,4 @@
-export { createClient } from './api-client.js';
+export { addressOf, createClient } from './api-client.js';
 export { createTestClock } from './clock.js';
 export { DATABASE_URL, createTestDatabase } from './database.js';
 export { signUp, signUpDriver, signUpManager } from './people.js';

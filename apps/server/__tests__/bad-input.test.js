@@ -1,26 +1,17 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
-import { connect } from 'node:net';
-import { after, afterEach, test } from 'node:test';
-import { errorReply, routes } from '@tachomira/contract';
+import { test } from 'node:test';
+import { routes } from '@tachomira/contract';
 import {
+    addRemoteSource,
     signUpManager,
-    startTestServer,
 } from '@tachomira/dev/testing/index.js';
-import { createI18n } from '@tachomira/locales';
+import contentDisposition from 'content-disposition';
 import { writeCursor } from '../database/paging.js';
-import { NOW, createSampleCompany } from './sample-company.js';
+import { createSampleCompany } from './sample-company.js';
+import { assertHandled, server } from './watched-server.js';
 
-const faults = [];
-const server = await startTestServer({
-    now: NOW,
-    logLevel: 'error',
-    logStream: { write: (line) => faults.push(line) },
-});
-after(() => server.stop());
-afterEach(() => assert.deepEqual(faults.splice(0), []));
-
-const english = createI18n('en');
+/** A formula, SQL, HTML and a template, none of which anything may run. */
+const CODE = `=1+1'";--<b>{{a}}$t(b)`;
 
 const BAD_VALUES = [
     'a\0b',
@@ -38,18 +29,6 @@ const BAD_VALUES = [
     null,
     [{}],
 ];
-
-function assertHandled({ status, body }, what) {
-    assert.ok(
-        status < 500 && faults.length === 0,
-        `${what} gave ${status} ${faults}`,
-    );
-    if (status < 400) return;
-    const { code, fields = {} } = errorReply.parse(body).error;
-    for (const key of [code, ...Object.values(fields)]) {
-        assert.ok(english.exists(`errors.${key}`), `${key} has no text`);
-    }
-}
 
 test('no value in any field of any route causes a fault', async () => {
     const { manager, requestFor } = await createSampleCompany(server);
@@ -93,49 +72,67 @@ test('a cursor that we did not write is refused', async () => {
     }
 });
 
-test('a malformed or oversized request gets an error in the usual shape', async () => {
-    const manager = await signUpManager(server);
-    const post = (type, text) =>
-        manager.send(routes.createDriver, {
-            headers: { 'content-type': type },
-            body: Buffer.from(text),
-        });
-    const get = (path) => manager.send({ method: 'GET', path });
+test('code in any text field comes back as typed, and breaks no page or document', async () => {
+    const { manager, requestFor } = await createSampleCompany(server);
+    const isText = ([name, field]) =>
+        field.safeParse(CODE).success && !/password/i.test(name);
+    const echoed = [];
 
-    for (const [status, reply] of [
-        [400, await post('application/json', '{"fullName":')],
-        [400, await post('application/json', '{"__proto__":{}}')],
-        [
-            400,
-            await post('application/json', '['.repeat(1e5) + ']'.repeat(1e5)),
-        ],
-        [400, await post('application/xml', '<a/>')],
-        [400, await post('multipart/form-data', 'no boundary')],
-        [413, await post('application/json', `"${'x'.repeat(300_000)}"`)],
-        [400, await get('/drivers/%E0%A4%A')],
-        [404, await get('/no-such-route')],
-    ]) {
-        assert.equal(reply.status, status);
-        assertHandled(reply);
+    for (const route of Object.values(routes)) {
+        for (const [name] of Object.entries(route.body?.shape ?? {}).filter(
+            isText,
+        )) {
+            const request = requestFor(route);
+            request.body[name] = CODE;
+            const reply = await manager.send(route, request);
+            assertHandled(reply, `${route.path} with ${name}`);
+            if (name in reply.body) echoed.push(reply.body[name]);
+        }
+    }
+    assert.ok(echoed.length >= 10);
+    assert.deepEqual(new Set(echoed), new Set([CODE]));
+
+    for (const route of Object.values(routes)) {
+        if (route.method !== 'GET') continue;
+        assertHandled(await manager.send(route, requestFor(route)), route.path);
     }
 });
 
-test('a request that never ends is cut off', async (t) => {
-    const { databaseUrl, mail } = server;
-    const impatient = await startTestServer({
-        databaseUrl,
-        mail,
-        requestTimeout: 300,
-    });
-    t.after(impatient.stop);
+test('a file name stays one line of text, however it arrives', async () => {
+    const manager = await signUpManager(server);
+    const source = await addRemoteSource(manager);
+    const senders = [
+        (bytes, name) => manager.upload(bytes, { name }),
+        source.deliver,
+    ];
+    let size = 0;
 
-    const { hostname, port } = new URL(impatient.url);
-    const socket = connect(port, hostname).resume();
-    socket.write(
-        'POST /api/auth/login HTTP/1.1\r\nHost: test\r\nContent-Type: application/json\r\nContent-Length: 1000\r\n\r\n',
+    for (const [given, kept] of [
+        ["'; drop table files; --.ddd", "'; drop table files; --.ddd"],
+        ['<img src=x>=1+1.ddd', '<img src=x>=1+1.ddd'],
+        ['Żółć 100%25.ddd', 'Żółć 100%25.ddd'],
+        ['a\0b\u2028c\u202e.ddd', 'abc.ddd'],
+        ['../../up.ddd', 'up.ddd'],
+        [`${'x'.repeat(230)}.ddd`, `${'x'.repeat(196)}.ddd`],
+    ]) {
+        for (const send of senders) {
+            const { body } = await send(Buffer.alloc((size += 1)), given);
+            const { headers } = await manager.send(routes.getOriginal, {
+                params: body.file,
+            });
+            const { parameters } = contentDisposition.parse(
+                headers['content-disposition'],
+            );
+            assert.deepEqual(
+                [body.file.name, parameters.filename],
+                [kept, kept],
+            );
+        }
+    }
+
+    const { body } = await source.deliver(
+        Buffer.from('a'),
+        'a\r\nSet-Cookie: b',
     );
-    const drip = setInterval(() => socket.write(' '), 20);
-    await once(socket, 'close').catch(() => socket.destroy());
-    clearInterval(drip);
-    assert.ok(socket.bytesWritten < 1000);
+    assert.equal(body.file.name, 'aSet-Cookie: b');
 });

@@ -1,11 +1,9 @@
 import assert from 'node:assert/strict';
-import { spawn, spawnSync } from 'node:child_process';
-import { once } from 'node:events';
+import { spawnSync } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import { after, test } from 'node:test';
 import { routes } from '@tachomira/contract';
 import {
@@ -16,6 +14,7 @@ import {
 } from '@tachomira/dev/testing/index.js';
 import { sql } from 'kysely';
 import { staticWebApp } from '../web-app.js';
+import { exchange } from './raw-request.js';
 
 const ENTRY = join(import.meta.dirname, '../index.js');
 const SCRIPT = `app-${'0a'.repeat(16)}.js`;
@@ -66,6 +65,27 @@ test('scripts are compressed and cached for good, and a missing one is 404', asy
     assert.equal((await fetch(`${server.url}/_expo/old.js`)).status, 404);
 });
 
+test('a browser that leaves in the middle of a script is no error', async () => {
+    await writeFile(join(folder, 'large.js'), randomBytes(2e6).toString('hex'));
+    const logged = logs.length;
+    await exchange(
+        server,
+        'GET /large.js HTTP/1.1\r\nHost: a\r\nAccept-Encoding: gzip\r\n\r\n',
+    );
+    // By the end of a whole download, the server has noticed the first one go.
+    await (await fetch(`${server.url}/large.js`)).text();
+
+    const errors = logs.slice(logged).filter((line) => JSON.parse(line).err);
+    assert.deepEqual(errors, []);
+});
+
+test('health also answers HEAD', async () => {
+    const { status } = await fetch(`${server.url}/api/health`, {
+        method: 'HEAD',
+    });
+    assert.equal(status, 200);
+});
+
 test('the OpenAPI document describes every route', async () => {
     const { paths } = await visitor.call(routes.getOpenApi);
     for (const { method, path, status, body, parts } of Object.values(routes)) {
@@ -87,6 +107,7 @@ test('logs hold no secret and no personal data', async () => {
         new Error(`550 <${manager.email}> is unknown`),
     ]) {
         server.context.log.error({ err }, 'Failed');
+        server.context.log.error(err);
     }
 
     assert.ok(logs.some((line) => JSON.parse(line).route === '/api/drivers'));
@@ -140,35 +161,4 @@ test('production names each missing setting', () => {
         'SMTP_URL',
         'MAIL_FROM',
     ]);
-});
-
-test('production finishes an open request before it stops', async (t) => {
-    const child = spawn(process.execPath, [ENTRY], {
-        env: {
-            DATABASE_URL: server.databaseUrl,
-            PUBLIC_URL: 'https://tachomira.test',
-            SMTP_URL: server.mail.url,
-            MAIL_FROM: 'mail@tachomira.test',
-            PORT: '0',
-        },
-    });
-    t.after(() => child.kill('SIGKILL'));
-    const exit = once(child, 'exit');
-    const lines = createInterface(child.stdout)[Symbol.asyncIterator]();
-    const logged = async (pattern) =>
-        (await lines.next()).value.match(pattern) ?? logged(pattern);
-
-    const [url] = await logged(/http:\/\/127\.0\.0\.1:\d+/);
-    const open = request(`${url}/api/auth/register`, {
-        method: 'POST',
-        headers: { 'content-type': 'application/json', expect: '100-continue' },
-    });
-    await once(open, 'continue');
-    child.kill('SIGTERM');
-    await logged(/Finishing/);
-    open.end('{"email":"late@example.test","password":"just in time"}');
-
-    const [response] = await once(open, 'response');
-    assert.equal(response.resume().statusCode, 201);
-    assert.deepEqual(await exit, [0, null]);
 });

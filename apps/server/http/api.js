@@ -2,7 +2,7 @@ import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import { errorReply, fieldErrors } from '@tachomira/contract';
 import { serializerCompiler } from 'fastify-type-provider-zod';
-import { invalidInput, notFound } from '../errors.js';
+import { ApiError, invalidInput, notFound } from '../errors.js';
 import { anyone } from '../policies/roles.js';
 import { endpoints } from '../routes/index.js';
 import { openApiOptions } from './open-api.js';
@@ -55,6 +55,7 @@ export function toFastifyRoute(context, { route, policy, handler, options }) {
         },
         async onRequest(request) {
             request.caller = await policy(context, request);
+            if (route.body) requireJson(request.headers);
         },
         async handler(request, reply) {
             reply.code(route.status);
@@ -65,6 +66,12 @@ export function toFastifyRoute(context, { route, policy, handler, options }) {
 
 const hasBody = (headers) =>
     'transfer-encoding' in headers || Number(headers['content-length']) > 0;
+
+/** Any other body would pass for an empty one, and so for a change of nothing. */
+function requireJson(headers) {
+    const isJson = /^application\/json/i.test(headers['content-type']);
+    if (hasBody(headers) && !isJson) throw new ApiError(400, 'bad_request');
+}
 
 const validatorCompiler =
     ({ schema, httpPart }) =>

@@ -5,6 +5,9 @@ import { isBadValue } from '../database/errors.js';
 
 const EMAIL_ADDRESS = /[^\s<]+@[^\s>]+/g;
 
+/** A browser that leaves before it has the whole reply is no fault. */
+const CLIENT_LEFT = /^premature close$/i;
+
 /** Database errors quote the value at fault, and mail errors the recipient. */
 const describeError = (error) => ({
     type: error.name,
@@ -17,9 +20,17 @@ const describeError = (error) => ({
     stack: error.stack?.match(/(?<=^ {4}at ).*/gm),
 });
 
+/** Plugins log bare errors, whose message Pino would write out unfiltered. */
+function logMethod(values, write) {
+    const [err, message = 'Failed'] = values;
+    if (!(err instanceof Error)) write.apply(this, values);
+    else if (!CLIENT_LEFT.test(err.message)) write.call(this, { err }, message);
+}
+
 export const loggerOptions = (level, stream) => ({
     level,
     stream,
+    hooks: { logMethod },
     serializers: {
         err: describeError,
         req: ({ method }) => ({ method }),
@@ -31,6 +42,10 @@ export class RequestLog extends LogController {
     incomingRequest() {}
 
     routeNotFound() {}
+
+    headersAlreadySent(error, { log, routeOptions }) {
+        log.warn({ route: routeOptions.url }, 'Reply was already sent');
+    }
 
     requestCompleted(error, request, reply) {
         const line = {

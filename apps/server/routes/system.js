@@ -7,6 +7,8 @@ export default [
     {
         route: routes.health,
         policy: anyone,
+        // Many uptime monitors ask with HEAD.
+        options: { exposeHeadRoute: true },
         async handler({ database }) {
             if (await isAnswering(database)) return { status: 'ok' };
             throw new ApiError(503, 'unavailable');

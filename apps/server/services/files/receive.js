@@ -10,12 +10,28 @@ const LIMITS = {
     fieldSize: 1000,
 };
 
+/** Room for the fields and boundaries around the largest file. */
+const MAX_BODY_BYTES = MAX_FILE_BYTES + 64 * 1024;
+
+const tooLarge = () => new ApiError(413, 'file_too_large');
+
+/** The parser's limits only cut parts short: it would skip what follows for ever. */
+const failWhenTooLarge = ({ raw, headers }) =>
+    new Promise((resolve, reject) => {
+        if (headers['content-length'] > MAX_BODY_BYTES) reject(tooLarge());
+        let size = 0;
+        raw.on('data', (chunk) => {
+            size += chunk.length;
+            if (size > MAX_BODY_BYTES) reject(tooLarge());
+        });
+    });
+
 async function readWhole(stream) {
     const chunks = [];
     let size = 0;
     for await (const chunk of stream) {
         size += chunk.length;
-        if (size > MAX_FILE_BYTES) throw new ApiError(413, 'file_too_large');
+        if (size > MAX_FILE_BYTES) throw tooLarge();
         chunks.push(chunk);
     }
     return Buffer.concat(chunks);
@@ -43,9 +59,9 @@ const readRaw = async ({ raw }) => ({
 
 async function receive(request, read) {
     try {
-        return await read(request);
+        return await Promise.race([read(request), failWhenTooLarge(request)]);
     } catch (error) {
-        // Many clients read no answer until they have sent their whole body.
+        // Drops the rest, so that the client gets to read the answer.
         request.raw.unpipe().resume();
         throw error instanceof ApiError
             ? error
