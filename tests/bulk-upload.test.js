@@ -149,6 +149,24 @@ test('an archive becomes a fleet', async (t) => {
         },
     );
 
+    await t.test(
+        'Fleet and Vehicles are full, each entry with its files',
+        async () => {
+            await button('Open Fleet').click();
+            for (const letter of 'ABCD')
+                await button(`DRIVER ${letter}`).waitFor();
+            await page.getByRole('link', { name: 'Vehicles' }).click();
+            for (const letter of 'ABCD')
+                await button(`LORRY ${letter}`).waitFor();
+
+            await button('LORRY A').click();
+            await page.getByRole('tab', { name: 'Files' }).click();
+            await button(/Analysed.*Manual upload/)
+                .nth(2)
+                .waitFor();
+        },
+    );
+
     await t.test('the Fleet and Vehicles tabs are full', async () => {
         await button('Open Fleet').click();
         await page.getByRole('radio', { name: 'All 4' }).waitFor();

@@ -43,7 +43,7 @@ test('a manager looks after the files', async (t) => {
     await t.test(
         'one tap creates the driver of an unassigned file',
         async () => {
-            await button(/TEST HOLDER.*Manual upload.*Unassigned/).click();
+            await button(/TEST HOLDER.*Unassigned.*Manual upload/).click();
             await button('Add as a new driver').waitFor();
             await assertAccessible(page);
             await button('Add as a new driver').click();

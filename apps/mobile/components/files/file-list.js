@@ -8,6 +8,8 @@ import {
     EmptyState,
     QueryState,
 } from '../design-system';
+import { BulkBanner } from '../upload/bulk-banner';
+import { useBulkPhase } from '../upload/bulk-runs';
 import { UploadQueueList } from '../upload-queue/upload-queue-list';
 import { AssignAll } from './assign-all';
 import { FileRow } from './file-row';
@@ -34,16 +36,22 @@ function NoMatches({ onClear }) {
 
 export function FileList({ filters, selectedId, onOpen, onClearFilters }) {
     const files = useFiles(toFileQuery(filters));
-    const queued = useUploads();
+    const bulkPhase = useBulkPhase();
+    // A bulk upload's files pass through the queue too fast to be listed.
+    const hasQueue = useUploads(() => bulkPhase !== 'sending').length > 0;
     const unassigned = useUnassignedCount();
     const [offersTidyUp, setOffersTidyUp] = useState(false);
     const isFiltered = Object.values(filters).some(Boolean);
     const hasRows = files.items.length > 0;
 
     // The queue shows even when the server's list cannot be loaded.
-    const header = (queued.length > 0 || unassigned > 0 || offersTidyUp) && (
+    const header = (bulkPhase ||
+        hasQueue ||
+        unassigned > 0 ||
+        offersTidyUp) && (
         <>
-            <UploadQueueList />
+            <BulkBanner />
+            {hasQueue && <UploadQueueList />}
             <AssignAll
                 count={unassigned}
                 onDone={() => setOffersTidyUp(true)}
@@ -63,7 +71,10 @@ export function FileList({ filters, selectedId, onOpen, onClearFilters }) {
                     <FileRow
                         file={file}
                         selected={file.id === selectedId}
-                        onPress={() => onOpen(file.id)}
+                        onPress={() => {
+                            files.prepareDetail(file);
+                            onOpen(file.id);
+                        }}
                     />
                 )}
                 empty={

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, ListRow } from '../design-system';
+import { View } from 'react-native';
+import { Badge, ListRow, Text } from '../design-system';
 import { iconOf, periodOf, statusOf, subjectOf } from './describe-file';
 import { useCompanyFormat } from './use-company-format';
 
@@ -25,11 +26,20 @@ export function FileRow({ file, ownerIsKnown = false, ...row }) {
         <ListRow
             icon={iconOf(file)}
             title={ownerIsKnown ? period || file.name : subjectOf(file)}
-            subtitle={
-                period && !ownerIsKnown ? `${period}\n${arrival}` : arrival
-            }
             trailing={
-                <Badge {...BADGES[status]}>{t(`files.status.${status}`)}</Badge>
+                <>
+                    <Badge {...BADGES[status]}>
+                        {t(`files.status.${status}`)}
+                    </Badge>
+                    <View className="w-full flex-row flex-wrap justify-between gap-x-2.5">
+                        {period && !ownerIsKnown && (
+                            <Text variant="caption">{period}</Text>
+                        )}
+                        <Text variant="caption" className="shrink">
+                            {arrival}
+                        </Text>
+                    </View>
+                </>
             }
             {...row}
         />

@@ -20,7 +20,10 @@ function FileHistory({ owner }) {
                         key={file.id}
                         file={file}
                         ownerIsKnown
-                        onPress={() => open('File', { fileId: file.id })}
+                        onPress={() => {
+                            files.prepareDetail(file);
+                            open('File', { fileId: file.id });
+                        }}
                     />
                 ))}
             </RowCard>

@@ -49,7 +49,13 @@ export function OwnerPicker({ kind, onChoose }) {
                             ))}
                         </Rows>
                         {owners.items.length === 0 && (
-                            <Text tone="muted">{t('common.noMatches')}</Text>
+                            <Text tone="muted">
+                                {t(
+                                    search
+                                        ? 'common.noMatches'
+                                        : `files.assign.${kind}.none`,
+                                )}
+                            </Text>
                         )}
                         {owners.hasNextPage && (
                             <Text variant="caption">

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { routes } from '@tachomira/contract';
-import { useApiList, useApiQuery } from '../../lib/api';
+import { fetchQuery, useApiList, useApiQuery } from '../../lib/api';
 import { useMembership } from '../../lib/session';
+import { useBulkPhase } from '../upload/bulk-runs';
 
 const POLL_MS = 8000;
 
@@ -9,10 +10,34 @@ const POLL_MS = 8000;
 const pollInterval = ({ state }) => POLL_MS * (state.data?.pages?.length ?? 1);
 
 /** Files also come from other phones and remote sources, so what is on show is read again. */
-const usePolling = () => ({ refetchInterval: useIsFocused() && pollInterval });
+function usePolling() {
+    const isFocused = useIsFocused();
+    const isUploading = useBulkPhase() === 'sending';
 
-export const useFiles = (query) =>
-    useApiList(routes.listFiles, { query }, usePolling());
+    return {
+        refetchInterval: isFocused && pollInterval,
+        // Redrawing a hidden list would only slow a bulk upload down.
+        enabled: isFocused || !isUploading,
+    };
+}
+
+export function useFiles(query) {
+    const files = useApiList(routes.listFiles, { query }, usePolling());
+
+    /** A row holds the whole record, so its detail can open at once, and offline. */
+    const prepareDetail = (file) =>
+        fetchQuery(
+            routes.getFile,
+            { params: { id: file.id } },
+            {
+                initialData: file,
+                initialDataUpdatedAt: files.dataUpdatedAt,
+                staleTime: 'static',
+            },
+        );
+
+    return { ...files, prepareDetail };
+}
 
 export const useFile = (id) =>
     useApiQuery(
@@ -27,10 +52,11 @@ export const useFile = (id) =>
 /** How many files wait for this user to assign them. */
 export function useUnassignedCount() {
     const { isManager } = useMembership();
+    const polling = usePolling();
     const { data } = useApiQuery(
         routes.getAttention,
         {},
-        { enabled: isManager, ...usePolling() },
+        { ...polling, enabled: isManager && polling.enabled },
     );
 
     return (

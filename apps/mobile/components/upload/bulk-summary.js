@@ -8,6 +8,7 @@ import { AssignAll } from '../files/assign-all';
 import { isUnassigned } from '../files/describe-file';
 import { TidyUp } from '../files/tidy-up';
 import { useUnassignedCount } from '../files/use-files';
+import { useBulkRun } from './bulk-runs';
 import { FailedFiles } from './failed-files';
 import { UploadOutcome } from './upload-outcome';
 
@@ -35,7 +36,7 @@ function TilePair({ counts }) {
     );
 }
 
-function Headline({ unsent, skipped, waiting }) {
+function Headline({ unsent, skipped, waiting, hasFailures }) {
     const { t } = useTranslation();
     const notes = Object.entries({ unsent, waiting, skipped })
         .filter(([, count]) => count > 0)
@@ -44,7 +45,7 @@ function Headline({ unsent, skipped, waiting }) {
 
     return (
         <Banner
-            tone={isComplete ? 'ok' : 'soon'}
+            tone={isComplete && !hasFailures ? 'ok' : 'soon'}
             title={t(
                 `files.upload.summary.${isComplete ? 'finished' : 'stopped'}`,
             )}
@@ -54,8 +55,9 @@ function Headline({ unsent, skipped, waiting }) {
     );
 }
 
-export function BulkSummary({ total, outcomes }) {
+export function BulkSummary() {
     const { t } = useTranslation();
+    const { total = 0, outcomes = [] } = useBulkRun() ?? {};
     const open = useOpenScreen();
     const { isManager } = useMembership();
     const next = useCanOpen()('Fleet') ? 'Fleet' : 'Files';
@@ -81,6 +83,7 @@ export function BulkSummary({ total, outcomes }) {
                 unsent={total - outcomes.length}
                 waiting={having('waiting').length}
                 skipped={skipped}
+                hasFailures={refused.length > 0}
             />
             <View className="flex-row flex-wrap gap-2">
                 <TilePair
@@ -92,7 +95,7 @@ export function BulkSummary({ total, outcomes }) {
                 <TilePair counts={{ unassigned, refused: refused.length }} />
             </View>
             <AssignAll count={toAssign} onDone={() => setIsAssigned(true)} />
-            {toAssign === 0 && (
+            {toAssign === 0 && refused.length + skipped < total && (
                 <>
                     {isManager && <TidyUp />}
                     <Button icon="arrow-right" onPress={() => open(next)}>

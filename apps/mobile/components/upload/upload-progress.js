@@ -8,6 +8,7 @@ import {
     Text,
     useFormat,
 } from '../design-system';
+import { useBulkRun } from './bulk-runs';
 
 export function SingleProgress({ name }) {
     const { t } = useTranslation();
@@ -25,9 +26,10 @@ export function SingleProgress({ name }) {
     );
 }
 
-export function BulkProgress({ total, done }) {
+export function BulkProgress() {
     const { t } = useTranslation();
     const format = useFormat();
+    const { done = 0, total = 0 } = useBulkRun() ?? {};
 
     return (
         <Card className="grow items-center justify-center">

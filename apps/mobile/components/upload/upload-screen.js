@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from '../../lib/session';
 import { Button, Screen } from '../design-system';
 import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
+import { forgetFinishedRun, useBulkPhase, useBulkRun } from './bulk-runs';
 import { BulkSummary } from './bulk-summary';
-import {
-    forgetFinishedUpload,
-    startBulkUpload,
-    useBulkUpload,
-} from './bulk-upload';
+import { startBulkUpload } from './bulk-upload';
 import { DropZone } from './drop-zone';
 import { KindSheet } from './kind-sheet';
 import { isZipName } from './limits';
@@ -18,27 +15,29 @@ import { BulkProgress, SingleProgress } from './upload-progress';
 import { useFileDrop } from './use-file-drop';
 import { useSingleUpload } from './use-single-upload';
 
-function Stage({ file, bulk, idle }) {
+function Stage({ file, bulkPhase, idle }) {
     if (file?.isSending) return <SingleProgress name={file.name} />;
     if (file?.outcome) return <UploadOutcome {...file} />;
-    if (bulk?.isFinished) return <BulkSummary {...bulk} />;
-    return bulk ? <BulkProgress {...bulk} /> : idle;
+    if (bulkPhase === 'sending') return <BulkProgress />;
+    if (bulkPhase === 'finished') return <BulkSummary />;
+    return idle;
 }
 
 export default function UploadScreen({ navigation }) {
     const { t } = useTranslation();
     const companyId = useSession((session) => session.companyId);
-    const bulk = useBulkUpload(companyId);
+    const bulkPhase = useBulkPhase();
+    const stop = useBulkRun((run) => run?.stop);
     const { file, ...single } = useSingleUpload();
-    const isSendingMany = bulk?.isFinished === false;
+    const isSendingMany = bulkPhase === 'sending';
     const isBusy = isSendingMany || Boolean(file?.isSending);
 
     // A summary that has been seen does not greet the next visit.
-    useEffect(() => () => forgetFinishedUpload(companyId), [companyId]);
+    useEffect(() => () => forgetFinishedRun(companyId), [companyId]);
 
     function take(files) {
         if (isBusy || files.length === 0) return;
-        forgetFinishedUpload(companyId);
+        forgetFinishedRun(companyId);
         single.reset();
 
         const isMany = files.length > 1 || isZipName(files[0].name);
@@ -51,14 +50,14 @@ export default function UploadScreen({ navigation }) {
     const drop = useFileDrop(take);
 
     const action = isSendingMany ? (
-        <Button size="lg" variant="secondary" onPress={bulk.stop}>
+        <Button size="lg" variant="secondary" onPress={stop}>
             {t('files.upload.stop')}
         </Button>
     ) : (
         <Button
             size="lg"
             icon="upload"
-            variant={bulk ? 'secondary' : 'primary'}
+            variant={bulkPhase ? 'secondary' : 'primary'}
             disabled={isBusy}
             onPress={pick}
         >
@@ -76,7 +75,7 @@ export default function UploadScreen({ navigation }) {
             {!isBusy && <UploadQueueBanner />}
             <Stage
                 file={file}
-                bulk={bulk}
+                bulkPhase={bulkPhase}
                 idle={<DropZone {...drop} onPress={pick} />}
             />
             <KindSheet
