@@ -29,8 +29,14 @@ export function AnalysisFrame({
     const onChange = (changes) =>
         setParams(paramsFromView({ ...view, ...changes }));
 
+    const isPickerInBody =
+        useWindowDimensions().width < TWO_BUTTONS_FROM &&
+        Boolean(action && query.data);
     const picker = from && (
         <RangePicker
+            className={
+                isPickerInBody ? '' : 'min-[390px]:max-w-[188px] sm:max-w-full'
+            }
             isUtc={view.isUtc}
             onChange={onChange}
             range={{ from, to }}
@@ -38,9 +44,6 @@ export function AnalysisFrame({
             timeZone={timeZone}
         />
     );
-    const isPickerInBody =
-        useWindowDimensions().width < TWO_BUTTONS_FROM &&
-        Boolean(action && query.data);
     const actions = (
         <>
             {!isPickerInBody && picker}
@@ -50,7 +53,7 @@ export function AnalysisFrame({
     const headers = (
         <>
             {header}
-            {isPickerInBody && picker}
+            {isPickerInBody && <View className="flex-row">{picker}</View>}
         </>
     );
 

@@ -10,7 +10,10 @@ import { EventList } from './event-list';
 export function useEventsTab({ driverId, vehicleId }, params) {
     const { t } = useTranslation();
     const { days, timeZone } = useView(params);
-    const [showsAll, setShowsAll] = useState(false);
+    // Choosing other days leaves "all dates" again.
+    const chosen = `${days.from} ${days.to}`;
+    const [ignoredDays, setIgnoredDays] = useState(null);
+    const showsAll = ignoredDays === chosen;
     const events = useApiList(
         driverId ? routes.listDriverEvents : routes.listVehicleEvents,
         {
@@ -31,7 +34,7 @@ export function useEventsTab({ driverId, vehicleId }, params) {
                     <EventList
                         events={events}
                         names={driverId ? 'plate' : 'driverName'}
-                        onShowAll={setShowsAll}
+                        onShowAll={(all) => setIgnoredDays(all ? chosen : null)}
                         showsAll={showsAll}
                         timeZone={timeZone}
                     />
