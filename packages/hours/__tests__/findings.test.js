@@ -74,6 +74,18 @@ test('one rest pays several debts, but instalments pay none', () => {
     );
 });
 
+test('both parts of a split rest may be broken by a ferry, within one allowance', () => {
+    const dailyDriving = (boarding) =>
+        find(
+            'daily_driving',
+            afterWeekend(
+                `D5:00 R1:00 D0:20 R2:00+ferry D5:00 R1:00 ${boarding} R10:00+ferry W2:00`,
+            ),
+        ).map(({ measuredMinutes }) => measuredMinutes);
+    assert.deepEqual(dailyDriving('D0:40'), []);
+    assert.deepEqual(dailyDriving('D0:41'), [620]);
+});
+
 test('severity follows the bands of its rule, or the EU table', () => {
     const severity = (options) =>
         find('continuous_driving', afterWeekend('D5:10'), options)[0].severity;

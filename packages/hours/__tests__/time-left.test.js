@@ -16,6 +16,9 @@ import {
 
 const FULL_WEEK = `${times(2, TEN_HOUR_DAY)} ${times(4, NINE_HOUR_DAY)}`;
 
+/** One extension as recorded, and two if the gap was rest. */
+const TWO_LONG_DAYS_AROUND_GAP = times(2, TEN_HOUR_DAY).replace('R12', 'U12');
+
 function leftAfter(text, minutesLater = 0) {
     const activities = afterWeekend(text);
     return timeLeft(activities, activities.at(-1).end + minutesLater);
@@ -70,11 +73,28 @@ test('where a gap that was rest would leave less, that figure holds', () => {
         192,
     );
     assert.equal(leftAfter('D1:00 R0:15 W0:05 U11:00 D0:34').breakNeeded, 45);
-    const cardOut = TEN_HOUR_DAY.replace('R12:30', 'U12:30');
-    assertHas(leftAfter(`${cardOut} ${TEN_HOUR_DAY} D1:00`), {
+    assertHas(leftAfter(`${TWO_LONG_DAYS_AROUND_GAP} D1:00`), {
+        today: 480,
         dailyLimit: 540,
         extensionsLeft: 0,
     });
+});
+
+test('a gap takes nothing from a figure that is safe even if it was rest', () => {
+    assertHas(leftAfter(`${TWO_LONG_DAYS_AROUND_GAP} D1:15 U11:10 D2:00`), {
+        today: 405,
+        dailyLimit: 600,
+    });
+});
+
+test('nor does it when the extension would fall in the next week', () => {
+    const untilSundayEvening = `${TWO_LONG_DAYS_AROUND_GAP} R108:00 D1:00`;
+    assert.equal(leftAfter(untilSundayEvening).today, 540);
+});
+
+test('a ferry rest counts from its first minute on board', () => {
+    assert.equal(leftAfter('D4:00 R10:59 D0:10 R0:01+ferry').today, 600);
+    assert.equal(leftAfter('D4:00 R10:59 D0:10 R0:01').today, 590);
 });
 
 test('the week is the one that holds the present moment', () => {

@@ -13,44 +13,71 @@ export const NOTHING_DRIVEN = {
     breakNeeded: LIMITS.fullBreak,
 };
 
-function drivingIn(timeline, now) {
-    const { driving, dailyDriving, dailyRests, end } = timeline;
-    const { restarts, needed } = followBreaks(timeline.breaks);
-    const week = weekStart(now);
-    // Seven hours end a day when judging it, but must never invite more driving.
-    const day = { start: dailyRests.at(-1).end, end };
+function sinceLastBreak({ breaks, driving, end }) {
+    const { restarts, needed } = followBreaks(breaks);
+    const driven = driving.countIn({ start: restarts.at(-1).end, end });
+    return { driven, needed };
+}
 
-    const extended = extendedDays(timeline);
-    const spent = extended.filter((one) => one.week === week).length;
-    const extendedToday = extended.find(({ start }) => start >= day.start);
+const extensionsSpent = (timeline, minute) =>
+    extendedDays(timeline).filter(({ week }) => week === weekStart(minute))
+        .length;
+
+const drivenSince = (rest, { dailyDriving, end }) =>
+    dailyDriving.countIn({ start: rest.end, end });
+
+/** The day since a rest. With no extension yet, it would take one `extendsAt`. */
+function daySince(rest, timeline, extendsAt) {
+    const extended = extendedDays(timeline).find(
+        ({ start }) => start >= rest.end,
+    );
     return {
-        driven: {
-            sinceBreak: driving.countIn({ start: restarts.at(-1).end, end }),
-            day: dailyDriving.countIn(day),
-            week: driving.countIn(weekSpan(week)),
-            fortnight: driving.countIn(weekSpan(week - WEEK, 2)),
-        },
-        dailyLimit: extendedToday?.limit ?? dailyLimitAfter(spent),
-        extensionsLeft: Math.max(0, LIMITS.extensionsPerWeek - spent),
-        breakNeeded: needed,
+        driven: drivenSince(rest, timeline),
+        limit:
+            extended?.limit ??
+            dailyLimitAfter(extensionsSpent(timeline, extendsAt)),
     };
 }
 
+/** The day as the rules would judge it, if the driver drove on from now. */
+function judgedDay(timeline, now) {
+    const rest = timeline.dayEndingRests.at(-1);
+    const untilExtended = LIMITS.dailyDriving - drivenSince(rest, timeline);
+    return daySince(rest, timeline, now + untilExtended);
+}
+
+const leftOf = ({ limit, driven }) => Math.max(0, limit - driven);
+
+function tightestDay([recorded, gapsAsRest], now) {
+    // Seven hours end a day when judging it, but must never invite more driving.
+    const day = daySince(recorded.dailyRests.at(-1), recorded, now);
+    const whatIf = gapsAsRest ? judgedDay(gapsAsRest, now) : day;
+    return leftOf(whatIf) < leftOf(day) ? whatIf : day;
+}
+
 /**
- * The record as it stands, then as if its gaps were rest. The second can be the
- * stricter: a rest forgets a break's first part, and makes two days out of one.
- * The stricter figure holds, so that no manual entry can turn it into a finding.
+ * The record as it stands, then as if its gaps were rest. The second can leave
+ * less: a rest forgets a break's first part, and makes two days out of one.
+ * Only then does it hold, as driving past it would be a confirmed finding.
  */
 export function drivingSoFar(timelines, now) {
-    const all = timelines.map((timeline) => drivingIn(timeline, now));
+    const [{ driving }] = timelines;
+    const week = weekStart(now);
+    const day = tightestDay(timelines, now);
+    const stints = timelines.map(sinceLastBreak);
+    const spent = Math.max(
+        ...timelines.map((one) => extensionsSpent(one, now)),
+    );
     return {
         driven: {
-            ...all[0].driven,
-            sinceBreak: Math.max(...all.map(({ driven }) => driven.sinceBreak)),
+            sinceBreak: Math.max(...stints.map(({ driven }) => driven)),
+            day: day.driven,
+            week: driving.countIn(weekSpan(week)),
+            fortnight: driving.countIn(weekSpan(week - WEEK, 2)),
         },
-        dailyLimit: Math.min(...all.map((one) => one.dailyLimit)),
-        extensionsLeft: Math.min(...all.map((one) => one.extensionsLeft)),
-        breakNeeded: Math.max(...all.map((one) => one.breakNeeded)),
+        dailyLimit: day.limit,
+        extensionsLeft: Math.max(0, LIMITS.extensionsPerWeek - spent),
+        breakNeeded: Math.max(...stints.map(({ needed }) => needed)),
     };
 }
 

@@ -42,7 +42,9 @@ const unbrokenRest = (start, end, ferryMinutes) => ({
  */
 export function listRests(resting, ferry) {
     const rests = [];
-    const addBriefPieces = (between) =>
+    function addBriefPieces(until) {
+        const between = { start: rests.at(-1)?.end ?? until, end: until };
+        if (!ferry.anyIn(between)) return;
         resting.forEachRun(between, (start, end) => {
             const distance = Math.min(start - between.start, between.end - end);
             if (distance > CHAIN_REACH) return;
@@ -50,13 +52,14 @@ export function listRests(resting, ferry) {
             if (ferryMinutes > 0)
                 rests.push(unbrokenRest(start, end, ferryMinutes));
         });
+    }
 
     resting.forEachRun(ALL_TIME, (start, end) => {
         if (end - start < BRIEF_REST) return;
-        const between = { start: rests.at(-1)?.end ?? start, end: start };
-        if (ferry.anyIn(between)) addBriefPieces(between);
+        addBriefPieces(start);
         rests.push(unbrokenRest(start, end, ferry.countIn({ start, end })));
     });
+    addBriefPieces(ALL_TIME.end);
     return rests;
 }
 
