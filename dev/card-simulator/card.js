@@ -14,6 +14,7 @@ const answer = (status, data = []) =>
 export const END_OF_FILE_STYLES = {
     noHint: (left) => answer(left.length > 0 ? 0x6700 : 0x6b00),
     alwaysWrongLength: () => answer(0x6700),
+    alwaysPastEnd: () => answer(0x6b00),
     exactLength: (left) => answer(0x6c00 + left.length),
     shortData: (left) => answer(0x6282, left),
     wrongParameters: (left) => answer(left.length > 0 ? 0x6700 : 0x6a86),

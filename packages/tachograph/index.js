@@ -5,7 +5,12 @@ export { DECODER_VERSION, decodeFile } from './decode-file.js';
 export { detectKind } from './detect-kind.js';
 export { DecodeError, ERROR_CODES, WARNING_CODES } from './errors.js';
 export { cardKey, isSameCard } from './same-card.js';
-export { CURVES, readEccCertificate } from './types/ecc-certificate.js';
+export { concatBytes } from './types/bytes.js';
+export {
+    CURVES,
+    eccCertificateSize,
+    readEccCertificate,
+} from './types/ecc-certificate.js';
 export { EVENT_TYPES, eventType } from './types/event.js';
 export { CARD_TYPES } from './types/full-card-number.js';
 export { NATIONS } from './types/nation.js';

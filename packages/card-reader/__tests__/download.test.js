@@ -170,6 +170,21 @@ test('a link certificate may be real, blank or absent', async () => {
     }
 });
 
+test('a blank link certificate of the largest size takes five reads', async () => {
+    const image = imageOf('2v1');
+
+    image.applications[1].files.set(0xc109, new Uint8Array(341));
+    const { transmit, commands } = createSimulatedCard(image);
+
+    await downloadCard(transmit);
+    const after = commands.slice(commands.indexOf('00a4020c02c109') + 1);
+
+    assert.equal(
+        after.findIndex((command) => command.startsWith('00a4')),
+        5,
+    );
+});
+
 test('only optional files may be missing', async () => {
     const image = imageOf('1');
 

@@ -1,4 +1,5 @@
-import { concatBytes, toNumber } from '../bytes.js';
+import { concatBytes } from '@tachomira/tachograph';
+import { viewOf } from '../bytes.js';
 import { cardRemoved, isReaderError, unreadable } from '../errors.js';
 
 /** Status words (Appendix 2, TCS_29). */
@@ -35,7 +36,7 @@ async function sendOnce(transmit, apdu) {
 
     return {
         data: reply.subarray(0, -2),
-        status: toNumber(reply.subarray(-2)),
+        status: viewOf(reply).getUint16(reply.length - 2),
     };
 }
 

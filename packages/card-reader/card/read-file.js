@@ -1,4 +1,4 @@
-import { concatBytes } from '../bytes.js';
+import { concatBytes } from '@tachomira/tachograph';
 import { unreadable } from '../errors.js';
 import { readBinary } from './commands.js';
 import { refusal, STATUS } from './exchange.js';
@@ -33,13 +33,13 @@ export function createFileCursor(transmit, onCorruptData) {
 
         const { data, status } = await readBinary(transmit, offset, length);
 
-        // 6700 gives no hint of how much is left, so close in on it.
-        if (status === STATUS.wrongLength && length > 1) {
-            step = length >> 1;
-            return;
-        }
         if (!WITH_DATA.includes(status) && !AT_END.includes(status)) {
             throw refusal('READ BINARY', status);
+        }
+        // A refusal gives no hint of how much is left, so close in on it.
+        if (data.length === 0 && length > 1) {
+            step = length >> 1;
+            return;
         }
         if (status === STATUS.corruptData) {
             onCorruptData?.();
@@ -60,16 +60,18 @@ export function createFileCursor(transmit, onCorruptData) {
     }
 
     /**
-     * A signature covers the whole file, so the card must confirm the expected
-     * size by refusing one byte more.
+     * A signature covers the whole file, so the card must confirm a likely size
+     * by refusing one byte more. The sizes are tried smallest first.
      */
-    async function readWhole(expectedSize) {
-        if (expectedSize > MAX_OFFSET) {
-            throw tooLarge();
-        }
+    async function readWhole(...likelySizes) {
+        for (const size of likelySizes) {
+            if (size > MAX_OFFSET) {
+                throw tooLarge();
+            }
 
-        await readUpTo(expectedSize);
-        await readUpTo(expectedSize + 1);
+            await readUpTo(size);
+            await readUpTo(size + 1);
+        }
 
         return readUpTo(Infinity);
     }

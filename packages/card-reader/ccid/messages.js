@@ -1,5 +1,6 @@
 // CCID bulk messages: type, length (4 bytes), slot, sequence, 3 bytes, data.
-import { concatBytes, viewOf } from '../bytes.js';
+import { concatBytes } from '@tachomira/tachograph';
+import { viewOf } from '../bytes.js';
 import { unreadable } from '../errors.js';
 
 export const MESSAGE = {

@@ -1,4 +1,4 @@
-import { isPadding, readUint16 } from '../types/bytes.js';
+import { concatBytes, isPadding, readUint16 } from '../types/bytes.js';
 import { fileName } from './files.js';
 
 // A card download is a run of blocks: file id (2), appendix (1), length (2)
@@ -72,13 +72,5 @@ export function joinCardFiles(files) {
                 : []),
         ];
     });
-
-    const size = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
-    const bytes = new Uint8Array(size);
-    let at = 0;
-    for (const chunk of chunks) {
-        bytes.set(chunk, at);
-        at += chunk.length;
-    }
-    return bytes;
+    return concatBytes(chunks);
 }

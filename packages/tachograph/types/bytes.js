@@ -18,3 +18,14 @@ export function isPadding(bytes, from, to = bytes.length) {
     }
     return true;
 }
+
+export function concatBytes(parts) {
+    const size = parts.reduce((sum, part) => sum + part.length, 0);
+    const bytes = new Uint8Array(size);
+    let at = 0;
+    for (const part of parts) {
+        bytes.set(part, at);
+        at += part.length;
+    }
+    return bytes;
+}

@@ -61,6 +61,12 @@ function findChild(parent, wanted) {
     return null;
 }
 
+/** The size that a certificate states in its first bytes, or null if it is blank. */
+export function eccCertificateSize(bytes) {
+    const { tag, end } = readHeader(bytes, 0);
+    return tag === TAGS.certificate ? end : null;
+}
+
 /** A second-generation certificate (CSM_136), or null. It checks no signature. */
 export function readEccCertificate(bytes) {
     const certificate = findChild({ value: bytes }, TAGS.certificate);
