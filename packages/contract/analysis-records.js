@@ -1,3 +1,4 @@
+import { ACTIVITY_TYPES, SEVERITIES } from '@tachomira/hours';
 import { z } from 'zod';
 import { count, date, id, instant } from './fields.js';
 import { SIGNATURES } from './file-records.js';
@@ -10,7 +11,7 @@ const span = z.object({ start: instant, end: instant });
 export const ruleOptionsRecord = z.record(z.string(), z.unknown());
 
 export const activityRecord = span.extend({
-    type: z.enum(['driving', 'work', 'available', 'rest', 'unknown']),
+    type: z.enum(ACTIVITY_TYPES),
     fileId: id.nullable(),
     vehicleId: id.nullable(),
     plate: z.string().nullable(),
@@ -25,7 +26,7 @@ export const infractionRecord = z.object({
     driverId: id.nullable(),
     fileId: id.nullable(),
     ruleCode: z.string(),
-    severity: z.enum(['minor', 'serious', 'very_serious']),
+    severity: z.enum(SEVERITIES),
     euCategory: z.string().nullable(),
     occurredAt: instant,
     measuredMinutes: count,

@@ -2,10 +2,9 @@
 export const RULES_VERSION = 1;
 
 export const SEVERITIES = ['minor', 'serious', 'very_serious'];
-export const EU_CATEGORIES = ['MI', 'SI', 'VSI', 'MSI'];
 
 /** The most minutes off the limit that are still minor, and still serious. */
-export const DEFAULT_BANDS = { minor: 60, serious: 120 };
+const DEFAULT_BANDS = { minor: 60, serious: 120 };
 
 /** Night time for the working-time rules, in minutes of the local day. */
 export const DEFAULT_NIGHT = { start: 0, end: 240 };

@@ -1,4 +1,6 @@
-import { EU_CATEGORIES, RULES } from './rule-table.js';
+import { RULES } from './rule-table.js';
+
+const EU_CATEGORIES = ['MI', 'SI', 'VSI', 'MSI'];
 
 // Directive 2006/22, Annex III, and Regulation 2016/403, Annex I. By rule and
 // limit: the measured minutes at which SI, VSI and MSI begin.
