@@ -1,14 +1,16 @@
 // Draws the app's icons and splash images: `node dev/draw-icons.js`.
 import { fileURLToPath } from 'node:url';
-import tokens from '../apps/mobile/components/design-system/tokens.cjs';
+import tokens from '@tachomira/theme';
 import { launchChromium } from './browser/chromium.js';
 
 const { light, dark } = tokens.COLORS;
 const ASSETS = new URL('../apps/mobile/assets/', import.meta.url);
 
+const ON_BRAND = { scale: 0.72, ink: light.inverse, ground: light.brand };
+
 /** `scale` is the dial's share of the picture. Android may crop an adaptive icon to 61%. */
 const PICTURES = {
-    icon: { size: 1024, scale: 0.72, ink: light.inverse, ground: light.brand },
+    icon: { ...ON_BRAND, size: 1024 },
     'adaptive-icon': { size: 1024, scale: 0.5, ink: light.inverse },
     'splash-icon': { size: 512, scale: 0.8, ink: light.brand },
     'splash-icon-dark': { size: 512, scale: 0.8, ink: dark.brand },
@@ -20,6 +22,9 @@ const PICTURES = {
         ground: light.brand,
         radius: 22,
     },
+    '../public/icon-192': { ...ON_BRAND, size: 192, radius: 22 },
+    '../public/icon-512': { ...ON_BRAND, size: 512, radius: 22 },
+    '../public/icon-maskable': { ...ON_BRAND, size: 512, scale: 0.66 },
 };
 
 const onDial = (degrees, radius) => {

@@ -1,4 +1,4 @@
-const { COLORS } = require('./components/design-system/tokens.cjs');
+const { COLORS } = require('@tachomira/theme');
 const { version } = require('./package.json');
 
 /** Each variant has its own name and id, so all three can sit on one phone. */

@@ -1,5 +1,7 @@
 const path = require('node:path');
-const tokens = require('./components/design-system/tokens.cjs');
+const tokens = require('@tachomira/theme');
+
+const SYSTEM_FONTS = ['system-ui', 'sans-serif'];
 
 const mapEntries = (object, change) =>
     Object.fromEntries(Object.entries(object).map(change));
@@ -32,10 +34,13 @@ module.exports = {
                 `rgb(var(--color-${name}) / <alpha-value>)`,
             ]),
         },
-        fontFamily: mapEntries(tokens.FONTS, ([name, family]) => [
-            name,
-            [family, 'system-ui', 'sans-serif'],
-        ]),
+        fontFamily: {
+            system: SYSTEM_FONTS,
+            ...mapEntries(tokens.FONTS, ([name, family]) => [
+                name,
+                [family, ...SYSTEM_FONTS],
+            ]),
+        },
         borderRadius: {
             none: '0px',
             full: '9999px',

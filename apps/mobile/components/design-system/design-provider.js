@@ -2,6 +2,7 @@ import { Geist_600SemiBold } from '@expo-google-fonts/geist/600SemiBold';
 import { HankenGrotesk_400Regular } from '@expo-google-fonts/hanken-grotesk/400Regular';
 import { HankenGrotesk_600SemiBold } from '@expo-google-fonts/hanken-grotesk/600SemiBold';
 import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Medium';
+import { FONTS } from '@tachomira/theme';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { Platform, View } from 'react-native';
@@ -9,7 +10,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import '../../global.css';
 import { DeviceTimeZoneProvider } from './device-time-zone';
 import { ToastHost } from './toast';
-import { FONTS } from './tokens.cjs';
 
 const FONT_FILES = {
     [FONTS.title]: Geist_600SemiBold,

@@ -3,6 +3,7 @@ import BottomSheet, {
     BottomSheetScrollView,
     BottomSheetTextInput,
 } from '@gorhom/bottom-sheet';
+import { RADII } from '@tachomira/theme';
 import { cssInterop } from 'nativewind';
 import { useRef } from 'react';
 import { Modal, View } from 'react-native';
@@ -12,7 +13,6 @@ import { SheetHeader } from './sheet-header';
 import { TextInputContext } from './text-input-context';
 import { useColors } from './theme';
 import { ToastHost } from './toast';
-import { RADII } from './tokens.cjs';
 import { useIsOnScreen } from './use-is-on-screen';
 
 const TOP_GAP = 24;

@@ -1,5 +1,5 @@
+import { COLORS, WIDE_SCREEN } from '@tachomira/theme';
 import { useColorScheme, useWindowDimensions } from 'react-native';
-import { COLORS, WIDE_SCREEN } from './tokens.cjs';
 
 /** A tone's ink, its tint and the icon that says the same without colour. */
 export const TONES = {

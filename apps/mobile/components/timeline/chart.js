@@ -1,9 +1,10 @@
 import { clipActivities, countedType, sumActivities } from '@tachomira/hours';
+import { BAR_HEIGHTS } from '@tachomira/theme';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useColors, useFormat } from '../design-system';
-import { BAR_HEIGHTS, CHART_HEIGHT, barsPath } from './geometry';
+import { CHART_HEIGHT, barsPath } from './geometry';
 import { Grow } from './grow';
 import { Hatch } from './hatch';
 

@@ -1,9 +1,7 @@
 import { DAY, HOUR, countedType, fillGaps } from '@tachomira/hours';
+import { BAR_HEIGHTS } from '@tachomira/theme';
 
-export const CHART_HEIGHT = 34;
-
-/** Heights tell the activities apart without colour, as on a tachograph chart. */
-export const BAR_HEIGHTS = { driving: 34, work: 22, available: 13, rest: 5 };
+export const CHART_HEIGHT = BAR_HEIGHTS.driving;
 
 /** Holes between the activities become unknown; time before and after them stays blank. */
 export function visibleActivities(activities, span) {

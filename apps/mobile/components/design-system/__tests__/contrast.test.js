@@ -1,4 +1,4 @@
-import { COLORS } from '../tokens.cjs';
+import { COLORS } from '@tachomira/theme';
 
 function luminance(hex) {
     const [red, green, blue] = hex
