@@ -138,6 +138,7 @@ test('a manager looks after a driver', async (t) => {
 
             await page.reload();
             await button(page, 'Break taken too late').waitFor();
+            await button(page, 'Weekly rest missing').waitFor();
             await assertAccessible(page);
             await button(page, /Time left 4 h 30 min of driving/).click();
             await sheet.getByText('56:00').waitFor();
@@ -161,6 +162,8 @@ test('a manager looks after a driver', async (t) => {
     await t.test(
         'an older one is pointed out, and international goods transport lifts it',
         async () => {
+            await button(page, 'Dates:').click();
+            await button(sheet, 'Last 28 days').click();
             await button(
                 page
                     .getByRole('status')

@@ -6,6 +6,7 @@ import {
 } from '@tachomira/contract';
 import {
     compareDeadlines,
+    DEADLINE_KINDS,
     findInfractions,
     mergeActivities,
     recordedUntil,
@@ -38,6 +39,9 @@ function describeDriver(tables, company, driver) {
             downloadedAt: toMinutes(file.downloadedAt),
         })),
     );
+    const open = where(findInfractions(activities, options), {
+        confirmed: true,
+    });
 
     return {
         ...driver,
@@ -46,9 +50,8 @@ function describeDriver(tables, company, driver) {
         lastCardDownload: last,
         recordedUntil:
             activities.length > 0 ? toIso(recordedUntil(activities)) : null,
-        openInfractions: where(findInfractions(activities, options), {
-            confirmed: true,
-        }).length,
+        openInfractions: open.length,
+        oldestOpenInfraction: open[0] ? toIso(open[0].occurredAt) : null,
         deadlines: [
             deadlineOf(
                 driver,
@@ -155,6 +158,41 @@ export function listDeadlines(tables, request) {
         subjects.flatMap((subject) => subject.deadlines).sort(compareDeadlines),
     );
 }
+
+/** Of all that needs attention, only the deadlines. */
+export function getAttention(tables, request) {
+    const deadlines = listDeadlines(tables, request).items;
+    const drivers = listDrivers(tables, request).items;
+    const groups = Object.entries({ overdue: 'bad', due_soon: 'soon' }).flatMap(
+        ([state, tone]) =>
+            DEADLINE_KINDS.map((kind) => {
+                const items = where(deadlines, { kind, state });
+                return {
+                    kind: `${kind}_${state}`,
+                    tone,
+                    count: items.length,
+                    items,
+                };
+            }),
+    );
+
+    return {
+        groups: groups.filter(({ count }) => count > 0),
+        totals: {
+            drivers: drivers.length,
+            vehicles: listVehicles(tables, request).items.length,
+            openInfractions: drivers.reduce(
+                (sum, driver) => sum + driver.openInfractions,
+                0,
+            ),
+            hasFiles:
+                where(tables.files, { companyId: request.company.id }).length >
+                0,
+        },
+    };
+}
+
+export const getDriver = visibleDriver;
 
 export function getDriverAnalysis(tables, request) {
     const driver = visibleDriver(tables, request);

@@ -73,6 +73,7 @@ export const driver = z.object({
     internationalGoods: z.boolean(),
     leftAt: instant.nullable(),
     openInfractions: count,
+    oldestOpenInfraction: instant.nullable(),
     deadlines: z.array(deadline),
 });
 

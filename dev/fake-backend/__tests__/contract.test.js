@@ -210,6 +210,12 @@ for (const [name, backend] of Object.entries(backends)) {
                 deadlines.find(({ kind }) => kind === 'calibration').state,
                 'due_soon',
             );
+            assert.deepEqual(
+                (await manager.call(routes.getAttention)).groups.map(
+                    ({ kind }) => kind,
+                ),
+                ['vu_download_overdue', 'calibration_due_soon'],
+            );
         });
     });
 }

@@ -14,7 +14,6 @@ const REFRESH_MS = 5 * 60_000;
 /** One card for each tone, side by side where there is room. */
 function Concerns({ groups }) {
     const tones = [...new Set(groups.map(({ tone }) => tone))];
-    if (tones.length === 0) return null;
 
     return (
         <View className="flex-row flex-wrap items-start gap-2.5">
@@ -31,12 +30,18 @@ function Concerns({ groups }) {
 }
 
 /** The only driver already has their card on Home, among their own figures. */
+const isNotOwnCard = ({ kind }) => !kind.startsWith('card_');
+
 function OwnerOperator({ attention: { groups, totals } }) {
+    const others = groups.filter(isNotOwnCard);
+
     return (
         <>
-            <Concerns
-                groups={groups.filter(({ kind }) => !kind.startsWith('card_'))}
-            />
+            {others.length > 0 ? (
+                <Concerns groups={others} />
+            ) : (
+                <NextDeadlines isShown={isNotOwnCard} />
+            )}
             {totals.vehicles === 0 && (
                 <RowCard>
                     <StepRow name="vehicle" totals={totals} />

@@ -10,13 +10,13 @@ import { subjectOf } from './kinds';
 const SHOWN = 5;
 
 /** With nothing to do today, what falls due first. */
-export function NextDeadlines() {
+export function NextDeadlines({ isShown = () => true }) {
     const { t } = useTranslation();
     const format = useCompanyFormat();
     const open = useOpenScreen();
     const deadlines = useApiQuery(routes.listDeadlines, {
         query: { limit: SHOWN },
-    }).data?.items;
+    }).data?.items.filter(isShown);
     if (!deadlines?.length) return null;
 
     return (

@@ -34,7 +34,11 @@ function ScreenHeader({ eyebrow, title, onBack, action, className }) {
             <View className="min-h-11 min-w-[104px] flex-1 justify-center">
                 {eyebrow ? <Text variant="eyebrow">{eyebrow}</Text> : null}
                 {title ? (
-                    <Text level={1} variant={onBack ? 'heading' : 'title'}>
+                    <Text
+                        level={1}
+                        numberOfLines={3}
+                        variant={onBack ? 'heading' : 'title'}
+                    >
                         {title}
                     </Text>
                 ) : null}

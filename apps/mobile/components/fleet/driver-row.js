@@ -3,6 +3,16 @@ import { Badge, ListRow, Text } from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
 import { DueBadge, downloadedText, dueText, expiryDeadline } from '../roster';
 
+/** A fact that calls for attention. It moves to the next line in one piece. */
+function Flag({ tone, text }) {
+    return (
+        <>
+            {' · '}
+            <Text tone={tone}>{text.replaceAll(' ', '\u00a0')}</Text>
+        </>
+    );
+}
+
 export function DriverRow({ record: driver, ...row }) {
     const { t } = useTranslation();
     const format = useCompanyFormat();
@@ -13,20 +23,13 @@ export function DriverRow({ record: driver, ...row }) {
             {downloadedText(driver.lastCardDownload, { t, format }) ??
                 t('fleet.due.card_download.missing')}
             {count > 0 && (
-                <>
-                    {' · '}
-                    <Text tone="bad">
-                        {t('fleet.openInfractions', { count })}
-                    </Text>
-                </>
+                <Flag text={t('fleet.openInfractions', { count })} tone="bad" />
             )}
             {expiry && (
-                <>
-                    {' · '}
-                    <Text tone={expiry.state === 'overdue' ? 'bad' : 'soon'}>
-                        {dueText(expiryDeadline(expiry), { t, format })}
-                    </Text>
-                </>
+                <Flag
+                    text={dueText(expiryDeadline(expiry), { t, format })}
+                    tone={expiry.state === 'overdue' ? 'bad' : 'soon'}
+                />
             )}
         </>
     );

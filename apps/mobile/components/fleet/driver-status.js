@@ -55,13 +55,11 @@ export function DriverStatus({ driver, params, setParams }) {
                     />
                 )}
             </RowCard>
-            {driver.openInfractions > 0 && (
-                <OlderInfractions
-                    driverId={id}
-                    params={params}
-                    setParams={setParams}
-                />
-            )}
+            <OlderInfractions
+                oldest={driver.oldestOpenInfraction}
+                params={params}
+                setParams={setParams}
+            />
         </>
     );
 }

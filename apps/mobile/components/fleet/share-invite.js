@@ -1,9 +1,10 @@
 import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Share } from 'react-native';
 import { SERVER_URL } from '../../lib/config';
 import { useMembership } from '../../lib/session';
-import { Button, toast } from '../design-system';
+import { Button } from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
 
 const canShare = Platform.OS !== 'web' || 'share' in navigator;
@@ -12,6 +13,7 @@ const canShare = Platform.OS !== 'web' || 'share' in navigator;
 export function ShareInvite({ driver }) {
     const { t } = useTranslation();
     const format = useCompanyFormat();
+    const [copied, setCopied] = useState(null);
     const message = t('fleet.invite.message', {
         company: useMembership().company.name,
         url: SERVER_URL || globalThis.location?.origin,
@@ -20,7 +22,7 @@ export function ShareInvite({ driver }) {
     });
 
     async function copy() {
-        if (await setStringAsync(message)) toast(t('common.copied'));
+        if (await setStringAsync(message)) setCopied(message);
     }
 
     async function share() {
@@ -32,13 +34,17 @@ export function ShareInvite({ driver }) {
         }
     }
 
-    return canShare ? (
-        <Button icon="share" onPress={share}>
-            {t('fleet.invite.share')}
-        </Button>
-    ) : (
-        <Button icon="copy" onPress={copy}>
-            {t('fleet.invite.copy')}
+    const isCopied = copied === message;
+    if (canShare && !isCopied) {
+        return (
+            <Button icon="share" onPress={share}>
+                {t('fleet.invite.share')}
+            </Button>
+        );
+    }
+    return (
+        <Button icon={isCopied ? 'check' : 'copy'} onPress={copy}>
+            {isCopied ? t('common.copied') : t('fleet.invite.copy')}
         </Button>
     );
 }

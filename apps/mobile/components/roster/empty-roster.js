@@ -1,12 +1,38 @@
 import { useTranslation } from 'react-i18next';
 import { useOpenScreen } from '../../lib/navigation';
 import { Button, EmptyState } from '../design-system';
+import { AssignAll } from '../files/assign-all';
+import { useUnassignedCount } from '../files/use-files';
 
-export function EmptyRoster({ kind: { area, icon }, filter, isSearch }) {
+function NobodyYet({ area, icon }) {
     const { t } = useTranslation();
     const open = useOpenScreen();
 
-    if (isSearch) {
+    return (
+        <>
+            <AssignAll count={useUnassignedCount()} />
+            <EmptyState
+                icon={icon}
+                message={t(`${area}.empty.text`)}
+                title={t(`${area}.empty.title`)}
+            >
+                <Button
+                    icon="upload"
+                    onPress={() => open('Upload')}
+                    variant="secondary"
+                >
+                    {t('fleet.uploadFiles')}
+                </Button>
+            </EmptyState>
+        </>
+    );
+}
+
+export function EmptyRoster({ kind: { area, icon }, roster }) {
+    const { t } = useTranslation();
+
+    if (roster.isEmpty) return <NobodyYet area={area} icon={icon} />;
+    if (roster.isSearch) {
         return (
             <EmptyState
                 icon="search"
@@ -16,28 +42,11 @@ export function EmptyRoster({ kind: { area, icon }, filter, isSearch }) {
             />
         );
     }
-    if (filter !== 'all') {
-        return (
-            <EmptyState
-                icon="circle-check"
-                title={t(`fleet.none.${filter}`)}
-                tone="ok"
-            />
-        );
-    }
     return (
         <EmptyState
-            icon={icon}
-            message={t(`${area}.empty.text`)}
-            title={t(`${area}.empty.title`)}
-        >
-            <Button
-                icon="upload"
-                onPress={() => open('Upload')}
-                variant="secondary"
-            >
-                {t('fleet.uploadFiles')}
-            </Button>
-        </EmptyState>
+            icon="circle-check"
+            title={t(`fleet.none.${roster.filter}`)}
+            tone="ok"
+        />
     );
 }

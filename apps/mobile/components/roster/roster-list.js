@@ -1,35 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiList } from '../../lib/api';
-import {
-    AsOfBanner,
-    Banner,
-    Button,
-    CardList,
-    QueryState,
-    SearchField,
-    SegmentedControl,
-} from '../design-system';
+import { AsOfBanner, Button, CardList, QueryState } from '../design-system';
 import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
 import { EmptyRoster } from './empty-roster';
+import { RosterFilters } from './roster-filters';
+import { ALL } from './use-roster';
 
-const ALL = 'all';
-
-export function RosterList({
-    kind,
-    filter: wanted,
-    selectedId,
-    onFilter,
-    onOpen,
-}) {
-    const { area, icon, listRoute, filters, retiredFilter, Row } = kind;
+export function RosterList({ kind, roster, selectedId, onFilter, onOpen }) {
     const { t } = useTranslation();
-    const [search, setSearch] = useState('');
-    const q = search.trim() || undefined;
-    const filter = listRoute.query.shape.filter.catch(ALL).parse(wanted);
-    const list = useApiList(listRoute, { query: { q, filter } });
-    const counts = list.firstPage?.counts ?? {};
-    const segments = [ALL, ...filters];
+    const { area, retiredFilter, Row } = kind;
+    const { list, counts, filter, isSearch, isEmpty } = roster;
 
     const retiredButton = filter === ALL && counts[retiredFilter] > 0 && (
         <Button
@@ -44,33 +23,11 @@ export function RosterList({
 
     return (
         <>
-            <SearchField
-                onChangeText={setSearch}
-                placeholder={t(`${area}.search`)}
-                value={search}
-            />
-            {!segments.includes(filter) ? (
-                <Banner
-                    action={{
-                        label: t('fleet.showAll'),
-                        onPress: () => onFilter(undefined),
-                    }}
-                    icon={icon}
-                    title={t(`fleet.filters.${filter}`)}
-                />
-            ) : (
-                <SegmentedControl
-                    kind="choice"
-                    label={t('common.show')}
-                    onChange={(name) =>
-                        onFilter(name === ALL ? undefined : name)
-                    }
-                    options={segments.map((name) => ({
-                        value: name,
-                        label: t(`fleet.filters.${name}`),
-                        count: counts[name],
-                    }))}
-                    value={filter}
+            {!isEmpty && (
+                <RosterFilters
+                    kind={kind}
+                    onFilter={onFilter}
+                    roster={roster}
                 />
             )}
             <UploadQueueBanner />
@@ -80,11 +37,7 @@ export function RosterList({
                     <QueryState query={list}>
                         {() =>
                             !list.isPlaceholderData && (
-                                <EmptyRoster
-                                    filter={filter}
-                                    isSearch={Boolean(q)}
-                                    kind={kind}
-                                />
+                                <EmptyRoster kind={kind} roster={roster} />
                             )
                         }
                     </QueryState>
@@ -92,7 +45,7 @@ export function RosterList({
                 footer={retiredButton}
                 items={list.items}
                 // Another filter or search starts from the top.
-                key={`${filter} ${Boolean(q)}`}
+                key={`${filter} ${isSearch}`}
                 query={list}
                 renderItem={(record) => (
                     <Row

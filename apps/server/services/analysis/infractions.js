@@ -12,6 +12,11 @@ export const IS_OPEN = sql`(infractions.confirmed and not exists (
 export const OPEN_INFRACTION_COUNT = sql`(
     select count(*) from infractions where infractions.driver_id = drivers.id and ${IS_OPEN})`;
 
+/** For a selection from `drivers`. */
+export const OLDEST_OPEN_INFRACTION = sql`(
+    select min(occurred_at) from infractions
+    where drivers.open_infractions > 0 and infractions.driver_id = drivers.id and ${IS_OPEN})`;
+
 const COMMENT_COUNT = sql`(
     select count(*)::integer from infraction_comments
     where infraction_comments.infraction_id = infractions.id)`;

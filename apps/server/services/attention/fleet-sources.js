@@ -1,6 +1,5 @@
 import { cardExpiryNotice } from '@tachomira/hours';
-import { sql } from 'kysely';
-import { IS_OPEN } from '../analysis/infractions.js';
+import { OLDEST_OPEN_INFRACTION } from '../analysis/infractions.js';
 import {
     selectDeadlineRows,
     stateConditions,
@@ -39,13 +38,10 @@ const withMost =
                 .orderBy('id'),
         );
 
-const OLDEST_OPEN = sql`(
-    select min(occurred_at) from infractions where driver_id = drivers.id and ${IS_OPEN})`;
-
 export const openInfractions = withMost(
     'driver',
     'openInfractions',
-    OLDEST_OPEN.as('at'),
+    OLDEST_OPEN_INFRACTION.as('at'),
 );
 
 export const missingDays = withMost('vehicle', 'missingDays');

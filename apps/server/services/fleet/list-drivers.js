@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 import { folded, matchesSearch } from '../../database/expressions.js';
 import { notFound } from '../../errors.js';
 import { visibleDriver } from '../../policies/records.js';
+import { OLDEST_OPEN_INFRACTION } from '../analysis/infractions.js';
 import {
     calendarOf,
     stateConditions,
@@ -37,6 +38,7 @@ const selectDrivers = ({ database, clock }, { companyId }) =>
             'userId',
             'code as inviteCode',
             'expiresAt as inviteExpiresAt',
+            OLDEST_OPEN_INFRACTION.as('oldestOpenInfraction'),
         ])
         .where('drivers.companyId', '=', companyId);
 
