@@ -14,6 +14,8 @@ import { settleFile, settleStoredFile } from './settle.js';
 
 const MAX_NAME_LENGTH = 200;
 const UNNAMED = 'unnamed.ddd';
+/** A driver card that fails for these reasons may still say whose it is. */
+const PARTIAL_CARD = ['file_cut_short', 'no_activity_data'];
 
 export const sha256Of = (bytes) =>
     createHash('sha256').update(bytes).digest('hex');
@@ -50,9 +52,9 @@ function storeOriginal({ database }, row, bytes) {
 
 /** A driver may send no card but their own, and nothing of another is stored. */
 async function refuseOtherCard(context, sender, reading) {
-    // A file that fails may still say whose card it is.
-    const { decoded = reading.readable, verdict = {} } = reading;
-    if (!decoded?.cardNumber) return;
+    const { decoded = reading.readable, verdict = {}, error } = reading;
+    if (!decoded?.cardNumber || (error && !PARTIAL_CARD.includes(error)))
+        return;
     const { driverId } = await inTransaction(context, async (context) => {
         await shareFleet(context, sender.companyId);
         return matchOwner(context, sender, { decoded, verdict });

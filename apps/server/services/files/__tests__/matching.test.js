@@ -307,4 +307,11 @@ test("a download that stopped halfway fails if it is the driver's, and is refuse
     assertRefused(await sendHalf(OTHER_CARD), 403, 'card_mismatch');
     assert.deepEqual(await listIds(manager), []);
     assertRefused(await sendHalf(CARD), 422, 'file_cut_short');
+
+    const workshop = { cardNumber: OTHER_CARD, cardType: 'workshop' };
+    assertRefused(
+        await driver.upload(cardFile(LAWFUL_DAY, workshop)),
+        422,
+        'workshop_card',
+    );
 });
