@@ -75,6 +75,7 @@ test('a manager looks after the files', async (t) => {
         await date.fill('2026-03-10');
         await button('Save').click();
 
+        await date.waitFor({ state: 'detached' });
         await page.getByText('10 Mar 2026').waitFor();
         assert.equal((await onlyDriver()).deadlines[0].dueAt, '2026-04-07');
     });

@@ -43,10 +43,10 @@ test('a driver uploads one file', async (t) => {
             await assertAccessible(page);
             await choose(page, 'Józef 03.DDD', OWN_CARD);
 
-            await button(page, /Monday,? 2 March/)
+            await button(page, /^Mon.* 2 Mar/)
                 .getByText('7:10 driving')
                 .waitFor();
-            await button(page, /Tuesday,? 3 March/)
+            await button(page, /^Tue.* 3 Mar/)
                 .getByText('2:05 driving')
                 .waitFor();
         },
