@@ -53,7 +53,7 @@ export function AnalysisFrame({
     const headers = (
         <>
             {header}
-            {isPickerInBody && <View className="flex-row">{picker}</View>}
+            {isPickerInBody && picker}
         </>
     );
 
