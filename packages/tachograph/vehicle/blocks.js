@@ -9,10 +9,10 @@ const VERSION_BLOCK_SIZE = TAG_SIZE + 2;
 const MAX_STRAY_BYTES = 63;
 
 // A tachograph must store 365 days of 256 changes and 6 insertions (Annex IC,
-// 3.12). The limits are at least twice that, and bound the work on any input.
+// 3.12). The limits lie above that, and bound the work on any input.
 const MAX_BLOCKS = 4000;
 const MAX_RECORDS = {
-    [PART.changes]: 200_000,
+    [PART.changes]: 120_000,
     [PART.insertions]: 8000,
     [PART.conditions]: 4000,
     [PART.events]: 1000,

@@ -144,6 +144,23 @@ test('5 MB that is no tachograph file is kept as failed, and can be deleted', as
     assert.deepEqual(await listIds(manager), []);
 });
 
+test('a full tachograph is taken, and a file with far more changes is not', async () => {
+    const manager = await signUpManager(server);
+    const withChanges = (count) =>
+        vehicleFile({
+            [CARD]: Array(count / 2)
+                .fill('D0:01 W0:01')
+                .join(' '),
+        });
+
+    await add(manager, withChanges(365 * 256));
+    assertRefused(
+        await manager.upload(withChanges(121_000)),
+        422,
+        'too_many_records',
+    );
+});
+
 test('a file sent five times at once is stored once in each company', async () => {
     const [manager, stranger] = [
         await signUpManager(server),
