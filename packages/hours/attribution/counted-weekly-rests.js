@@ -9,11 +9,13 @@ const lacksRegularRest = ({ ruleCode, limitMinutes, measuredMinutes }) =>
 
 /**
  * The two-week rule and compensation, solved together. A finding is marked if
- * it would go were the driver in international goods transport.
+ * it would go were the driver in international goods transport. That takes a
+ * second search, so it is made only for the findings that are confirmed.
  */
 export function countedWeeklyRests(timeline, { internationalGoods }) {
     const { findings } = attributeRests(timeline, { internationalGoods });
-    if (internationalGoods || !findings.some(lacksRegularRest)) return findings;
+    if (internationalGoods || !timeline.gapsAsRest) return findings;
+    if (!findings.some(lacksRegularRest)) return findings;
 
     const remains = isAmong(
         attributeRests(timeline, { internationalGoods: true }).findings,

@@ -88,6 +88,7 @@ export function buildTimeline(record, { gapsAsRest, stillRunning }) {
     const dailyRests = dayEndingRests.filter(isDailyRest);
     return {
         ...record,
+        gapsAsRest,
         breaks: listBreaks(pausing),
         resting,
         rests,
