@@ -1,1 +1,215 @@
-export default {};
+export default {
+    title: 'Dateien',
+    file: 'Datei',
+    readCard: 'Karte lesen',
+    showMore: 'Mehr anzeigen',
+    noDays: 'Keine Tage aufgezeichnet',
+    kind: { card: 'Fahrerkarte', vehicle: 'Fahrtenschreiber' },
+    source: {
+        reader: 'Kartenleser',
+        manual: 'Manueller Upload',
+        remote: 'Remote-Download',
+    },
+    status: {
+        processing: 'In Arbeit',
+        parsed: 'Analysiert',
+        warning: 'Mit Warnung',
+        unassigned: 'Zuzuordnen',
+        invalid: 'Signaturfehler',
+        unverifiable: 'Nicht verifiziert',
+        failed: 'Fehler',
+    },
+    filters: {
+        filter: {
+            title: 'Status',
+            all: 'Alle Dateien',
+            unassigned: 'Zuzuordnen',
+            failed: 'Fehler',
+            untrusted: 'Ohne gültige Signatur',
+            deleted: 'Gelöscht',
+        },
+        kind: { title: 'Typ', all: 'Alle Typen' },
+        source: { title: 'Quelle', all: 'Alle Quellen' },
+        none: 'Keine passenden Dateien',
+        clear: 'Alle Dateien anzeigen',
+    },
+    empty: {
+        title: 'Noch keine Dateien',
+        text: 'Jeder Karten- und Fahrzeug-Download wird hier unverändert aufbewahrt.',
+    },
+    choose: {
+        title: 'Datei wählen',
+        text: 'Hier erscheinen Details, Signatur und Original.',
+    },
+    facts: {
+        contents: 'Inhalt',
+        holder: 'Ausgestellt auf',
+        cardNumber: 'Kartennummer',
+        issuingState: 'Ausgestellt in',
+        cardExpiry: 'Karte gültig bis',
+        plate: 'Kennzeichen',
+        vin: 'FIN',
+        cards: 'Fahrer',
+        period: 'Zeitraum',
+        downloadedAt: 'Ausgelesen',
+        owner: 'Zuordnung',
+        source: 'Quelle',
+        uploadedAt: 'Eingegangen',
+        uploader: 'Gesendet von',
+        generation: 'Format',
+        name: 'Dateiname',
+        size: 'Größe',
+    },
+    generation: {
+        1: 'Erste Generation',
+        '2v1': 'Intelligent, Version 1',
+        '2v2': 'Intelligent, Version 2',
+    },
+    signature: {
+        valid: {
+            title: 'Echt und unverändert',
+            text: 'Alle digitalen Signaturen dieser Datei sind gültig.',
+        },
+        invalid: {
+            title: 'Signaturprüfung fehlgeschlagen',
+            text: 'Die Werte können falsch sein. Wiederholen Sie den Download.',
+        },
+        unverifiable: {
+            title: 'Nicht verifizierbar',
+            text: 'Die Daten werden angezeigt, aber nichts belegt ihre Echtheit. Wiederholen Sie den Download.',
+        },
+        failedDays: 'Betroffene Tage: {{days}}',
+    },
+    unreadable: 'Diese Datei konnte nicht gelesen werden',
+    processing: 'Die Datei ist gespeichert und wird gleich analysiert.',
+    analysis: 'Zur Analyse',
+    saveOriginal: 'Original sichern',
+    correction: {
+        title: 'Download-Datum korrigieren',
+        label: 'Download-Datum',
+        hint: 'Die nächste Frist läuft ab diesem Tag.',
+        outOfRange:
+            'Wählen Sie einen Tag zwischen der neuesten Aufzeichnung ({{first}}) und heute.',
+        done: 'Download-Datum korrigiert',
+    },
+    assign: {
+        card: {
+            title: 'Keinem Fahrer zugeordnet',
+            create: 'Als neuen Fahrer anlegen',
+            choose: 'Fahrer wählen',
+            search: 'Name oder Kartennummer',
+            none: 'Das Unternehmen hat noch keine Fahrer.',
+        },
+        vehicle: {
+            title: 'Keinem Fahrzeug zugeordnet',
+            create: 'Als neues Fahrzeug anlegen',
+            choose: 'Fahrzeug wählen',
+            search: 'Kennzeichen oder FIN',
+            none: 'Das Unternehmen hat noch keine Fahrzeuge.',
+        },
+        text: 'Die Datei zählt erst für Zeiten und Fristen, wenn die Fuhrparkleitung sie zuordnet.',
+        done: 'Zugeordnet: {{name}}',
+    },
+    assignAll: {
+        title_one: '{{count}} Datei ist nicht zugeordnet',
+        title_other: '{{count}} Dateien sind nicht zugeordnet',
+        text: 'Namen, Kartennummern, Kennzeichen und FIN werden aus den Dateien übernommen.',
+        action: 'Fahrer und Fahrzeuge anlegen',
+        done: 'Neue Fahrer: {{drivers}}. Neue Fahrzeuge: {{vehicles}}.',
+    },
+    tidy: {
+        title: 'Alte Daten aufräumen',
+        text: 'Alle Dateien bleiben erhalten. Ausgeschiedene Fahrer und Fahrzeuge lassen sich zurückholen.',
+        infractions_one: '{{count}} Verstoß als geprüft markieren',
+        infractions_other: '{{count}} Verstöße als geprüft markieren',
+        infractionsHint: 'Älter als {{days}} Tage',
+        unseen: 'Nach sechs Monaten ohne Daten als ausgeschieden markieren',
+        unseenHint: 'Fahrer: {{drivers}}. Fahrzeuge: {{vehicles}}.',
+        action: 'Aufräumen',
+        done: 'Alte Daten aufgeräumt',
+    },
+    delete: {
+        title: 'Diese Datei löschen?',
+        text: 'Das Original wird endgültig gelöscht, mit allen Tätigkeiten und Verstößen, die nur darin stehen. Download-Fristen können dadurch früher enden.',
+        textFailed:
+            'Die Datei war nicht lesbar, also gehen keine Tätigkeiten verloren.',
+        duty: 'Das Unternehmen ist gesetzlich verpflichtet, Fahrtenschreiberdateien mindestens 12 Monate aufzubewahren.',
+        logged: 'Die Fuhrparkleitung sieht, wer die Datei wann gelöscht hat.',
+        action: 'Datei löschen',
+        done: 'Datei gelöscht',
+    },
+    deletions: {
+        none: 'Es wurde keine Datei gelöscht',
+        by: 'Gelöscht von {{name}}, {{time}}',
+        byFormerMember: 'Gelöscht von einem ehemaligen Mitglied, {{time}}',
+        infractions_one: '{{count}} Verstoß wurde mitgelöscht',
+        infractions_other: '{{count}} Verstöße wurden mitgelöscht',
+    },
+    upload: {
+        title: 'Hochladen',
+        eyebrow: 'Fahrerkarte oder Fahrzeug',
+        pickTitle: 'Dateien hinzufügen',
+        dropTitle: 'Dateien hier ablegen',
+        pickText: 'Eine Datei, viele auf einmal oder ein ganzes ZIP-Archiv.',
+        choose: 'Dateien wählen',
+        fileTypes: 'Fahrtenschreiberdateien',
+        fileLimits: '{{extensions}}, je bis zu {{size}}',
+        zip: 'ZIP-Archive',
+        zipLimits:
+            'Bis zu {{entries}} Einträge und entpackt {{size}}. Andere Dateien darin werden übersprungen.',
+        askKind: 'Was für eine Datei ist das?',
+        askKindText: 'Am Inhalt von {{name}} ist das nicht zu erkennen.',
+        sending: 'Wird hochgeladen',
+        progress: '{{done}} von {{total}}',
+        keepOpen:
+            'Lassen Sie die App geöffnet, bis alle Dateien gesendet sind.',
+        underWay: 'Ein Upload läuft.',
+        summaryReady: 'Die Übersicht zu Ihrem Upload ist fertig.',
+        stop: 'Stoppen',
+        duplicate: 'Bereits hochgeladen',
+        duplicateText:
+            'Dieselbe Datei ist schon gespeichert. Es wurde nichts hinzugefügt.',
+        notAllowed: 'Nicht erlaubt',
+        notUploaded: 'Nicht hochgeladen',
+        waiting: 'Auf diesem Gerät gespeichert',
+        waitingText:
+            'Die Datei wird gesendet, sobald der Server erreichbar ist.',
+        showFile: 'Datei anzeigen',
+        openFleet: 'Zur Flotte',
+        openFiles: 'Zu den Dateien',
+        problems: {
+            zip_too_many_entries:
+                'Dieses ZIP-Archiv hat mehr als {{entries}} Einträge. Teilen Sie es in kleinere auf.',
+            zip_too_large:
+                'Dieses ZIP-Archiv ist entpackt größer als {{size}}. Teilen Sie es in kleinere auf.',
+            zip_unreadable:
+                'Das ZIP-Archiv ist beschädigt, passwortgeschützt oder in einem nicht lesbaren Format gepackt. Entpacken Sie es und wählen Sie die Dateien aus.',
+            card_mismatch:
+                'Das ist nicht Ihre Karte. Falls doch, lassen Sie Ihre Kartennummer von der Fuhrparkleitung prüfen.',
+            zip_nested:
+                'Ein ZIP-Archiv in einem anderen wird nicht geöffnet. Laden Sie es einzeln hoch.',
+            no_tachograph_files: 'Keine Fahrtenschreiberdatei gefunden.',
+            cannot_open:
+                'Dieses Gerät konnte die Datei nicht öffnen. Wählen Sie sie erneut aus.',
+        },
+        summary: {
+            finished: 'Upload beendet',
+            stopped: 'Upload unterbrochen',
+            failures: 'Dateien mit Fehlern',
+            waiting_one:
+                '{{count}} Datei wurde zum automatischen Senden vorgemerkt.',
+            waiting_other:
+                '{{count}} Dateien wurden zum automatischen Senden vorgemerkt.',
+            added: 'Neu',
+            duplicate: 'Schon da',
+            unassigned: 'Zuzuordnen',
+            refused: 'Fehler',
+            skipped_one: '{{count}} andere Datei wurde übersprungen.',
+            skipped_other: '{{count}} andere Dateien wurden übersprungen.',
+            unsent_one:
+                '{{count}} Datei wurde nicht gesendet. Wählen Sie dieselben Dateien erneut, um fortzufahren.',
+            unsent_other:
+                '{{count}} Dateien wurden nicht gesendet. Wählen Sie dieselben Dateien erneut, um fortzufahren.',
+        },
+    },
+};

@@ -1,1 +1,186 @@
-export default {};
+export default {
+    title: 'Heute',
+    cardRead: 'Gelesen {{time}}',
+    roadside: 'Straßenkontrolle',
+    readCard: 'Karte lesen',
+    upload: 'Hochladen',
+    myDays: 'Meine Tage und Verstöße',
+    recordedUntil: 'Aufgezeichnet bis {{time}}',
+    empty: {
+        title: 'Noch keine Kartendaten',
+        message:
+            'Lesen Sie Ihre Fahrerkarte aus oder laden Sie die Kartendatei hoch, um Lenkzeiten und Verstöße zu sehen.',
+    },
+    headline: {
+        canDrive: 'Restlenkzeit',
+        had: 'Um {{time}} blieben Ihnen',
+        hadOn: 'Am {{date}} um {{time}} blieben Ihnen',
+        ownLog: 'Laut eigenem Protokoll',
+        next: {
+            break: 'Danach {{duration}} Fahrtunterbrechung',
+            day: 'Dann sind die {{dailyLimit}} des Tages verbraucht',
+            week: 'Dann sind die 56 h der Woche verbraucht',
+            fortnight: 'Dann sind die 90 h der Doppelwoche verbraucht',
+            daily_rest: 'Dann muss die tägliche Ruhezeit beginnen',
+            weekly_rest: 'Dann muss die wöchentliche Ruhezeit beginnen',
+        },
+        reached: {
+            break: 'Jetzt die Fahrt für {{duration}} unterbrechen',
+            day: 'Vor der Weiterfahrt die tägliche Ruhezeit einlegen',
+            week: 'Die 56 h der Woche sind verbraucht',
+            fortnight: 'Die 90 h der Doppelwoche sind verbraucht',
+            daily_rest: 'Jetzt die tägliche Ruhezeit beginnen',
+            weekly_rest: 'Jetzt die wöchentliche Ruhezeit beginnen',
+        },
+        earlier: {
+            break: 'Restlenkzeit bis zur Fahrtunterbrechung',
+            day: 'Restlenkzeit an diesem Tag',
+            week: 'Restlenkzeit der Woche',
+            fortnight: 'Restlenkzeit der Doppelwoche',
+            daily_rest: 'Restlenkzeit bis zur täglichen Ruhezeit',
+            weekly_rest: 'Restlenkzeit bis zur wöchentlichen Ruhezeit',
+        },
+        needs: {
+            break: 'Fahrt noch unterbrechen',
+            daily_rest: 'Tägliche Ruhezeit: noch',
+            weekly_rest: 'Wöchentliche Ruhezeit: noch',
+            new_week: 'Zeit bis zur neuen Woche',
+        },
+        finishBreak: 'Noch {{duration}} bis zur vollen Fahrtunterbrechung',
+        resume: 'Weiterfahrt ab {{time}} erlaubt',
+        resumeReduced:
+            'Weiterfahrt ab {{time}} erlaubt, nach reduzierter Ruhezeit',
+    },
+    left: {
+        today: 'Heute noch',
+        thatDay: 'Am Tag noch',
+        week: 'Woche noch',
+        fortnight: '2\u00a0Wochen noch',
+    },
+    pause: {
+        title: 'Ruhe seit {{duration}}',
+        done: 'Erfüllt',
+        remaining: 'Noch {{duration}}, bis {{time}}',
+        goals: {
+            break: 'Fahrtunterbrechung von {{duration}}',
+            reduced_daily_rest: 'Reduzierte tägliche Ruhezeit von {{duration}}',
+            daily_rest: 'Tägliche Ruhezeit von {{duration}}',
+            reduced_weekly_rest:
+                'Reduzierte wöchentliche Ruhezeit von {{duration}}',
+            weekly_rest: 'Wöchentliche Ruhezeit von {{duration}}',
+        },
+    },
+    daily_rest: {
+        startBy: 'Tägliche Ruhezeit spätestens ab {{time}}',
+        wasDue: 'Tägliche Ruhezeit war ab {{time}} fällig',
+        underWay: 'Tägliche Ruhezeit seit {{time}}',
+        last: 'Letzte Ruhezeit {{duration}}',
+        none: 'Keine tägliche Ruhezeit aufgezeichnet',
+        reductions_zero: 'keine Reduzierung mehr',
+        reductions_one: 'noch {{count}} Reduzierung',
+        reductions_other: 'noch {{count}} Reduzierungen',
+    },
+    weekly_rest: {
+        startBy: 'Wöchentliche Ruhezeit spätestens ab {{time}}',
+        wasDue: 'Wöchentliche Ruhezeit war ab {{time}} fällig',
+        underWay: 'Wöchentliche Ruhezeit seit {{time}}',
+        atLeast: 'Mindestens {{duration}}',
+        nothingOwed: 'nichts auszugleichen',
+        owed: '{{duration}} bis {{date}} ausgleichen',
+    },
+    nextBreak: {
+        title: 'Fahrtunterbrechung nach weiteren {{duration}} Lenkzeit',
+        due: 'Fahrtunterbrechung vor der Weiterfahrt nötig',
+        driven: '{{duration}} Lenkzeit seit der letzten',
+    },
+    dayLimit: {
+        title: 'Tageslenkzeit: {{driven}} von {{limit}}',
+        extensions_zero: 'Diese Woche keine Verlängerung von 9 h auf 10 h mehr',
+        extensions_one:
+            'Diese Woche noch {{count}} Verlängerung von 9 h auf 10 h',
+        extensions_other:
+            'Diese Woche noch {{count}} Verlängerungen von 9 h auf 10 h',
+    },
+    card: {
+        download: 'Karten-Download',
+        due: 'Fällig am {{date}}',
+        never: 'Noch nicht ausgelesen',
+        hasExpired: 'Abgelaufen',
+        expiry: 'Fahrerkarte',
+        expires: 'Läuft am {{date}} ab. Beantragen Sie eine neue.',
+        expired: 'War bis {{date}} gültig. Fahren Sie nicht damit.',
+    },
+    stale: {
+        title: 'Die Werte sind veraltet',
+        message:
+            'Lesen Sie Ihre Karte aus, um Ihre aktuellen Restzeiten zu sehen.',
+        read: 'Jetzt lesen',
+    },
+    unverified: {
+        title: 'Aus einer nicht verifizierten Datei',
+        message:
+            'Diese Werte können falsch sein. Lesen Sie Ihre Karte erneut aus.',
+        details: 'Details',
+    },
+    log: {
+        start: 'Ab hier weiterzählen',
+        title: 'Eigenes Protokoll',
+        doing: 'Was tun Sie gerade?',
+        taps: {
+            driving: 'Lenken',
+            work: 'Arbeit',
+            available: 'Bereitschaft',
+            rest: 'Ruhe',
+        },
+        running: {
+            driving: 'Lenken seit {{time}}',
+            work: 'Arbeit seit {{time}}',
+            available: 'Bereitschaft seit {{time}}',
+            rest: 'Ruhe seit {{time}}',
+        },
+        correct: 'Protokoll korrigieren oder leeren',
+        about: 'Dieses Protokoll stammt nicht vom Fahrtenschreiber. Es bleibt auf diesem Gerät, wirkt nur auf die Startseite und ihre Warnungen und wird durch Ihre nächste Datei ersetzt.',
+        empty: 'Noch keine Einträge. Tippen Sie auf der Startseite auf eine Tätigkeit.',
+        since: 'Seit {{time}}',
+        alertsOff: 'Pausen- und Ruhezeitwarnungen sind aus',
+        notSaved:
+            'Das Protokoll konnte nicht gespeichert werden und geht beim Schließen der App verloren.',
+        entry: {
+            title: 'Eintrag korrigieren',
+            start: 'Beginn',
+            remove: 'Entfernen',
+        },
+        clear: {
+            button: 'Protokoll leeren',
+            title: 'Eigenes Protokoll leeren?',
+            message:
+                'Zählung und Warnungen enden, und die Startseite zeigt wieder die letzte Aufzeichnung des Fahrtenschreibers.',
+        },
+        gap: {
+            since: 'Was war seit {{time}}?',
+            between: 'Was war von {{from}} bis {{to}}?',
+            holdsUp: 'Ihre Antwort aktualisiert die Werte.',
+            notRest:
+                'Diese Zeit ist nicht aufgezeichnet und zählt daher nicht als Ruhezeit.',
+            assumed: 'Zählt bis zu Ihrer Antwort als Lenkzeit',
+            unrecorded: 'Nicht aufgezeichnet. Bitte angeben',
+            count_one: '{{count}} neue Lücke in der Aufzeichnung',
+            count_other: '{{count}} neue Lücken in der Aufzeichnung',
+            answer: 'Angeben',
+            what: 'Was war in dieser Zeit?',
+            until: 'Bis',
+            hint: 'Bei mehreren Tätigkeiten geben Sie an, wann die erste endete. Danach wird die nächste abgefragt.',
+        },
+        earlier: '{{duration}} früher',
+        later: '{{duration}} später',
+    },
+    alerts: {
+        break: 'Fahrtunterbrechung in {{duration}} fällig',
+        day: 'Tageslenkzeit endet in {{duration}}',
+        week: 'Wochenlenkzeit endet in {{duration}}',
+        fortnight: 'Lenkzeit der Doppelwoche endet in {{duration}}',
+        daily_rest: 'Tägliche Ruhezeit in {{duration}} fällig',
+        weekly_rest: 'Wöchentliche Ruhezeit in {{duration}} fällig',
+        body: 'Spätester Halt: {{time}}. Grundlage ist Ihr eigenes Protokoll, nicht der Fahrtenschreiber.',
+    },
+};
