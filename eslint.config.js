@@ -60,7 +60,10 @@ export default [
     {
         files: REACT,
         plugins: { react, 'react-hooks': reactHooks },
-        languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
+        languageOptions: {
+            globals: { __DEV__: 'readonly' },
+            parserOptions: { ecmaFeatures: { jsx: true } },
+        },
         settings: { react: { version: 'detect' } },
         rules: {
             ...react.configs.flat.recommended.rules,

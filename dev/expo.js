@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 const CLI = fileURLToPath(import.meta.resolve('expo/bin/cli'));
 
 /** Keeps the Expo CLI off the internet, and from opening windows or writing files. */
-const QUIET = {
+export const QUIET = {
     BROWSER: 'none',
     EXPO_NO_METRO_LAZY: '1',
     EXPO_NO_TELEMETRY: '1',

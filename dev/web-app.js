@@ -9,7 +9,7 @@ export const EXPORT_FOLDER = join(import.meta.dirname, 'dist');
  * The server options that serve the dev app: live from Metro, or else as exported.
  * Metro's hot reloading evaluates code, which the content security policy forbids.
  */
-export function devWebApp(metroUrl) {
+export function devWebApp(metroUrl, folder = EXPORT_FOLDER) {
     return {
         contentSecurityPolicy: metroUrl ? false : undefined,
         async webApp(server) {
@@ -19,7 +19,7 @@ export function devWebApp(metroUrl) {
                       upstream: metroUrl,
                       websocket: true,
                   })
-                : server.register(staticWebApp(EXPORT_FOLDER)));
+                : server.register(staticWebApp(folder)));
         },
     };
 }

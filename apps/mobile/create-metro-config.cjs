@@ -8,6 +8,10 @@ module.exports = function createMetroConfig(projectRoot) {
         includeWebReplay: false,
         enableSourceContextInDevelopment: false,
     });
+    // A module runs when it is first used, so the first screen waits for no other's code.
+    config.transformer.getTransformOptions = async () => ({
+        transform: { experimentalImportSupport: true, inlineRequires: true },
+    });
     return withNativeWind(config, {
         input: path.join(__dirname, 'global.css'),
         configPath: path.join(__dirname, 'tailwind.config.js'),

@@ -12,14 +12,18 @@ const isScreen = ({ method, url }) =>
 export const staticWebApp = (folder) => async (server) => {
     await server.register(staticFiles, {
         root: folder,
+        // The build writes a .br and a .gz beside each large file.
+        preCompressed: true,
         cacheControl: false,
-        setHeaders: (response, path) =>
+        setHeaders(response, path) {
+            response.setHeader('vary', 'accept-encoding');
             response.setHeader(
                 'cache-control',
                 HASHED_NAME.test(path)
                     ? 'public, max-age=31536000, immutable'
                     : 'no-cache',
-            ),
+            );
+        },
     });
 
     server.setNotFoundHandler(async (request, reply) => {

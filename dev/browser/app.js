@@ -35,6 +35,7 @@ export async function startApp(serverOptions) {
             locale: 'en-GB',
             timezoneId: 'UTC',
             reducedMotion: 'reduce',
+            serviceWorkers: 'block',
             ...device,
         });
         page.setDefaultTimeout(PATIENCE_MS);

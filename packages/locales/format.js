@@ -52,9 +52,8 @@ export function createFormat({ language, timeZone = 'UTC', t, now }) {
     const isoDate = (value) =>
         write(value, 'digits', true, 'en-GB').split('/').reverse().join('-');
     const yearOf = (value) => isoDate(value).slice(0, 4);
-    const thisYear = now == null ? null : yearOf(now);
     const dated = (pattern) => (value) =>
-        write(value, pattern, yearOf(value) !== thisYear);
+        write(value, pattern, now == null || yearOf(value) !== yearOf(now));
 
     const date = dated('date');
     const shortDate = (value) => write(value, 'date');

@@ -2,6 +2,7 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useIsWide } from '../components/design-system';
 import { Sidebar } from '../components/navigation/sidebar';
+import { UpdateBanner } from '../components/navigation/update-banner';
 import { useTabs } from '../lib/navigation';
 
 /** Surrounds the whole stack, so that the sidebar stays beside a pushed screen. */
@@ -19,7 +20,10 @@ export function AppFrame({ state, children }) {
                     }
                 />
             )}
-            <View className="flex-1">{children}</View>
+            <View className="flex-1">
+                <UpdateBanner />
+                {children}
+            </View>
         </View>
     );
 }

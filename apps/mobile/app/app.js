@@ -2,14 +2,16 @@ import * as SplashScreen from 'expo-splash-screen';
 import { watchConnection } from '../lib/connection';
 import { startCrashReports } from '../lib/crash-reports';
 import { followLanguage, useHasTexts } from '../lib/i18n';
+import { watchReleases } from '../lib/releases';
 import { restoreSession, useSession } from '../lib/session';
-import { BackgroundWork } from './background-work';
 import { Providers } from './providers';
 import { RootNavigator } from './root-navigator';
+import { SignedInWork } from './signed-in-code';
 
 SplashScreen.preventAutoHideAsync();
 startCrashReports();
 watchConnection();
+watchReleases();
 followLanguage();
 restoreSession();
 
@@ -22,7 +24,7 @@ export function App({ cardReader, children }) {
     return (
         <Providers cardReader={cardReader}>
             {isRestored && hasTexts && <RootNavigator />}
-            {userId && hasTexts && <BackgroundWork key={userId} />}
+            {userId && <SignedInWork key={userId} />}
             {children}
         </Providers>
     );

@@ -1,6 +1,8 @@
+import { useAllLanguages } from '../lib/i18n/use-all-languages';
 import { useDeadlineReminders } from '../lib/notifications/use-deadline-reminders';
 import { useOwnLogAlerts } from '../lib/own-log';
 import { useKeepDeliveredReads } from '../lib/own-timeline';
+import { useKeepAppOffline } from '../lib/releases';
 import { useSessionRefresh } from '../lib/session';
 import { useUploadQueue } from '../lib/upload-queue';
 
@@ -11,5 +13,7 @@ export function BackgroundWork() {
     useUploadQueue();
     useKeepDeliveredReads();
     useOwnLogAlerts();
+    useAllLanguages();
+    useKeepAppOffline();
     return null;
 }

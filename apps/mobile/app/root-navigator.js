@@ -3,21 +3,17 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, useColorScheme } from 'react-native';
-import { enableScreens } from 'react-native-screens';
+import { useColorScheme } from 'react-native';
 import { useColors } from '../components/design-system';
-import { LazyScreen } from '../components/navigation/lazy-screen';
-import { refreshStaleQueries } from '../lib/api';
+import { refreshStaleSession } from '../lib/api';
 import { ScreensContext, TABS, isTab } from '../lib/navigation';
 import { useMembership } from '../lib/session';
 import { AppFrame } from './app-frame';
 import { linking } from './linking';
+import { STACK_PRESENTATION, sceneLayout } from './scenes';
+import { ScreenHost } from './screen-host';
 import { screensFor } from './screens';
 import { TabNavigator } from './tab-navigator';
-import { usePreload } from './use-preload';
-
-// Off by default on the web, where the keyboard would then reach the tabs behind the open one.
-if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator();
 
@@ -44,7 +40,6 @@ export function RootNavigator() {
     const { t } = useTranslation();
     const membership = useMembership();
     const screens = useMemo(() => screensFor(membership), [membership]);
-    usePreload(screens, Boolean(membership.user));
 
     return (
         <ScreensContext value={screens}>
@@ -53,12 +48,16 @@ export function RootNavigator() {
                 theme={useNavigationTheme()}
                 documentTitle={documentTitle}
                 onReady={SplashScreen.hide}
-                onStateChange={refreshStaleQueries}
+                onStateChange={refreshStaleSession}
             >
                 <Stack.Navigator
                     // Opens the address that was asked for once the user has signed in.
                     UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-                    screenOptions={{ headerShown: false }}
+                    screenOptions={{
+                        headerShown: false,
+                        presentation: STACK_PRESENTATION,
+                    }}
+                    screenLayout={sceneLayout}
                     layout={(props) => <AppFrame {...props} />}
                 >
                     {/* Another company starts with none of this one's screens open. */}
@@ -71,16 +70,13 @@ export function RootNavigator() {
                         )}
                         {screens
                             .filter(({ name }) => !isTab(name))
-                            .map(({ name, title, load }) => (
+                            .map(({ name, title }) => (
                                 <Stack.Screen
                                     key={name}
                                     name={name}
                                     options={{ title: t(title) }}
-                                >
-                                    {(props) => (
-                                        <LazyScreen load={load} {...props} />
-                                    )}
-                                </Stack.Screen>
+                                    component={ScreenHost}
+                                />
                             ))}
                     </Stack.Group>
                 </Stack.Navigator>

@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { LazyScreen } from '../components/navigation/lazy-screen';
 import { TabBar } from '../components/navigation/tab-bar';
 import { useTabs } from '../lib/navigation';
+import { sceneLayout } from './scenes';
+import { ScreenHost } from './screen-host';
 
 const Tab = createBottomTabNavigator();
 
@@ -13,6 +14,7 @@ export function TabNavigator() {
         <Tab.Navigator
             backBehavior="fullHistory"
             screenOptions={{ headerShown: false }}
+            screenLayout={sceneLayout}
             tabBar={({ state, insets }) => (
                 <TabBar
                     current={state.routeNames[state.index]}
@@ -20,14 +22,13 @@ export function TabNavigator() {
                 />
             )}
         >
-            {useTabs().map(({ name, title, load }) => (
+            {useTabs().map(({ name, title }) => (
                 <Tab.Screen
                     key={name}
                     name={name}
                     options={{ title: t(title) }}
-                >
-                    {(props) => <LazyScreen load={load} {...props} />}
-                </Tab.Screen>
+                    component={ScreenHost}
+                />
             ))}
         </Tab.Navigator>
     );

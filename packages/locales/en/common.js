@@ -14,10 +14,8 @@ export default {
     cancel: 'Cancel',
     save: 'Save',
     delete: 'Delete',
-    edit: 'Edit',
     done: 'Done',
     retry: 'Try again',
-    copy: 'Copy',
     copyValue: 'Copy: {{label}}',
     copied: 'Copied',
     search: 'Search',
@@ -30,6 +28,7 @@ export default {
     loading: 'Loading',
     loadFailed: 'This could not be loaded',
     asOf: 'Offline. Showing data as of {{time}}.',
+    update: { ready: 'A new version is ready.', reload: 'Reload' },
     unsaved: {
         title: 'Discard what you typed?',
         message: 'It has not been saved.',

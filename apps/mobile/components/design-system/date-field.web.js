@@ -1,6 +1,6 @@
 import { useId } from 'react';
 import { View } from 'react-native';
-import { Field, INPUT_TEXT, inputBox } from './field';
+import { Field, inputBox, inputText } from './field';
 import { useFormField } from './form-field';
 import { useFormat } from './use-format';
 
@@ -39,7 +39,7 @@ export function DateField(props) {
                     aria-describedby={error || hint ? noteId : undefined}
                     aria-invalid={Boolean(error)}
                     aria-label={label}
-                    className={`peer w-full ${inputBox(error)} ${INPUT_TEXT}`}
+                    className={`peer w-full ${inputBox(error)} ${inputText()}`}
                     max={max}
                     min={min}
                     onBlur={() => onBlur?.()}
@@ -50,7 +50,7 @@ export function DateField(props) {
                 {value ? (
                     <span
                         aria-hidden
-                        className={`bg-card pointer-events-none absolute left-3.5 right-10 truncate peer-focus-within:hidden ${INPUT_TEXT}`}
+                        className={`bg-card pointer-events-none absolute left-3.5 right-10 truncate peer-focus-within:hidden ${inputText()}`}
                     >
                         {format.fullDate(value)}
                     </span>

@@ -1,10 +1,12 @@
 import { View } from 'react-native';
+import { needsSystemFont } from './alphabets';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
 // Safari zooms in on an input whose text is under 16 px.
-export const INPUT_TEXT = 'font-body text-[16px] text-text';
+export const inputText = (value) =>
+    `${needsSystemFont(value) ? 'font-system' : 'font-body'} text-[16px] text-text`;
 
 export const inputBox = (error) =>
     `min-h-12 rounded-sm border bg-card px-3.5 py-2.5 web:!-outline-offset-1 ${error ? 'border-bad' : 'border-edge'}`;

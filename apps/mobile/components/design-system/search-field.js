@@ -2,7 +2,7 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from './button';
-import { INPUT_TEXT } from './field';
+import { inputText } from './field';
 import { Icon } from './icon';
 import { TextInputContext } from './text-input-context';
 import { useColors } from './theme';
@@ -23,7 +23,7 @@ export function SearchField({
                 aria-label={label}
                 autoCapitalize="none"
                 autoCorrect={false}
-                className={`border-line bg-card web:!-outline-offset-1 min-h-11 rounded-sm border py-2 pl-10 pr-11 ${INPUT_TEXT}`}
+                className={`border-line bg-card web:!-outline-offset-1 min-h-11 rounded-sm border py-2 pl-10 pr-11 ${inputText(value)}`}
                 enterKeyHint="search"
                 onChangeText={onChangeText}
                 placeholder={placeholder}

@@ -1,10 +1,13 @@
 import { View } from 'react-native';
 import { useIsWide } from './theme';
 
+// In a browser, a list with no layout would measure every row as empty and draw them all.
+const COVERED = 'native:hidden web:invisible absolute inset-0';
+
 /** A list with its detail beside it. On a phone the detail covers the list, which keeps its place. */
 export function SplitView({ list, detail, placeholder }) {
     const isWide = useIsWide();
-    const narrowList = detail ? 'hidden' : 'flex-1';
+    const narrowList = detail ? COVERED : 'flex-1';
 
     return (
         <View className="bg-page flex-1 flex-row">

@@ -2,7 +2,7 @@ import { useContext, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from './button';
-import { Field, INPUT_TEXT, inputBox } from './field';
+import { Field, inputBox, inputText } from './field';
 import { useFormField } from './form-field';
 import { TextInputContext } from './text-input-context';
 import { useColors } from './theme';
@@ -39,7 +39,7 @@ export function TextField(fieldProps) {
                     aria-describedby={error || hint ? noteId : undefined}
                     aria-invalid={Boolean(error)}
                     aria-label={label}
-                    className={`${inputBox(error)} ${INPUT_TEXT} ${secure ? 'pr-12' : ''} ${multiline ? 'h-24' : ''}`}
+                    className={`${inputBox(error)} ${inputText(value)} ${secure ? 'pr-12' : ''} ${multiline ? 'h-24' : ''}`}
                     multiline={multiline}
                     onChangeText={onChange}
                     onSubmitEditing={multiline ? undefined : onSubmit}

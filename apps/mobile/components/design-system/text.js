@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { Text as NativeText } from 'react-native';
+import { withSystemFont } from './alphabets';
 
 const VARIANTS = {
     display: 'font-title text-[40px] leading-[46px] tracking-[-1px]',
@@ -34,7 +35,8 @@ const INKS = {
     bad: 'text-bad',
 };
 
-const InsideText = createContext(false);
+/** The classes of the variant that a nested Text inherits. */
+const OuterType = createContext('');
 
 /** Nested in another Text, it inherits whatever it does not set. `level` makes it a heading. */
 export function Text({
@@ -45,10 +47,12 @@ export function Text({
     children,
     ...props
 }) {
-    const isNested = useContext(InsideText);
+    const outerType = useContext(OuterType);
+    const isNested = Boolean(outerType);
     const usualTone = MUTED_VARIANTS.has(variant) ? 'muted' : 'text';
     const type = VARIANTS[variant] ?? (isNested ? '' : VARIANTS.body);
     const ink = INKS[tone] ?? (isNested ? '' : INKS[usualTone]);
+    const shownType = type || outerType;
 
     return (
         <NativeText
@@ -57,7 +61,9 @@ export function Text({
             role={level ? 'heading' : undefined}
             {...props}
         >
-            <InsideText value={true}>{children}</InsideText>
+            <OuterType value={shownType}>
+                {withSystemFont(children, shownType)}
+            </OuterType>
         </NativeText>
     );
 }

@@ -10,6 +10,13 @@ import { useIsOnline } from '../connection';
 import { useSession } from '../session/store';
 import { callApi } from './client';
 import { queryClient, refreshQueries } from './query-client';
+import { useRefreshOnReturn } from './use-refresh-on-return';
+
+// Results are copied below, so React Query cannot see what a screen reads. Without these lists,
+// every screen would be drawn again whenever its data merely aged.
+const OUTCOME = ['data', 'error', 'isPlaceholderData'];
+const QUERY_CHANGES = [...OUTCOME, 'isFetching'];
+const LIST_CHANGES = [...OUTCOME, 'isFetchingNextPage'];
 
 const scopeOf = ({ user, companyId }) => ({ userId: user?.id, companyId });
 
@@ -30,6 +37,7 @@ function queryOptions(current, route, input = {}, options = {}) {
                 signal,
             }),
         meta: { scope, pinned },
+        notifyOnChangeProps: paged ? LIST_CHANGES : QUERY_CHANGES,
         ...(pinned && { gcTime: Infinity }),
         ...(keepPrevious && { placeholderData: keepPreviousData }),
         ...rest,
@@ -53,24 +61,22 @@ function useSyncState(result) {
  * last to be dropped from the cache) and `keepPrevious` (show the old data while `input` changes).
  */
 export function useApiQuery(route, input, options) {
-    return useSyncState(
-        useQuery(queryOptions(useScope(), route, input, options)),
-    );
+    const settings = queryOptions(useScope(), route, input, options);
+    useRefreshOnReturn(settings.queryKey);
+    return useSyncState(useQuery(settings));
 }
 
 /** Reads a list a page at a time. */
 export function useApiList(route, input, options) {
-    const list = useSyncState(
-        useInfiniteQuery(
-            queryOptions(useScope(), route, input, {
-                paged: true,
-                keepPrevious: true,
-                initialPageParam: null,
-                getNextPageParam: (page) => page.nextCursor,
-                ...options,
-            }),
-        ),
-    );
+    const settings = queryOptions(useScope(), route, input, {
+        paged: true,
+        keepPrevious: true,
+        initialPageParam: null,
+        getNextPageParam: (page) => page.nextCursor,
+        ...options,
+    });
+    useRefreshOnReturn(settings.queryKey);
+    const list = useSyncState(useInfiniteQuery(settings));
     const pages = list.data?.pages;
     const items = useMemo(
         () => pages?.flatMap((page) => page.items) ?? [],

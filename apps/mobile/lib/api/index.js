@@ -5,6 +5,6 @@ export { fetchQuery, useApiList, useApiMutation, useApiQuery } from './hooks';
 export {
     refreshAfterDeleting,
     refreshQueries,
-    refreshStaleQueries,
+    refreshStaleSession,
 } from './query-client';
 export { downloadFile, sha256, uploadFile } from './transfer';

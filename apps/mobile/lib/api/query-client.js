@@ -49,9 +49,11 @@ export function refreshAfterDeleting(route, id) {
     });
 }
 
-/** Screens stay mounted behind one another, so moving between them must refresh what has aged. */
-export const refreshStaleQueries = () =>
+export const refreshIfStale = (filters) =>
     queryClient.refetchQueries(
-        { type: 'active', stale: true },
+        { ...filters, type: 'active', stale: true },
         { cancelRefetch: false },
     );
+
+export const refreshStaleSession = () =>
+    refreshIfStale({ queryKey: SESSION_KEY });

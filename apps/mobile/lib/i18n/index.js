@@ -44,7 +44,8 @@ async function speakWanted() {
 /** A browser keeps to the old language until the new one's texts have arrived. */
 export function changeLanguage(language) {
     wanted = language;
-    speakWanted();
+    if (hasLanguage(i18n, language)) i18n.changeLanguage(language);
+    else speakWanted();
 }
 
 /** The app speaks the device's language until an account says otherwise. */
