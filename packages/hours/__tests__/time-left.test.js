@@ -169,6 +169,10 @@ test('a pause says what is still needed and when driving may resume', () => {
         needs: 'new_week',
         resumeAt: MONDAY + WEEK,
     });
+    assertHas(pauseAfter(times(6, 'D15:00 R9:00')), {
+        needs: 'new_week',
+        resumeAt: MONDAY + 2 * WEEK,
+    });
 });
 
 test("a co-driver's availability counts towards a break, not a rest", () => {

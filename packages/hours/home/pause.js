@@ -89,7 +89,8 @@ export function currentPause(timelines, left, now, options) {
     };
     if (left.untilBreak === 0) waitFor('break', breakGoal.at);
     if (left.week === 0 || left.fortnight === 0) {
-        waitFor('new_week', weekStart(now) + WEEK);
+        const spendsNextWeek = left.driven.week >= LIMITS.fortnightlyDriving;
+        waitFor('new_week', weekStart(now) + (spendsNextWeek ? 2 : 1) * WEEK);
     }
     // From nine hours on this is the daily rest, so with no reduction left it must reach eleven.
     const endsTheDay = rested >= LIMITS.reducedDailyRest;

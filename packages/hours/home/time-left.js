@@ -30,11 +30,10 @@ export function timeLeft(activities, now, options = {}) {
             buildTimeline(record, { gapsAsRest, stillRunning: true }),
     );
     const soFar = drivingSoFar(timelines, now);
-    const left = drivingLeft(soFar);
+    const left = { ...drivingLeft(soFar), ...soFar };
     return {
         recordedUntil: record.end,
         ...left,
-        ...soFar,
         ...restsDue(timelines[0], options),
         current: currentActivity(record),
         pause: currentPause(timelines, left, now, options),
