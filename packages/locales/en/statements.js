@@ -1,5 +1,6 @@
 export default {
     title: 'Infraction statement',
+    short: 'Statement',
     list: 'Infraction statements',
     card: 'Card {{cardNumber}}',
     issued: 'Issued on {{date}} by {{name}}',

@@ -72,7 +72,7 @@ export default function StatementScreen({ route, navigation }) {
             }
             onBack={navigation.goBack}
             scroll={false}
-            title={t('statements.title')}
+            title={t('statements.short')}
         >
             <QueryState query={query}>
                 {() => (

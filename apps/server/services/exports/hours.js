@@ -1,7 +1,6 @@
 import { MAX_SPREADSHEET_ROWS, findingFromApi } from '@tachomira/contract';
 import { daysBetween, splitIntoDays } from '@tachomira/hours';
 import { sql } from 'kysely';
-import { Piscina } from 'piscina';
 import { countRows, folded } from '../../database/expressions.js';
 import { ApiError } from '../../errors.js';
 import { dayOf } from '../analysis/day-content.js';
@@ -12,14 +11,7 @@ import { withVehicles } from '../analysis/vehicles-used.js';
 import { distanceOn, loadDistances } from './distances.js';
 import { downloadName, resolveScope } from './scope.js';
 import { wordingFor } from './wording.js';
-
-/** One workbook at a time, on a thread that ends when idle and so gives its memory back. */
-const writer = new Piscina({
-    filename: new URL('workbook-worker.js', import.meta.url).href,
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: 1000,
-});
+import { buildWorkbook } from './workbook-process.js';
 
 /** The drivers with a record in the scope, by name, each with a count of its UTC days. */
 function findDrivers({ database }, { company, driver, span }) {
@@ -98,16 +90,16 @@ export async function prepareHours(context, caller, query) {
     );
     if (rows > MAX_SPREADSHEET_ROWS) throw new ApiError(400, 'too_many_rows');
 
+    async function* eachRecord() {
+        for (const driver of drivers) yield loadHours(context, scope, driver);
+    }
+
     const { t, language } = await wordingFor(context, caller);
     return {
         name: `${downloadName(t('exports.sheet.hours'), scope)}.xlsx`,
         type: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-        async open() {
-            const records = [];
-            for (const driver of drivers) {
-                records.push(await loadHours(context, scope, driver));
-            }
-            return { body: await writer.run({ records, language, timeZone }) };
-        },
+        open: async () => ({
+            body: await buildWorkbook(eachRecord(), { language, timeZone }),
+        }),
     };
 }

@@ -1,12 +1,11 @@
-import { Readable } from 'node:stream';
 import { spanToIso } from '@tachomira/hours';
-import { makeZip, predictLength } from 'client-zip';
 import { sql } from 'kysely';
 import { countWhere } from '../../database/expressions.js';
 import { loadOriginal } from '../files/read-original.js';
 import { createNamer } from './file-names.js';
 import { downloadName, resolveScope } from './scope.js';
 import { wordingFor } from './wording.js';
+import { streamZip } from './zip.js';
 
 const FILES_PER_QUERY = 2000;
 
@@ -69,18 +68,11 @@ async function listEntries(context, scope) {
                 id: file.id,
                 name: nameOf(file),
                 size: file.sizeBytes,
-                lastModified: file.downloadedAt,
+                modifiedAt: file.downloadedAt,
             });
         }
     } while (files.length === FILES_PER_QUERY);
     return entries;
-}
-
-/** Reads a file only when the client has taken the one before, and holds no connection between. */
-async function* withBytes(context, entries) {
-    for (const { id, ...entry } of entries) {
-        yield { ...entry, input: await loadOriginal(context, id) };
-    }
 }
 
 export async function prepareOriginals(context, caller, query) {
@@ -90,12 +82,9 @@ export async function prepareOriginals(context, caller, query) {
     return {
         name: `${downloadName(t('exports.originals.title'), scope)}.zip`,
         type: 'application/zip',
-        async open() {
-            const entries = await listEntries(context, scope);
-            return {
-                body: Readable.fromWeb(makeZip(withBytes(context, entries))),
-                length: Number(predictLength(entries)),
-            };
-        },
+        open: async () =>
+            streamZip(await listEntries(context, scope), ({ id }) =>
+                loadOriginal(context, id),
+            ),
     };
 }

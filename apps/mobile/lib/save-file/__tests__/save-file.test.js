@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { saveFile, shareText } from '..';
+import { saveFile, saveFromLink, shareText } from '..';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -25,4 +25,21 @@ test('a name cannot lead out of the folder', async () => {
     expect(lastShared().uri).toBe(
         new File(Paths.cache, 'shared', '__B_AB_12.ddd').uri,
     );
+});
+
+test('a download reports its progress, and outlasts a share made meanwhile', async () => {
+    jest.spyOn(File, 'downloadFileAsync').mockImplementation(
+        async (url, file, { onProgress }) => {
+            file.create();
+            file.write(url);
+            onProgress({ bytesWritten: 1, totalBytes: -1 });
+            onProgress({ bytesWritten: 1, totalBytes: 4 });
+            await saveFile({ name: 'card.ddd', bytes: Uint8Array.of(1) });
+        },
+    );
+    const onProgress = jest.fn();
+    await saveFromLink({ url: 'the link', name: 'all.zip', onProgress });
+
+    expect(onProgress.mock.calls).toEqual([[0.25]]);
+    expect(await lastShared().text()).toBe('the link');
 });
