@@ -1,1 +1,63 @@
-export default {};
+export default {
+    title: 'Carta de infracciones',
+    short: 'Carta',
+    list: 'Cartas de infracciones',
+    card: 'Tarjeta {{cardNumber}}',
+    issued: 'Emitida el {{date}} por {{name}}',
+    unverified: 'Algunos de estos días proceden de un archivo sin verificar.',
+    declaration:
+        'He leído esta carta y se me han recordado las normas sobre tiempos de conducción, pausas y descansos. Confirmar su lectura no significa que esté de acuerdo con ella.',
+    comment: 'Comentario del conductor',
+    acknowledgedBy: 'Lectura confirmada en la app por {{name}} el {{time}}',
+    signedBy: 'Firma en papel registrada por {{name}} el {{time}}',
+    status: { waiting: 'Pendiente', acknowledged: 'Leída', signed: 'Firmada' },
+    waiting: 'Lectura aún sin confirmar',
+    notice_one: 'Una carta de infracciones por leer',
+    notice_other: '{{count}} cartas de infracciones por leer',
+    own: 'Mis cartas de infracciones',
+    empty: {
+        title: 'Sin cartas de infracciones',
+        message: 'Las cartas aparecen aquí cuando un gestor las emite.',
+    },
+    acknowledge: {
+        action: 'Confirmar lectura',
+        title: 'Confirmar la lectura de esta carta',
+        comment: 'Tu comentario (opcional)',
+        hint: 'Queda en la carta y no se puede cambiar después.',
+        submit: 'La he leído',
+    },
+    language: 'Idioma de esta carta',
+    download: 'Descargar PDF',
+    paper: {
+        action: 'Dar por firmada en papel',
+        title: '¿Ha firmado el conductor?',
+        message:
+            'Guarda la copia firmada por si hay una inspección. No se puede deshacer.',
+        confirm: 'Dar por firmada',
+    },
+    withdraw: {
+        action: 'Anular',
+        title: '¿Anular esta carta?',
+        message:
+            'El conductor dejará de verla. Sus infracciones se conservan y podrás emitir otra.',
+    },
+    issue: {
+        text: 'Prueba de que las infracciones se han comunicado a los conductores. Confirman la lectura en la app o firman en papel.',
+        unstated_one: '{{count}} infracción aún no está en ninguna carta',
+        unstated_other: '{{count}} infracciones aún no están en ninguna carta',
+        allStated: 'Ninguna infracción está pendiente de carta',
+        action_one: 'Emitir {{count}} carta',
+        action_other: 'Emitir {{count}} cartas',
+        single: 'Emitir carta',
+        progress: 'Emitiendo cartas',
+        done_one: '{{count}} carta emitida',
+        done_other: '{{count}} cartas emitidas',
+        answered: 'Leídas: {{answered}} de {{issued}}',
+    },
+    pdf: {
+        acknowledgement: 'Confirmación de lectura',
+        driverSignature: 'Fecha y firma del conductor',
+        companySignature: 'Fecha y firma por la empresa',
+        page: 'Página {{page}} de {{pages}}',
+    },
+};
