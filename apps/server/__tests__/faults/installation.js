@@ -61,7 +61,8 @@ function launch(script, env) {
 /** A database and a mail server of its own, on which to run production's processes. */
 export async function createInstallation() {
     const { url: databaseUrl, drop } = await createTestDatabase();
-    const database = connectDatabase(databaseUrl, { poolSize: 2 });
+    // One connection, so that a test can cut all others and keep its own.
+    const database = connectDatabase(databaseUrl, { poolSize: 1 });
     const mail = await startMailCatcher();
     const processes = [];
 
