@@ -1,1 +1,129 @@
-export default {};
+export default {
+    driver: 'Kierowca',
+    add: 'Zaproś kierowcę',
+    edit: 'Edytuj kierowcę',
+    saved: 'Zapisano zmiany',
+    search: 'Nazwisko lub numer karty',
+    actionsFor: 'Działania: {{name}}',
+    uploadFiles: 'Prześlij pliki',
+    downloaded: 'Odczytano {{date}}',
+    lastDownload: 'Ostatni odczyt',
+    recordedUntil: 'Koniec zapisu: {{time}}',
+    openInfractions_one: '{{count}} otwarte naruszenie',
+    openInfractions_few: '{{count}} otwarte naruszenia',
+    openInfractions_many: '{{count}} otwartych naruszeń',
+    openInfractions_other: '{{count}} otwartego naruszenia',
+    olderInfractions:
+        'Są otwarte naruszenia sprzed pokazanych dni, najstarsze z {{date}}.',
+    whatGoes: 'Co zniknie',
+    whatStays: 'Co zostanie',
+    showAll: 'Pokaż wszystko',
+    filters: {
+        all: 'Wszystko',
+        overdue: 'Po terminie',
+        due_soon: 'Wkrótce',
+        infractions: 'Naruszenia',
+        missing_days: 'Brakujące dni',
+        expiring: 'Karty tracące wkrótce ważność',
+        left: 'Byli kierowcy',
+        deleted: 'Usunięte pojazdy',
+    },
+    none: {
+        overdue: 'Nic nie jest po terminie',
+        due_soon: 'Brak terminów w najbliższych 7 dniach',
+        infractions: 'Brak otwartych naruszeń',
+        missing_days: 'Nie brakuje żadnych dni',
+        expiring: 'Żadna karta nie traci wkrótce ważności',
+        left: 'Brak byłych kierowców',
+        deleted: 'Brak usuniętych pojazdów',
+    },
+    due: {
+        card_download: {
+            on: 'Odczyt karty do {{date}}',
+            missing: 'Karty nigdy nie odczytano',
+        },
+        card_expiry: {
+            on: 'Karta ważna do {{date}}',
+            past: 'Karta wygasła {{date}}',
+        },
+        vu_download: {
+            on: 'Odczyt do {{date}}',
+            missing: 'Nigdy nie odczytano',
+        },
+        calibration: {
+            on: 'Kalibracja do {{date}}',
+            missing: 'Brak daty kalibracji',
+        },
+        day90: '90. dzień: {{date}}',
+    },
+    empty: {
+        title: 'Nie ma jeszcze kierowców',
+        text: 'Zaproś kierowcę lub prześlij pliki kart, które już masz. Nazwiska i numery kart zostaną uzupełnione z plików.',
+    },
+    noMatch: {
+        title: 'Nie znaleziono kierowcy',
+        text: 'Wpisz część nazwiska lub numeru karty albo zmień filtr.',
+    },
+    choose: {
+        title: 'Wybierz kierowcę',
+        text: 'Tu pojawią się dni, naruszenia, pozostały czas i pliki.',
+    },
+    form: {
+        name: 'Imię i nazwisko',
+        cardNumber: 'Numer karty',
+        cardHint:
+            'Opcjonalnie. To pole 5b na karcie. Według niego pliki są przypisywane do kierowcy.',
+        international: 'Międzynarodowy przewóz rzeczy',
+        internationalHint:
+            'Pozwala na dwa kolejne skrócone tygodniowe okresy odpoczynku. Oba muszą zacząć się za granicą, a analiza zakłada, że tak było.',
+    },
+    invite: {
+        title: 'Kod zaproszenia',
+        create: 'Utwórz kod zaproszenia',
+        notJoined: 'Jeszcze bez konta',
+        joined: '{{name}} ma już konto w firmie i nie potrzebuje kodu.',
+        none: 'Ten kierowca nie ma ważnego kodu. Z kodem może dołączyć, samodzielnie odczytywać kartę i widzieć swoje godziny.',
+        validUntil: 'Jednorazowy, ważny do {{date}}',
+        how: 'Kierowca tworzy konto i dołącza z tym kodem. Pliki liczą się, nawet jeśli tego nie zrobi.',
+        share: 'Wyślij zaproszenie',
+        copy: 'Kopiuj zaproszenie',
+        message:
+            'Firma {{company}} zaprasza Cię do aplikacji Tachomira.\n\nUtwórz konto na {{url}} i dołącz z tym kodem zaproszenia: {{code}}\n\nKod jest jednorazowy i ważny do {{date}}.',
+        replace: 'Zmień kod',
+        replaceTitle: 'Zmienić ten kod?',
+        replaceText:
+            'Kod {{code}} od razu przestanie działać. Nowy będzie ważny przez 14 dni.',
+    },
+    card: {
+        title: 'Karta kierowcy',
+        duty: 'Kartę trzeba odczytywać nie rzadziej niż co 28 dni. Użyj czytnika kart lub prześlij jej plik. Kierowca z kontem w firmie zrobi jedno i drugie na własnym telefonie.',
+        validUntil: 'Ważna do',
+        renew: 'Kierowca musi złożyć wniosek o nową kartę co najmniej 15 dni roboczych przed upływem ważności obecnej. Odczytaj starą kartę po raz ostatni.',
+    },
+    timeLeft: {
+        title: 'Pozostały czas',
+        about: 'Jazda i odpoczynek',
+        summary: '{{duration}} jazdy, stan na {{time}}',
+        resting: 'Odpoczywa (stan na {{time}}), może jechać od {{resume}}',
+        note: 'To wartości z chwili ostatniego zapisu. Nie uwzględniają tego, co działo się później.',
+    },
+    retire: {
+        action: 'Odnotuj odejście',
+        title: '{{name}} – odnotować odejście?',
+        goes: 'Miejsce na liście, terminy i przypomnienia, kod zaproszenia oraz dostęp w roli kierowcy.',
+        stays: 'Pliki, czynności i naruszenia, bo przepisy wymagają zapisów z 12 miesięcy. Kierowcę możesz w każdej chwili przywrócić.',
+        done: 'Odnotowano odejście: {{name}}',
+    },
+    retired: {
+        count_one: '{{count}} były kierowca',
+        count_few: '{{count}} byłych kierowców',
+        count_many: '{{count}} byłych kierowców',
+        count_other: '{{count}} byłego kierowcy',
+        since: 'Odejście: {{date}}',
+    },
+    restore: {
+        action: 'Przywróć',
+        text: 'Pliki są zachowane, a terminy nie biegną.',
+        done: '{{name}} jest znów we flocie',
+    },
+};

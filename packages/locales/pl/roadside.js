@@ -1,1 +1,60 @@
-export default {};
+export default {
+    title: 'Kontrola drogowa',
+    cardRead: 'Odczyt karty {{time}}',
+    cardReadToday: 'Odczyt karty dziś, {{time}}',
+    language: 'Język dla inspektora',
+    languageButton: 'Język: {{language}} ({{code}})',
+    recent: 'Dziś i poprzednie 28 dni',
+    earlier: 'Wcześniejsze 28 dni',
+    officerMayCheck: 'Inspektor może sprawdzić 56 dni.',
+    verdict: {
+        pass: 'Brak naruszeń',
+        cannot_tell: 'Brak pewności',
+        infractions_one: '{{count}} naruszenie',
+        infractions_few: '{{count}} naruszenia',
+        infractions_many: '{{count}} naruszeń',
+        infractions_other: '{{count}} naruszenia',
+    },
+    holdsUntil: 'Stan na {{time}}',
+    causes: {
+        stale: {
+            title: 'Brak zapisu od {{time}}',
+            advice: 'Odczytaj kartę, aby zaktualizować zapis.',
+        },
+        unverified: {
+            title: 'Dane z niezweryfikowanego pliku',
+            advice: 'Podpisy są nieprawidłowe lub nie da się ich sprawdzić. Odczytaj kartę ponownie.',
+        },
+        missing_days: {
+            title_one: '{{count}} dzień bez zapisu',
+            title_few: '{{count}} dni bez zapisu',
+            title_many: '{{count}} dni bez zapisu',
+            title_other: '{{count}} dnia bez zapisu',
+            advice: 'Przygotuj wydruki, wykresówki lub zaświadczenie za dni, których nie ma na karcie.',
+        },
+        unconfirmed: {
+            title: 'Luka może kryć naruszenie',
+            advice: 'Przygotuj wydruk lub zaświadczenie, które dokumentuje ten czas.',
+        },
+    },
+    days: {
+        ok: 'Bez naruszeń',
+        infraction: 'Naruszenie',
+        gap: 'Luka',
+        no_record: 'Brak zapisu',
+    },
+    moreGaps_one: 'Pokaż jeszcze {{count}} lukę',
+    moreGaps_few: 'Pokaż jeszcze {{count}} luki',
+    moreGaps_many: 'Pokaż jeszcze {{count}} luk',
+    moreGaps_other: 'Pokaż jeszcze {{count}} luki',
+    cardNumber: 'Karta {{number}}',
+    zone: '{{zone}} (strefa podanych godzin)',
+    labelled: '{{label}}: {{value}}',
+    share: 'Udostępnij podsumowanie',
+    shareFailed: 'Nie udało się udostępnić podsumowania. Spróbuj ponownie.',
+    summary: {
+        made: 'Sprawdzono {{time}}',
+        recordedUntil: 'Koniec zapisu: {{time}}',
+        source: 'Sporządzono w aplikacji Tachomira z danych odczytanych z tachografu. Prawnie wiążący jest zapis karty kierowcy i tachografu.',
+    },
+};
