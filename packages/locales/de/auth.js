@@ -41,7 +41,7 @@ export default {
     onboarding: {
         title: 'Wie möchten Sie Tachomira nutzen?',
         message:
-            'In den Optionen können Sie später weitere Unternehmen anlegen oder ihnen beitreten.',
+            'In den Einstellungen können Sie später weitere Unternehmen anlegen oder ihnen beitreten.',
         signedInAs: 'Angemeldet als {{email}}',
     },
     solo: {
@@ -59,7 +59,8 @@ export default {
     create: {
         title: 'Unternehmen anlegen',
         summary: 'Ich verwalte Fahrer und Fahrzeuge.',
-        zoneHint: 'Zeitzone: {{zone}}. Sie können sie in den Optionen ändern.',
+        zoneHint:
+            'Zeitzone: {{zone}}. Sie können sie in den Einstellungen ändern.',
         submit: 'Unternehmen anlegen',
     },
 };

@@ -6,7 +6,7 @@ export default {
         vehicles: 'Fahrzeuge',
         files: 'Dateien',
         learn: 'Lernen',
-        settings: 'Optionen',
+        settings: 'Einstellungen',
     },
     screenFailed: 'Diese Ansicht konnte nicht angezeigt werden',
     back: 'Zurück',

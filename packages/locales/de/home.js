@@ -15,7 +15,7 @@ export default {
         canDrive: 'Restlenkzeit',
         had: 'Um {{time}} blieben Ihnen',
         hadOn: 'Am {{date}} um {{time}} blieben Ihnen',
-        ownLog: 'Laut eigenem Protokoll',
+        ownLog: 'Protokoll, nicht Tacho',
         next: {
             break: 'Danach {{duration}} Fahrtunterbrechung',
             day: 'Dann sind die {{dailyLimit}} des Tages verbraucht',

@@ -11,6 +11,6 @@ export default {
         greeting: 'Guten Tag, {{name}}!',
         line: '- {{name}}: {{text}}',
         open: 'Tachomira öffnen: {{url}}',
-        footer: 'Sie können diese Erinnerungen in den Optionen unter „Mitteilungen“ ausschalten.',
+        footer: 'Sie können diese Erinnerungen in den Einstellungen unter „Mitteilungen“ ausschalten.',
     },
 };

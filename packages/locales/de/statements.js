@@ -7,7 +7,7 @@ export default {
     unverified:
         'Einige dieser Tage stammen aus einer nicht verifizierten Datei.',
     declaration:
-        'Ich habe diese Belehrung gelesen und wurde auf die Vorschriften zu Lenkzeiten, Fahrtunterbrechungen und Ruhezeiten hingewiesen. Die Bestätigung bedeutet nicht, dass ich dem Inhalt zustimme.',
+        'Ich habe diese Belehrung gelesen und wurde an die Vorschriften zu Lenkzeiten, Fahrtunterbrechungen und Ruhezeiten erinnert. Die Bestätigung bedeutet nicht, dass ich dem Inhalt zustimme.',
     comment: 'Fahrerkommentar',
     acknowledgedBy: 'In der App bestätigt von {{name}} am {{time}}',
     signedBy: 'Unterschrift auf Papier vermerkt von {{name}} am {{time}}',

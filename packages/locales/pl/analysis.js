@@ -107,7 +107,7 @@ export default {
         atStake:
             'Jeśli nie, mogło dojść do złamania przepisów ({{rules}}). Dopóki tego nie wiadomo, nic tu nie liczy się jako naruszenie.',
         nothingAtStake:
-            'Od tego czasu nie zależy żaden wynik, ale inspektor i tak może o niego zapytać.',
+            'Ta luka nie wpływa na wynik, ale inspektor i tak może o nią zapytać.',
         advice: 'Luka powstaje, gdy karta jest poza tachografem i brakuje wpisu manualnego. Tachograf proponuje wpis przy każdym włożeniu karty.',
         addNote: 'Dodaj notatkę',
         reason: 'Co to było?',

@@ -39,7 +39,7 @@ export default {
     onboarding: {
         title: 'Jak chcesz używać aplikacji Tachomira?',
         message:
-            'Później w Opcjach możesz tworzyć inne firmy lub do nich dołączać.',
+            'Później w Ustawieniach możesz tworzyć inne firmy lub do nich dołączać.',
         signedInAs: 'Zalogowano jako {{email}}',
     },
     solo: {
@@ -57,7 +57,7 @@ export default {
     create: {
         title: 'Utwórz firmę',
         summary: 'Zarządzam kierowcami i pojazdami.',
-        zoneHint: '{{zone}}. Strefę czasową zmienisz w Opcjach.',
+        zoneHint: '{{zone}}. Strefę czasową zmienisz w Ustawieniach.',
         submit: 'Utwórz firmę',
     },
 };

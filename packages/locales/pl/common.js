@@ -6,7 +6,7 @@ export default {
         vehicles: 'Pojazdy',
         files: 'Pliki',
         learn: 'Nauka',
-        settings: 'Opcje',
+        settings: 'Ustawienia',
     },
     screenFailed: 'Nie udało się wyświetlić tego ekranu',
     back: 'Wstecz',

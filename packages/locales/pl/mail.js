@@ -13,6 +13,6 @@ export default {
         greeting: 'Dzień dobry, {{name}}!',
         line: '- {{name}}: {{text}}',
         open: 'Otwórz aplikację Tachomira: {{url}}',
-        footer: 'Te przypomnienia wyłączysz w Opcjach, w sekcji „Powiadomienia”.',
+        footer: 'Te przypomnienia wyłączysz w Ustawieniach, w sekcji „Powiadomienia”.',
     },
 };

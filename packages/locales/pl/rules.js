@@ -38,7 +38,7 @@ export default {
     weekly_rest_late: {
         title: 'Zbyt późny tygodniowy okres odpoczynku',
         short: 'Późny odp. tyg.',
-        you: 'Między Twoimi tygodniowymi okresami odpoczynku odstęp wyniósł <b>{{measured}}</b>. Limit to {{limit}}, czyli sześć dni.',
+        you: 'Odstęp między Twoimi tygodniowymi okresami odpoczynku wyniósł <b>{{measured}}</b>. Limit to {{limit}}, czyli sześć dni.',
         driver: 'Odstęp między tygodniowymi okresami odpoczynku kierowcy wyniósł <b>{{measured}}</b>. Limit to {{limit}}, czyli sześć dni.',
     },
     weekly_rest_short: {

@@ -1,7 +1,7 @@
 export default {
     groups: { account: 'Konto', company: 'Firma' },
     version: 'Tachomira {{version}}',
-    offline: 'Brak sieci. Opcje zmienisz po odzyskaniu połączenia.',
+    offline: 'Brak sieci. Ustawienia zmienisz po odzyskaniu połączenia.',
     showMore: 'Pokaż więcej',
     roles: {
         manager: 'Menedżer',
