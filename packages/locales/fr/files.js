@@ -1,1 +1,215 @@
-export default {};
+export default {
+    title: 'Fichiers',
+    file: 'Fichier',
+    readCard: 'Lire la carte',
+    showMore: 'Voir plus',
+    noDays: 'Aucun jour enregistré',
+    kind: { card: 'Carte de conducteur', vehicle: 'Tachygraphe du véhicule' },
+    source: {
+        reader: 'Lecteur de carte',
+        manual: 'Import manuel',
+        remote: 'Source distante',
+    },
+    status: {
+        processing: 'En cours',
+        parsed: 'Analysé',
+        warning: 'Avertissement',
+        unassigned: 'Non attribué',
+        invalid: 'Signature invalide',
+        unverifiable: 'Non vérifié',
+        failed: 'Échec',
+    },
+    filters: {
+        filter: {
+            title: 'État',
+            all: 'Tous',
+            unassigned: 'Non attribués',
+            failed: 'En échec',
+            untrusted: 'Sans signature valide',
+            deleted: 'Supprimés',
+        },
+        kind: { title: 'Type', all: 'Tout type' },
+        source: { title: 'Origine', all: 'Toute origine' },
+        none: 'Aucun fichier ne correspond',
+        clear: 'Voir tous les fichiers',
+    },
+    empty: {
+        title: 'Pas encore de fichiers',
+        text: 'Chaque téléchargement de carte ou de véhicule est conservé ici, tel qu’il est arrivé.',
+    },
+    choose: {
+        title: 'Choisissez un fichier',
+        text: 'Ses détails, sa signature et l’original s’affichent ici.',
+    },
+    facts: {
+        contents: 'Contenu',
+        holder: 'Titulaire',
+        cardNumber: 'Numéro de carte',
+        issuingState: 'Pays émetteur',
+        cardExpiry: 'Expiration',
+        plate: 'Immatriculation',
+        vin: 'VIN',
+        cards: 'Conducteurs',
+        period: 'Période',
+        downloadedAt: 'Téléchargé le',
+        owner: 'Attribué à',
+        source: 'Origine',
+        uploadedAt: 'Reçu le',
+        uploader: 'Envoyé par',
+        generation: 'Format',
+        name: 'Nom du fichier',
+        size: 'Taille',
+    },
+    generation: {
+        1: 'Première génération',
+        '2v1': 'Intelligent, version 1',
+        '2v2': 'Intelligent, version 2',
+    },
+    signature: {
+        valid: {
+            title: 'Authentique et intact',
+            text: 'Toutes les signatures numériques de ce fichier sont valides.',
+        },
+        invalid: {
+            title: 'La signature est invalide',
+            text: 'Les chiffres de ce fichier peuvent être faux. Téléchargez-le à nouveau.',
+        },
+        unverifiable: {
+            title: 'Vérification impossible',
+            text: 'Les données sont affichées, mais rien ne prouve leur authenticité. Téléchargez-les à nouveau.',
+        },
+        failedDays: 'Jours concernés\u00a0: {{days}}',
+    },
+    unreadable: 'Ce fichier n’a pas pu être lu',
+    processing: 'Le fichier est enregistré et sera analysé dans un instant.',
+    analysis: 'Voir l’analyse',
+    saveOriginal: 'Exporter l’original',
+    correction: {
+        title: 'Corriger la date de téléchargement',
+        label: 'Date de téléchargement',
+        hint: 'La prochaine échéance est calculée à partir de ce jour.',
+        outOfRange:
+            'Choisissez un jour entre le {{first}}, date du dernier enregistrement, et aujourd’hui.',
+        done: 'Date de téléchargement corrigée',
+    },
+    assign: {
+        card: {
+            title: 'Non attribué à un conducteur',
+            create: 'Créer le conducteur',
+            choose: 'Choisir un conducteur',
+            search: 'Nom ou numéro de carte',
+            none: 'L’entreprise n’a pas encore de conducteurs.',
+        },
+        vehicle: {
+            title: 'Non attribué à un véhicule',
+            create: 'Créer le véhicule',
+            choose: 'Choisir un véhicule',
+            search: 'Immatriculation ou VIN',
+            none: 'L’entreprise n’a pas encore de véhicules.',
+        },
+        text: 'Le fichier ne compte ni pour les heures ni pour les échéances tant qu’un gestionnaire ne l’a pas attribué.',
+        done: 'Attribué à {{name}}',
+    },
+    assignAll: {
+        title_one: '{{count}} fichier non attribué',
+        title_other: '{{count}} fichiers non attribués',
+        text: 'Les noms, numéros de carte, immatriculations et VIN sont repris des fichiers.',
+        action: 'Créer conducteurs et véhicules',
+        done: 'Conducteurs ajoutés\u00a0: {{drivers}}. Véhicules ajoutés\u00a0: {{vehicles}}.',
+    },
+    tidy: {
+        title: 'Trier les anciennes données',
+        text: 'Tous les fichiers sont conservés, et les conducteurs et véhicules retirés peuvent être réintégrés.',
+        infractions_one: 'Marquer {{count}} infraction comme traitée',
+        infractions_other: 'Marquer {{count}} infractions comme traitées',
+        infractionsHint: 'Datant de plus de {{days}} jours',
+        unseen: 'Retirer ce qui n’apparaît plus depuis six mois',
+        unseenHint:
+            'Conducteurs\u00a0: {{drivers}}. Véhicules\u00a0: {{vehicles}}.',
+        action: 'Faire le tri',
+        done: 'Anciennes données triées',
+    },
+    delete: {
+        title: 'Supprimer ce fichier\u00a0?',
+        text: 'L’original est supprimé définitivement, avec les activités et infractions qu’il est seul à contenir. Des échéances de téléchargement peuvent être avancées.',
+        textFailed:
+            'Rien n’a pu y être lu\u00a0: aucune activité n’est perdue.',
+        duty: 'La loi impose à l’entreprise de conserver les fichiers de tachygraphe au moins 12 mois.',
+        logged: 'Les gestionnaires voient qui l’a supprimé, et quand.',
+        action: 'Supprimer le fichier',
+        done: 'Fichier supprimé',
+    },
+    deletions: {
+        none: 'Aucun fichier n’a été supprimé',
+        by: 'Supprimé par {{name}} le {{time}}',
+        byFormerMember: 'Supprimé par un ancien membre le {{time}}',
+        infractions_one: '{{count}} infraction supprimée avec lui',
+        infractions_other: '{{count}} infractions supprimées avec lui',
+    },
+    upload: {
+        title: 'Importer un fichier',
+        eyebrow: 'Carte ou véhicule',
+        pickTitle: 'Ajoutez des fichiers de tachygraphe',
+        dropTitle: 'Déposez les fichiers ici',
+        pickText: 'Un fichier, plusieurs à la fois ou un ZIP entier.',
+        choose: 'Choisir des fichiers',
+        fileTypes: 'Fichiers de tachygraphe',
+        fileLimits: '{{extensions}}, jusqu’à {{size}} chacun',
+        zip: 'Archives ZIP',
+        zipLimits:
+            'Jusqu’à {{entries}} éléments et {{size}} après décompression. Les autres fichiers qu’elles contiennent sont ignorés.',
+        askKind: 'De quel type est ce fichier\u00a0?',
+        askKindText: 'Le contenu du fichier {{name}} ne l’indique pas.',
+        sending: 'Import en cours',
+        progress: '{{done}} sur {{total}}',
+        keepOpen:
+            'Laissez l’application ouverte jusqu’à l’envoi du dernier fichier.',
+        underWay: 'Un import est en cours.',
+        summaryReady: 'Le résumé de votre import est prêt.',
+        stop: 'Arrêter',
+        duplicate: 'Déjà importé',
+        duplicateText:
+            'Ce même fichier est déjà enregistré\u00a0: rien n’a été ajouté.',
+        notAllowed: 'Action non autorisée',
+        notUploaded: 'Non importé',
+        waiting: 'Enregistré sur cet appareil',
+        waitingText: 'Il sera envoyé dès que le serveur sera joignable.',
+        showFile: 'Voir le fichier',
+        openFleet: 'Voir la flotte',
+        openFiles: 'Voir les fichiers',
+        problems: {
+            zip_too_many_entries:
+                'Ce ZIP contient plus de {{entries}} éléments. Divisez-le en ZIP plus petits.',
+            zip_too_large:
+                'Ce ZIP dépasse {{size}} après décompression. Divisez-le en ZIP plus petits.',
+            zip_unreadable:
+                'Ce ZIP est endommagé, protégé par un mot de passe ou compressé dans un format illisible. Décompressez-le et choisissez les fichiers.',
+            card_mismatch:
+                'Cette carte n’est pas la vôtre. Si c’est bien la vôtre, demandez à votre gestionnaire de vérifier votre numéro de carte.',
+            zip_nested:
+                'Un ZIP contenu dans un autre n’est pas ouvert. Importez-le séparément.',
+            no_tachograph_files: 'Aucun fichier de tachygraphe n’a été trouvé.',
+            cannot_open:
+                'Cet appareil n’a pas pu ouvrir le fichier. Choisissez-le à nouveau.',
+        },
+        summary: {
+            finished: 'Import terminé',
+            stopped: 'Import interrompu',
+            failures: 'Fichiers en échec',
+            waiting_one:
+                '{{count}} fichier en attente sera envoyé automatiquement.',
+            waiting_other:
+                '{{count}} fichiers en attente seront envoyés automatiquement.',
+            added: 'Ajoutés',
+            duplicate: 'Déjà là',
+            unassigned: 'Non attribués',
+            refused: 'Échecs',
+            skipped_one: '{{count}} autre fichier a été ignoré.',
+            skipped_other: '{{count}} autres fichiers ont été ignorés.',
+            unsent_one:
+                '{{count}} fichier n’a pas été envoyé. Choisissez à nouveau les mêmes fichiers pour continuer.',
+            unsent_other:
+                '{{count}} fichiers n’ont pas été envoyés. Choisissez à nouveau les mêmes fichiers pour continuer.',
+        },
+    },
+};

@@ -18,4 +18,5 @@ export { default as roadside } from './roadside.js';
 export { default as rules } from './rules.js';
 export { default as settings } from './settings.js';
 export { default as statements } from './statements.js';
+export { default as vehicleAnalysis } from './vehicle-analysis.js';
 export { default as vehicles } from './vehicles.js';
