@@ -2,7 +2,7 @@ export default {
     title: 'Aprender',
     eyebrow: 'Dos minutos por lección',
     position: 'Lección {{number}} de {{total}}',
-    progress: 'Hechas: {{done}} de {{total}}',
+    progress: '{{done}} de {{total}} hechas',
     done: 'Hecha',
     next: 'Siguiente lección',
     allLessons: 'Ver lecciones',

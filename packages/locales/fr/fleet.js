@@ -1,6 +1,6 @@
 export default {
     driver: 'Conducteur',
-    add: 'Inviter un conducteur',
+    add: 'Inviter',
     edit: 'Modifier la fiche',
     saved: 'Modifications enregistrées',
     search: 'Nom ou numéro de carte',

@@ -1,6 +1,7 @@
 // A {{time}} may be "14:05" or "dim. 14:05", so no "à" or "le" comes before one that can be either.
 export default {
-    title: 'Aujourd’hui',
+    // "Aujourd’hui" does not fit beside the card's badge on a small phone.
+    title: 'Ce jour',
     cardRead: 'Carte lue\u00a0: {{time}}',
     roadside: 'Contrôle routier',
     readCard: 'Lire la carte',

@@ -2,7 +2,7 @@ export default {
     title: 'Leçons',
     eyebrow: 'Deux minutes par leçon',
     position: 'Leçon {{number}} sur {{total}}',
-    progress: 'Progression\u00a0: {{done}} sur {{total}}',
+    progress: '{{done}} sur {{total}}',
     done: 'Faite',
     next: 'Leçon suivante',
     allLessons: 'Toutes les leçons',

@@ -1,6 +1,6 @@
 export default {
     vehicle: 'Véhicule',
-    add: 'Ajouter un véhicule',
+    add: 'Ajouter',
     edit: 'Modifier le véhicule',
     search: 'Immat., VIN ou n° de série',
     details: 'Détails',
