@@ -11,7 +11,9 @@ import {
     readWorkbook,
 } from '../dev/testing/documents.js';
 
-const app = await setUpApp();
+// The demo fleet's work depends on the day.
+const now = '2027-01-07T12:00:00Z';
+const app = await setUpApp({ now });
 const { manager, driver } = await seedDemo(app.server);
 
 const press = (scope, name) => scope.getByRole('button', { name }).click();
@@ -33,6 +35,7 @@ async function analysisOf(q) {
 test('a manager gets the fleet ready for an inspection, and a driver acknowledges', async (t) => {
     const page = await app.open(t, {
         as: manager,
+        now,
         path: '/fleet',
         width: 1280,
     });
@@ -80,7 +83,7 @@ test('a manager gets the fleet ready for an inspection, and a driver acknowledge
             .getByText('No infraction is waiting for a statement')
             .waitFor();
 
-        const phone = await app.open(t, { as: driver, path: '/' });
+        const phone = await app.open(t, { as: driver, now, path: '/' });
         await press(phone, 'A statement to read');
         await phone.getByText('Break taken too late').first().waitFor();
         await assertAccessible(phone);
@@ -107,6 +110,7 @@ test('a gap note shows on the statement of a driver who signs on paper', async (
     const { driverId } = await analysisOf('Георги');
     const page = await app.open(t, {
         as: manager,
+        now,
         path: `/fleet/${driverId}?tab=gaps`,
     });
     await press(page, /^Dates/);

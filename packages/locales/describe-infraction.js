@@ -37,3 +37,6 @@ export function describeInfraction(infraction, { t, format, own = false }) {
         source: sources.join(' '),
     };
 }
+
+/** A line must not end between "9" and "h". */
+export const bindUnits = (text) => text.replace(/(\d) /g, '$1\u00a0');

@@ -1,4 +1,4 @@
-export { describeInfraction } from './describe-infraction.js';
+export { bindUnits, describeInfraction } from './describe-infraction.js';
 export { createFormat } from './format.js';
 export { createI18n, hasLanguage, loadLanguage } from './i18n.js';
 export { LANGUAGES, LANGUAGE_NAMES } from './languages.js';

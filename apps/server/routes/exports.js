@@ -45,6 +45,8 @@ async function send(reply, { name, type, open }) {
     const { body, length } = await open();
     reply.type(type).header('content-disposition', contentDisposition(name));
     if (length) reply.header('content-length', length);
+    // A browser lists a download once it has the headers, and the first byte can take a while.
+    reply.raw.once('pipe', () => reply.raw.flushHeaders());
     return body;
 }
 

@@ -1,5 +1,5 @@
 import { routes } from '@tachomira/contract';
-import { describeInfraction } from '@tachomira/locales';
+import { bindUnits, describeInfraction } from '@tachomira/locales';
 import { useTranslation } from 'react-i18next';
 import { Form } from '../../lib/form';
 import {
@@ -17,9 +17,6 @@ import { RemarkButtons } from './remark-buttons';
 import { ReviewStatus } from './review-status';
 import { SeverityBadge } from './severity-badge';
 import { useRemarkForm } from './use-remark-form';
-
-/** A line must not end between "9" and "h". */
-const bindUnits = (text) => text.replace(/(\d) /g, '$1\u00a0');
 
 function OpenSheet({ infraction, onClose, activities, timeZone, own }) {
     const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { findingFromApi, unpackActivities } from '@tachomira/contract';
 import { explainInfraction } from '@tachomira/hours';
-import { describeInfraction } from '@tachomira/locales';
+import { bindUnits, describeInfraction } from '@tachomira/locales';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -34,7 +34,7 @@ function Infraction({ infraction, activities, timeZone }) {
                 </View>
                 <SeverityBadge severity={infraction.severity} />
             </View>
-            <Text>{sentence}</Text>
+            <Text>{bindUnits(sentence)}</Text>
             <Timeline
                 activities={activities}
                 excess={excess}

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { MAX_SPREADSHEET_ROWS, findingFromApi } from '@tachomira/contract';
 import { daysBetween, splitIntoDays } from '@tachomira/hours';
 import { sql } from 'kysely';
@@ -95,11 +96,14 @@ export async function prepareHours(context, caller, query) {
     }
 
     const { t, language } = await wordingFor(context, caller);
+
+    async function* build() {
+        yield buildWorkbook(eachRecord(), { language, timeZone });
+    }
+
     return {
         name: `${downloadName(t('exports.sheet.hours'), scope)}.xlsx`,
         type: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-        open: async () => ({
-            body: await buildWorkbook(eachRecord(), { language, timeZone }),
-        }),
+        open: () => ({ body: Readable.from(build(), { objectMode: false }) }),
     };
 }

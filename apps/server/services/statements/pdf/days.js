@@ -17,7 +17,7 @@ const TYPES = Object.keys(BAR_HEIGHTS);
 const HOURS = ['00', '06', '12', '18', '24'];
 
 const ROW_HEIGHT = 19;
-const FIGURE_WIDTH = 42;
+const FIGURE_WIDTH = 50;
 const FIGURES_LEFT = RIGHT - TYPES.length * FIGURE_WIDTH;
 const CHART_LEFT = LEFT + 66;
 const CHART = {

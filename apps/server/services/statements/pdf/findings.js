@@ -1,4 +1,4 @@
-import { describeInfraction } from '@tachomira/locales';
+import { bindUnits, describeInfraction } from '@tachomira/locales';
 import {
     INK,
     LEFT,
@@ -55,7 +55,7 @@ export function drawInfractions(doc, { infractions }, { t, format }) {
             const badgeLeft = drawBadge(doc, words.severity, color, y);
             const column = { x: TEXT_LEFT, width: badgeLeft - TEXT_LEFT - 8 };
             write(doc, 'strong', words.title, { ...column, y });
-            write(doc, 'body', words.sentence, column);
+            write(doc, 'body', bindUnits(words.sentence), column);
             write(doc, 'caption', words.source, column);
         });
     }
