@@ -22,6 +22,8 @@ export function connectDatabase(url, { poolSize = 10 } = {}) {
         keepAlive: true,
         application_name: 'tachomira',
         types: apiTypes(),
+        // Compiling a query takes longer than running any of ours.
+        onConnect: (client) => client.query('set jit = off'),
     });
 
     // A cut connection fails its query, and the pool replaces it.

@@ -43,7 +43,9 @@ export async function paginate(
         )
         .orderBy(keys[0], direction)
         .orderBy(keys[1], direction)
-        .limit(limit + 1)
+        // As a subquery, it makes PostgreSQL follow an index in order even when
+        // its statistics, from before a large import, promise less than a page.
+        .limit(sql`(select ${limit + 1}::integer)`)
         .execute()
         .catch((error) => {
             throw cursor && isBadValue(error) ? badCursor() : error;

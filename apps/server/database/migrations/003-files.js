@@ -48,11 +48,12 @@ export async function up(database) {
         create index on files (driver_id, downloaded_at);
         create index on files (vehicle_id, downloaded_at);
         create index on files (uploaded_by);
-        create index on files (company_id, card_key);
-        create index files_unassigned on files (company_id, id)
+        create index on files (card_key, company_id);
+        create index on files (vin, company_id) where vin is not null;
+        create index files_unassigned on files (company_id, downloaded_at desc nulls last)
             where status = 'parsed' and driver_id is null and vehicle_id is null;
         create index files_not_parsed on files (status, company_id) where status <> 'parsed';
-        create index files_not_valid on files (company_id) where signature <> 'valid';
+        create index files_not_valid on files (company_id, uploaded_at) where signature <> 'valid';
 
         create table file_originals (
             file_id bigint primary key references files on delete cascade,
@@ -86,9 +87,11 @@ export async function up(database) {
             infractions_removed integer not null
         );
         create index on file_deletions (company_id, id);
+        create index on file_deletions (driver_id);
+        create index on file_deletions (vehicle_id);
 
         -- See services/analysis/day-versions.js. Each upload passes most of a
-        -- year's rows to the new file, so pages keep room for the updates.
+        -- year's rows to the new file, so a page keeps room for a copy of each.
         create table day_versions (
             driver_id bigint not null references drivers on delete cascade,
             day integer not null,
@@ -100,7 +103,7 @@ export async function up(database) {
             rank integer not null,
             uncovered text,
             primary key (driver_id, day, id)
-        ) with (fillfactor = 70);
+        ) with (fillfactor = 45);
 
         create table driver_files (
             driver_id bigint not null references drivers on delete cascade,
@@ -152,6 +155,7 @@ export async function up(database) {
             created_at timestamptz not null
         );
         create index on infraction_comments (infraction_id, id);
+        create index on infraction_comments (driver_id);
 
         create table gap_notes (
             id bigint generated always as identity primary key,
@@ -167,7 +171,10 @@ export async function up(database) {
 
         alter table drivers
             add column recorded_from timestamptz,
-            add column rules_version integer;
+            add column rules_version integer,
+            add column replaced_file_ids bigint[] not null default '{}';
+        alter table vehicles
+            add column replaced_file_ids bigint[] not null default '{}';
 
         -- First-generation cards name a vehicle by its plate alone.
         create function plate_key(plate text) returns text

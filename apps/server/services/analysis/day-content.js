@@ -1,5 +1,8 @@
-import { packActivities, unpackActivities } from '@tachomira/contract';
-import { clip, DAY } from '@tachomira/hours';
+import {
+    packActivities,
+    unpackActivities,
+} from '@tachomira/contract/packed-activities';
+import { clip, DAY, lengthOf } from '@tachomira/hours';
 
 /** No real day has more; it keeps a crafted file from filling the database. */
 const MAX_VEHICLE_USES_A_DAY = 50;
@@ -10,6 +13,10 @@ export const dayOf = (minute) => Math.floor(minute / DAY);
 export const pack = (activities) => JSON.stringify(packActivities(activities));
 
 export const unpack = (text) => unpackActivities(JSON.parse(text));
+
+/** Whether a version knows every minute of its day, and so hides all below it. */
+export const isWholeDay = ({ activities }) =>
+    unpack(activities).reduce((sum, each) => sum + lengthOf(each), 0) === DAY;
 
 export const unpackVehicleUses = (text) =>
     JSON.parse(text).map(([start, end, plate, vin, vehicleId]) => ({

@@ -1,7 +1,7 @@
 import { compareSources, mergeActivities } from '@tachomira/hours';
 import { cardKey } from '@tachomira/tachograph';
 import { groupBy } from '../../group-by.js';
-import { pack, packDays, unpack } from './day-content.js';
+import { isWholeDay, pack, packDays, unpack } from './day-content.js';
 import {
     deleteVersions,
     eachHolding,
@@ -28,18 +28,21 @@ function rankDay(versions, sources) {
     return versions.some(({ rank }, index) => rank !== index);
 }
 
-function mergeDay(versions, sources) {
-    const [first, ...others] = versions;
-    Object.assign(first, { rank: 0, uncovered: null });
-    if (others.length === 0) return;
-
-    const merged = mergeActivities(
+const mergeVersions = (versions, sources) =>
+    mergeActivities(
         versions.map(({ fileId, activities }) => ({
             ...sources.get(fileId),
             activities: unpack(activities),
             fields: { fileId },
         })),
     );
+
+function mergeDay(versions, sources) {
+    const [first, ...others] = versions;
+    Object.assign(first, { rank: 0, uncovered: null });
+    if (others.length === 0) return;
+
+    const merged = isWholeDay(first) ? [] : mergeVersions(versions, sources);
     others.forEach((version, index) => {
         version.rank = index + 1;
         version.uncovered = pack(

@@ -1,9 +1,17 @@
 import { findingToApi, withInfractionIds } from '@tachomira/contract';
-import { findInfractions, RULES_VERSION, toIso } from '@tachomira/hours';
+import { RULES_VERSION } from '@tachomira/hours';
 import { sql } from 'kysely';
+import { onThreads } from '../../threads.js';
+import { instantOrNull } from '../files/read-original.js';
+import { findReplacedFileIds } from '../files/replaced-files.js';
 import { OPEN_INFRACTION_COUNT } from './infractions.js';
 import { ruleOptions } from './rule-options.js';
-import { fileIdAt, loadTimeline } from './timeline.js';
+import { loadPackedDays } from './timeline.js';
+
+const applyRules = onThreads(new URL('rules-worker.js', import.meta.url), {
+    threads: 1,
+    scratchMb: 24,
+});
 
 const FIGURES = [
     'fileId',
@@ -21,7 +29,10 @@ const figuresOf = (table = '') =>
     sql.join(FIGURES.map((column) => sql.ref(table + column)));
 
 /** Makes these the driver's infractions, writing only the rows that differ. */
-async function saveInfractions({ database }, driver, infractions) {
+async function saveInfractions({ database }, driver, findings) {
+    const infractions = withInfractionIds(driver.id, findings)
+        .map(findingToApi)
+        .map(({ stretch, ...fields }) => ({ ...fields, ...stretch }));
     await sql`
         with found as (
             select * from json_to_recordset(${JSON.stringify(infractions)}) as found (
@@ -54,27 +65,18 @@ export async function refreshDriver(context, driverId) {
         .where('drivers.id', '=', driverId)
         .executeTakeFirstOrThrow();
     const options = ruleOptions({ timeZone, ruleSettings }, driver);
-    const activities = await loadTimeline(context, driverId);
+    const days = await loadPackedDays(context, driverId);
+    const { findings, start, end } = await applyRules({ days, options });
 
-    const findings = findInfractions(activities, options);
-    const infractions = withInfractionIds(driverId, findings).map((finding) => {
-        const { stretch, ...fields } = findingToApi(finding);
-        return {
-            ...fields,
-            ...stretch,
-            fileId: fileIdAt(activities, finding.occurredAt),
-        };
-    });
-    await saveInfractions(context, driver, infractions);
-
-    const isEmpty = activities.length === 0;
+    await saveInfractions(context, driver, findings);
     await context.database
         .updateTable('drivers')
         .set({
-            recordedFrom: isEmpty ? null : toIso(activities[0].start),
-            recordedUntil: isEmpty ? null : toIso(activities.at(-1).end),
+            recordedFrom: instantOrNull(start),
+            recordedUntil: instantOrNull(end),
             lastCardDownload: newestOfFiles('files.downloadedAt'),
             cardExpiry: newestOfFiles('files.cardExpiry'),
+            replacedFileIds: findReplacedFileIds('driverId', driverId),
             openInfractions: OPEN_INFRACTION_COUNT,
             rulesVersion: RULES_VERSION,
         })

@@ -1,23 +1,6 @@
-import { joinActivities } from '@tachomira/hours';
 import { sql } from 'kysely';
-import { dayOf, unpack, unpackVehicleUses } from './day-content.js';
-
-/** Spelt out, because a spread that adds fields is several times slower. */
-export function fromFile(activity, fileId) {
-    const { type, start, end, manual, crew, ferry, out } = activity;
-    return {
-        type,
-        start,
-        end,
-        manual,
-        crew,
-        ferry,
-        out,
-        fileId,
-        vehicleId: null,
-        plate: null,
-    };
-}
+import { dayOf, unpackVehicleUses } from './day-content.js';
+import { joinDays } from './join-days.js';
 
 /** The days of a span, and the nearest recorded day on each side of it. */
 function daysAround(driverId, { start, end }) {
@@ -28,12 +11,9 @@ function daysAround(driverId, { start, end }) {
         and coalesce((select min(day) from ${recorded} and day > ${last}), ${last})`;
 }
 
-/**
- * A driver's merged activities, each with its `fileId`. With a span, they
- * reach a little past it, so that a gap at its edge is seen whole.
- */
-export async function loadTimeline({ database }, driverId, span) {
-    const versions = await database
+/** What each version of a driver's days adds to the timeline, still packed. */
+export function loadPackedDays({ database }, driverId, span) {
+    return database
         .selectFrom('dayVersions')
         .select(['fileId', sql`coalesce(uncovered, activities)`.as('shown')])
         .where('driverId', '=', driverId)
@@ -41,15 +21,14 @@ export async function loadTimeline({ database }, driverId, span) {
         .$if(Boolean(span), (query) => query.where(daysAround(driverId, span)))
         .orderBy('day')
         .execute();
-
-    const activities = [];
-    for (const { fileId, shown } of versions) {
-        for (const activity of unpack(shown)) {
-            activities.push(fromFile(activity, fileId));
-        }
-    }
-    return joinActivities(activities.sort((a, b) => a.start - b.start));
 }
+
+/**
+ * A driver's merged activities, each with its `fileId`. With a span, they
+ * reach a little past it, so that a gap at its edge is seen whole.
+ */
+export const loadTimeline = async (context, driverId, span) =>
+    joinDays(await loadPackedDays(context, driverId, span));
 
 /**
  * The vehicles that any file names for a span, those of the best file first.
@@ -64,15 +43,4 @@ export async function loadVehicleUses({ database }, driverId, { start, end }) {
         .orderBy('rank')
         .execute();
     return versions.flatMap(({ vehicles }) => unpackVehicleUses(vehicles));
-}
-
-/** The file that recorded a minute, or else the last minute known before it. */
-export function fileIdAt(activities, minute) {
-    let [low, high] = [0, activities.length - 1];
-    while (low < high) {
-        const middle = Math.ceil((low + high) / 2);
-        if (activities[middle].start <= minute) low = middle;
-        else high = middle - 1;
-    }
-    return activities[low].fileId;
 }

@@ -1,19 +1,11 @@
 import { subDays } from 'date-fns/subDays';
 import { sql } from 'kysely';
+import { isNotReplaced } from '../files/replaced-files.js';
 import { firstFew } from './first-few.js';
 
 /** By then even a vehicle is due for its next download. */
 const NOT_VALID_SHOWN_DAYS = 92;
 const DELETION_SHOWN_DAYS = 28;
-
-/** Downloading again is the fix for a file that is not valid. */
-const notDownloadedAgain = (owner) => sql`not exists (
-    select from files as again
-    where ${sql.ref(`again.${owner}`)} = ${sql.ref(`files.${owner}`)}
-        and again.signature = 'valid'
-        and again.id > files.id
-        and again.downloaded_at >= files.downloaded_at
-)`;
 
 const selectFiles = ({ database }, { companyId }, status) =>
     database
@@ -42,8 +34,7 @@ export function notValidFiles(context, caller) {
             .select('signature as reason')
             .where('signature', '<>', 'valid')
             .where('uploadedAt', '>', since)
-            .where(notDownloadedAgain('driverId'))
-            .where(notDownloadedAgain('vehicleId')),
+            .where(isNotReplaced(caller.companyId)),
     );
 }
 

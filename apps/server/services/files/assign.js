@@ -92,28 +92,33 @@ async function countWaiting(context, companyId) {
     return count;
 }
 
-/** The newest download goes first, so that a new record gets the current name or plate. */
+/**
+ * Resolves to whether a file was waiting. The newest download goes first, so
+ * that a new record gets the current name or plate.
+ */
 async function assignNext(context, companyId, counts) {
-    const before = await countWaiting(context, companyId);
     const file = await waitingFiles(context, companyId)
         .selectAll()
         .orderBy('downloadedAt', (order) => order.desc().nullsLast())
         .limit(1)
         .executeTakeFirst();
-    if (file && (await giveToItsOwner(context, file))) {
+    if (!file) return false;
+
+    if (await giveToItsOwner(context, file)) {
         counts[file.kind === 'card' ? 'drivers' : 'vehicles'] += 1;
     }
-    counts.remaining = await countWaiting(context, companyId);
-    counts.files += before - counts.remaining;
+    counts.files += context.touched.files.size;
+    return true;
 }
 
 export async function assignWaitingFiles(context, { companyId }) {
-    const counts = { files: 0, drivers: 0, vehicles: 0, remaining: 0 };
+    const counts = { files: 0, drivers: 0, vehicles: 0 };
     const stopAt = performance.now() + ASSIGN_ALL_BUDGET_MS;
+    let found;
     do {
-        await changeRecords(context, companyId, lockFleet, (context) =>
+        found = await changeRecords(context, companyId, lockFleet, (context) =>
             assignNext(context, companyId, counts),
         );
-    } while (counts.remaining > 0 && performance.now() < stopAt);
-    return counts;
+    } while (found && performance.now() < stopAt);
+    return { ...counts, remaining: await countWaiting(context, companyId) };
 }

@@ -10,7 +10,11 @@ import { refreshVehicle } from './refresh-vehicle.js';
 export function changeRecords(context, companyId, lock, work) {
     return inTransaction(context, async (context) => {
         await lock(context, companyId);
-        const touched = { drivers: new Set(), vehicles: new Set() };
+        const touched = {
+            files: new Set(),
+            drivers: new Set(),
+            vehicles: new Set(),
+        };
         const result = await work({ ...context, touched });
 
         for (const id of touched.drivers) await refreshDriver(context, id);

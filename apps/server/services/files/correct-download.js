@@ -1,4 +1,5 @@
-import { isAfter, isBefore } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
+import { isBefore } from 'date-fns/isBefore';
 import { ApiError, fieldError, notFound } from '../../errors.js';
 import { visibleFile } from '../../policies/files.js';
 import { changeRecords } from './changes.js';

@@ -1,4 +1,6 @@
-import { fromUnixTime, max, min } from 'date-fns';
+import { fromUnixTime } from 'date-fns/fromUnixTime';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
 
 /**
  * A vehicle file states when it was downloaded. A card file does not, so it

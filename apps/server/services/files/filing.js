@@ -7,6 +7,7 @@ import { cardKeysIn, findLinkedDriverIds } from './driver-days.js';
 
 /** Takes back all that came from a file, and locks whoever it counted, or will count, for. */
 export async function withdrawFile(context, file, next = {}) {
+    context.touched.files.add(file.id);
     const linkedIds = await findLinkedDriverIds(context, file);
     await touchDrivers(context, file.companyId, {
         ids: [file.driverId, next.driverId, ...linkedIds].filter(Boolean),

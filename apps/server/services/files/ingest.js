@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { MAX_FILE_BYTES } from '@tachomira/contract';
-import { clamp, isAfter } from 'date-fns';
+import { clamp } from 'date-fns/clamp';
+import { isAfter } from 'date-fns/isAfter';
 import { sql } from 'kysely';
 import { inTransaction } from '../../database/transaction.js';
 import { ApiError, notFound } from '../../errors.js';
@@ -11,6 +12,7 @@ import { lockFile, lockFleet, shareFleet } from './locks.js';
 import { matchOwner } from './matching.js';
 import { readBytes } from './read-original.js';
 import { settleFile, settleStoredFile } from './settle.js';
+import { inTurn } from './turns.js';
 
 const MAX_NAME_LENGTH = 200;
 const UNNAMED = 'unnamed.ddd';
@@ -135,13 +137,7 @@ async function answerNew(context, sender, fileId, reading) {
     return { file, repeat: false, downloadMoved: false };
 }
 
-/**
- * The one way in, for the reader, the picker and remote sources alike. A sender
- * is a signed-in caller, or `{ companyId, role: 'remote', remoteSourceId, name }`.
- * Resolves to `{ file, repeat, downloadMoved }` once analysis and deadlines
- * include the file. One that cannot be read is kept, with the status `failed`.
- */
-export async function ingestFile(context, sender, upload) {
+async function takeIn(context, sender, upload) {
     const { bytes, name, kind, source, readAt } = upload;
     if (bytes.length > MAX_FILE_BYTES)
         throw new ApiError(413, 'file_too_large');
@@ -171,6 +167,15 @@ export async function ingestFile(context, sender, upload) {
     // If the twin was deleted in the meantime, this is a new file after all.
     return (
         (await answerRepeat(context, sender, row, read)) ??
-        ingestFile(context, sender, upload)
+        takeIn(context, sender, upload)
     );
 }
+
+/**
+ * The one way in, for the reader, the picker and remote sources alike. A sender
+ * is a signed-in caller, or `{ companyId, role: 'remote', remoteSourceId, name }`.
+ * Resolves to `{ file, repeat, downloadMoved }` once analysis and deadlines
+ * include the file. One that cannot be read is kept, with the status `failed`.
+ */
+export const ingestFile = (context, sender, upload) =>
+    inTurn(sender.companyId, () => takeIn(context, sender, upload));

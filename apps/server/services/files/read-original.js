@@ -48,7 +48,8 @@ export async function readBytes(context, bytes, uploadedAt) {
 export const readOriginal = async (context, file) =>
     readBytes(context, await loadOriginal(context, file.id), file.uploadedAt);
 
-const instantOrNull = (minute) => (minute == null ? null : toIso(minute));
+export const instantOrNull = (minute) =>
+    minute == null ? null : toIso(minute);
 
 function toMultirange(days) {
     const dates = days.map(({ start }) => dateOf(start));

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { missingPeriods } from '../fleet/missing-periods.js';
+import { findReplacedFileIds } from './replaced-files.js';
 
 /**
  * Updates what a locked vehicle's files say about it. A file with no days
@@ -21,6 +22,7 @@ export async function refreshVehicle({ database }, vehicleId) {
             last_vu_download = held.downloaded_at,
             recorded_until = held.period_end,
             file_calibration = held.calibration,
+            replaced_file_ids = ${findReplacedFileIds('vehicleId', vehicleId)},
             missing_days = (
                 select coalesce(sum(last_day - first_day + 1), 0)
                 from ${missingPeriods(vehicleId)}
