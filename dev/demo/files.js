@@ -19,7 +19,7 @@ function holderOf({ name, cardNumber }) {
     return { firstNames, surname, cardNumber, issuingState: COMPANY.country };
 }
 
-const dailyUses = ({ plate, vin }, activities) =>
+export const dailyUses = ({ plate, vin }, activities) =>
     splitIntoDays(activities, {
         from: dateOf(activities[0].start),
         to: dateOf(activities.at(-1).end),

@@ -17,6 +17,18 @@ async function readBody(response) {
     return isJson ? response.json() : Buffer.from(await response.arrayBuffer());
 }
 
+/** The form and header of an upload. A given `sha256` replaces the true one. */
+export function uploadRequest(
+    bytes,
+    { name = 'upload.ddd', sha256, ...parts } = {},
+) {
+    const body = new FormData();
+    for (const [part, value] of defined(parts)) body.append(part, value);
+    body.append('file', new Blob([bytes]), name);
+    const digest = sha256 ?? createHash('sha256').update(bytes).digest('hex');
+    return { body, headers: { 'x-file-sha256': digest } };
+}
+
 /** Calls routes of the contract over HTTP, as the client's `token` and `companyId`. */
 export function createClient(url, identity = {}) {
     const client = { ...identity, url, send, call, upload };
@@ -54,16 +66,8 @@ export function createClient(url, identity = {}) {
         );
     }
 
-    function upload(bytes, { name = 'upload.ddd', sha256, ...parts } = {}) {
-        const body = new FormData();
-        for (const [part, value] of defined(parts)) body.append(part, value);
-        body.append('file', new Blob([bytes]), name);
-        const digest =
-            sha256 ?? createHash('sha256').update(bytes).digest('hex');
-        return send(routes.uploadFile, {
-            body,
-            headers: { 'x-file-sha256': digest },
-        });
+    function upload(bytes, parts) {
+        return send(routes.uploadFile, uploadRequest(bytes, parts));
     }
 
     return client;
