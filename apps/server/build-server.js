@@ -8,7 +8,6 @@ import { RequestLog, loggerOptions } from './http/logging.js';
 import { securityHeaders } from './http/security-headers.js';
 import { jobs } from './jobs/index.js';
 import { createJobQueue } from './jobs/queue.js';
-import { createSftpDrop } from './services/remote/sftp/drop.js';
 
 const MAX_JSON_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -59,6 +58,8 @@ export async function buildServer({
     server.addHook('onClose', () => context.jobs.stop());
     server.addHook('preClose', async () => releaseConnections(server.server));
     if (sftp) {
+        const { createSftpDrop } =
+            await import('./services/remote/sftp/drop.js');
         context.sftpDrop = createSftpDrop(context, sftp);
         server.addHook('onReady', context.sftpDrop.start);
         server.addHook('preClose', context.sftpDrop.stop);

@@ -2,6 +2,7 @@ import { Piscina } from 'piscina';
 
 /** Far more than any task needs. Under a limit, V8 lets less garbage pile up. */
 const MAX_HEAP_MB = 512;
+const SPARE_THREAD_IDLE_MS = 5000;
 
 /**
  * Runs a module's default export off the main thread, where it holds up no
@@ -9,16 +10,17 @@ const MAX_HEAP_MB = 512;
  * alive. `scratchMb` is a thread's room for short-lived objects.
  */
 export function onThreads(module, { threads, scratchMb, workerData }) {
-    const pool = new Piscina({
+    const options = {
         filename: module.href,
         workerData,
-        minThreads: 0,
+        minThreads: 1,
         maxThreads: threads,
-        idleTimeout: Infinity,
+        idleTimeout: SPARE_THREAD_IDLE_MS,
         resourceLimits: {
             maxYoungGenerationSizeMb: scratchMb,
             maxOldGenerationSizeMb: MAX_HEAP_MB,
         },
-    });
-    return (task) => pool.run(task);
+    };
+    let pool;
+    return (task) => (pool ??= new Piscina(options)).run(task);
 }

@@ -23,9 +23,9 @@ import {
 } from './file-record.js';
 import { withNotes } from './gap-notes.js';
 import { loadInfractions } from './infractions.js';
-import { fromFile } from './join-days.js';
 import { resolveRange } from './range.js';
 import { ruleOptions } from './rule-options.js';
+import { fromFile } from './timeline.js';
 import { withVehicles } from './vehicles-used.js';
 
 /** A typed card number as the file has it, where it may hold a space. */

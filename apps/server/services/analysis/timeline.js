@@ -1,6 +1,23 @@
+import { joinActivities } from '@tachomira/hours';
 import { sql } from 'kysely';
-import { dayOf, unpackVehicleUses } from './day-content.js';
-import { joinDays } from './join-days.js';
+import { dayOf, unpack, unpackVehicleUses } from './day-content.js';
+
+/** Spelt out, because a spread that adds fields is several times slower. */
+export function fromFile(activity, fileId) {
+    const { type, start, end, manual, crew, ferry, out } = activity;
+    return {
+        type,
+        start,
+        end,
+        manual,
+        crew,
+        ferry,
+        out,
+        fileId,
+        vehicleId: null,
+        plate: null,
+    };
+}
 
 /** The days of a span, and the nearest recorded day on each side of it. */
 function daysAround(driverId, { start, end }) {
@@ -27,8 +44,16 @@ export function loadPackedDays({ database }, driverId, span) {
  * A driver's merged activities, each with its `fileId`. With a span, they
  * reach a little past it, so that a gap at its edge is seen whole.
  */
-export const loadTimeline = async (context, driverId, span) =>
-    joinDays(await loadPackedDays(context, driverId, span));
+export async function loadTimeline(context, driverId, span) {
+    const days = await loadPackedDays(context, driverId, span);
+    const activities = [];
+    for (const { fileId, shown } of days) {
+        for (const activity of unpack(shown)) {
+            activities.push(fromFile(activity, fileId));
+        }
+    }
+    return joinActivities(activities.sort((a, b) => a.start - b.start));
+}
 
 /**
  * The vehicles that any file names for a span, those of the best file first.

@@ -76,9 +76,10 @@ export async function withVehicles(
     const placed = activities.map((activity) => {
         // A manual entry is about time when the card was in no vehicle.
         if (activity.manual) return activity;
-        const nearby = [...daysOf(activity, span)].flatMap((day) =>
-            usesByDay.get(day),
-        );
+        const nearby = [];
+        for (const day of daysOf(activity, span)) {
+            nearby.push(...usesByDay.get(day));
+        }
         const use = bestUse(activity, nearby);
         if (!use) return activity;
 

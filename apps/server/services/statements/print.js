@@ -5,8 +5,6 @@ import { ApiError } from '../../errors.js';
 import { downloadName, resolveScope } from '../exports/scope.js';
 import { wordingFor, wordingIn } from '../exports/wording.js';
 import { findStatements, getStatement } from './list.js';
-import { drawStatement } from './pdf/draw-statement.js';
-import { createDocument } from './pdf/paper.js';
 
 const DRIVER_LOCALE = sql`(
     select locale from memberships join users on users.id = user_id
@@ -23,6 +21,10 @@ export async function prepareStatements(context, caller, query) {
 
     const { t, language } = await wordingFor(context, caller);
     const title = t(chosen.length > 1 ? 'statements.list' : 'statements.title');
+
+    // The PDF library takes much memory, so a process loads it only to print.
+    const { createDocument } = await import('./pdf/paper.js');
+    const { drawStatement } = await import('./pdf/draw-statement.js');
 
     /** Draws a statement only when the client has taken the one before. */
     async function* print() {

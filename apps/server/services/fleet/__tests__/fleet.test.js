@@ -227,3 +227,22 @@ test('attention lists each kind of trouble, most urgent first', async () => {
     await manager.upload(cardFile('B', shift('2027-01-05')));
     assert.ok(!(await attention()).includes('1 files_not_valid'));
 });
+
+test('a file that is not valid needs attention until a later valid one is kept', async () => {
+    const manager = await signUpManager(server);
+    async function countNotValid() {
+        const { groups } = await manager.call(routes.getAttention);
+        return (
+            groups.find(({ kind }) => kind === 'files_not_valid')?.count ?? 0
+        );
+    }
+    await addVehicle(manager);
+    await manager.upload(tamper(vehicleFile('2026-12-05')));
+    await manager.upload(vehicleFile('2026-12-01'));
+    assert.equal(await countNotValid(), 1);
+
+    const { body: params } = await manager.upload(vehicleFile('2026-12-06'));
+    assert.equal(await countNotValid(), 0);
+    await manager.call(routes.deleteFile, { params });
+    assert.equal(await countNotValid(), 1);
+});
