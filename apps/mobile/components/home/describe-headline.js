@@ -10,10 +10,9 @@ export function toneOf(minutesLeft) {
 function pauseNeeded({ left: { pause } }, { t, moment }) {
     const { needs, minutes, remaining, resumeAt, goals } = pause;
     const isReduced = goals.some(({ kind }) => kind === `reduced_${needs}`);
-    const label = t(`home.headline.needs.${needs}`);
 
     return {
-        label,
+        label: t(`home.headline.needs.${needs}`),
         minutes: remaining,
         share: minutes / (minutes + remaining),
         tone: 'ok',
@@ -21,7 +20,6 @@ function pauseNeeded({ left: { pause } }, { t, moment }) {
         note: t(`home.headline.${isReduced ? 'resumeReduced' : 'resume'}`, {
             time: moment(resumeAt),
         }),
-        earlierNote: label,
     };
 }
 
@@ -40,7 +38,7 @@ function whatComesNext({ left, allowance: { driving, limit } }, { t, format }) {
 }
 
 function drivingLeft(outlook, words) {
-    const { driving: minutes, limit } = outlook.allowance;
+    const minutes = outlook.allowance.driving;
 
     return {
         label: words.t('home.headline.canDrive'),
@@ -49,7 +47,6 @@ function drivingLeft(outlook, words) {
         tone: toneOf(minutes),
         icon: minutes <= RUNNING_LOW ? 'triangle-alert' : null,
         note: whatComesNext(outlook, words),
-        earlierNote: words.t(`home.headline.earlier.${limit}`),
     };
 }
 
@@ -61,17 +58,21 @@ function whenItHeld({ holdsAt, now }, { t, format }) {
         : t('home.headline.hadOn', { date: format.date(holdsAt), time });
 }
 
-/** Home's one main figure: the driving that is left, or the pause that must come first. */
+/**
+ * Home's one main figure: the driving that is left, or the pause that must come first. An older
+ * figure is always the driving, since "you had 8 h" of rest to take would read as time to drive.
+ */
 export function describeHeadline(outlook, words) {
-    const describe = outlook.left.pause?.needs ? pauseNeeded : drivingLeft;
-    const { earlierNote, ...headline } = describe(outlook, words);
-    if (outlook.freshness === 'current') return headline;
+    if (outlook.freshness === 'current') {
+        const describe = outlook.left.pause?.needs ? pauseNeeded : drivingLeft;
+        return describe(outlook, words);
+    }
 
     return {
-        ...headline,
+        ...drivingLeft(outlook, words),
         label: whenItHeld(outlook, words),
         tone: 'neutral',
         icon: 'clock',
-        note: earlierNote,
+        note: words.t(`home.headline.earlier.${outlook.allowance.limit}`),
     };
 }
