@@ -1,8 +1,8 @@
 import { READER_ERRORS } from '@tachomira/card-reader';
 import { useTranslation } from 'react-i18next';
 import { useOpenScreen } from '../../lib/navigation';
-import { useMembership } from '../../lib/session';
-import { Button, Text } from '../design-system';
+import { Button } from '../design-system';
+import { Recipients } from '../upload-queue/recipients';
 
 export function UploadInsteadButton(props) {
     const { t } = useTranslation();
@@ -16,25 +16,6 @@ export function UploadInsteadButton(props) {
         >
             {t('reader.uploadInstead')}
         </Button>
-    );
-}
-
-/** Someone in several companies sees who gets their card before they start. */
-function Recipients() {
-    const { t } = useTranslation();
-    const { membership, memberships } = useMembership();
-    const names = memberships
-        .filter((each) => each.driverId || each === membership)
-        .map((each) => each.company.name);
-
-    if (names.length < 2) {
-        return null;
-    }
-
-    return (
-        <Text className="text-center" variant="caption">
-            {t('reader.recipients', { names: names.join(', ') })}
-        </Text>
     );
 }
 

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSession } from '../../lib/session';
+import { useMembership, useSession } from '../../lib/session';
 import { Button, Screen } from '../design-system';
+import { Recipients } from '../upload-queue/recipients';
 import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
 import { forgetFinishedRun, useBulkPhase, useBulkRun } from './bulk-runs';
 import { BulkSummary } from './bulk-summary';
@@ -26,6 +27,7 @@ function Stage({ file, bulkPhase, idle }) {
 export default function UploadScreen({ navigation }) {
     const { t } = useTranslation();
     const companyId = useSession((session) => session.companyId);
+    const { driverId } = useMembership();
     const bulkPhase = useBulkPhase();
     const stop = useBulkRun((run) => run?.stop);
     const { file, ...single } = useSingleUpload();
@@ -70,7 +72,12 @@ export default function UploadScreen({ navigation }) {
             eyebrow={t('files.upload.eyebrow')}
             title={t('files.upload.title')}
             onBack={navigation.goBack}
-            footer={action}
+            footer={
+                <>
+                    {driverId && <Recipients />}
+                    {action}
+                </>
+            }
         >
             {!isBusy && <UploadQueueBanner />}
             <Stage

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { refreshQueries } from '../api';
 import { useSession } from '../session';
+import { passOnOwnCard } from './pass-on';
 import { onDelivery, retryUploads } from './sender';
 import { restoreUploads, useUploadStore } from './store';
 
@@ -40,6 +41,7 @@ export function useUploadQueue() {
     }, [token]);
     useEffect(() => onlineManager.subscribe(retryUploads), []);
     useEffect(() => refreshAfterDeliveries(), []);
+    useEffect(() => onDelivery(passOnOwnCard), []);
 }
 
 /** The signed-in user's pending uploads, oldest first. */

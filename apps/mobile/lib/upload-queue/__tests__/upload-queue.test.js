@@ -5,12 +5,14 @@ import { ApiError, uploadFile } from '../../api';
 import { useSession } from '../../session';
 import {
     discardUpload,
+    onDelivery,
     queueRead,
     resendUpload,
     retryUploads,
     sendFile,
     sendFiles,
 } from '../index';
+import { passOnOwnCard } from '../pass-on';
 import { restoreUploads, useUploadStore } from '../store';
 
 jest.mock('../../api/transfer', () => ({ uploadFile: jest.fn() }));
@@ -218,5 +220,37 @@ test('while the server cannot be reached, a long queue backs off as one', async 
 
     uploadFile.mockResolvedValue(FILE);
     await pass(5000);
+    expect(queued()).toEqual([]);
+});
+
+test('a picked card goes on to each other company that its holder drives for, and only their own does', async () => {
+    const stop = onDelivery(passOnOwnCard);
+    const companiesReached = () =>
+        uploadFile.mock.calls.map(([, { companyId }]) => companyId);
+    useSession.setState({
+        memberships: [
+            { companyId: '10', driverId: 'own at 10' },
+            { companyId: '20', driverId: 'own at 20' },
+            { companyId: '30', driverId: null },
+        ],
+    });
+
+    for (const driverId of ['a colleague', null]) {
+        uploadFile.mockResolvedValueOnce({ ...FILE, driverId });
+        await sendFile(picked('not their card'));
+    }
+    await pass();
+    expect(companiesReached()).toEqual(['10', '10']);
+
+    uploadFile.mockReset().mockImplementation(async (_, { companyId }) => ({
+        ...FILE,
+        driverId: `own at ${companyId}`,
+    }));
+    await sendFile(picked('their card'));
+    await pass();
+    stop();
+
+    expect(companiesReached()).toEqual(['10', '20']);
+    expect(uploadFile.mock.lastCall[0]).toEqual(picked('their card'));
     expect(queued()).toEqual([]);
 });
