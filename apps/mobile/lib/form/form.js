@@ -5,6 +5,7 @@ import {
     FormSheet,
     SubmitButton,
 } from '../../components/design-system';
+import { errorMessage } from '../api';
 
 export function Form({ form, children }) {
     return <FormikProvider value={form}>{children}</FormikProvider>;
@@ -12,8 +13,11 @@ export function Form({ form, children }) {
 
 /** A failure that belongs to no field. */
 export function FormError() {
+    const { t } = useTranslation();
     const { status } = useFormikContext();
-    return status ? <Banner tone="bad">{status}</Banner> : null;
+    return status ? (
+        <Banner tone="bad">{errorMessage(status, t)}</Banner>
+    ) : null;
 }
 
 /** A whole form in a sheet, with its button and its failure. Mount it only while it is open. */

@@ -1,8 +1,11 @@
 import { fieldErrors } from '@tachomira/contract';
 import { getIn, setIn, useFormik } from 'formik';
-import { useTranslation } from 'react-i18next';
-import { ApiError, errorMessage } from '../api';
+import { ApiError } from '../api';
 import { reportError } from '../crash-reports';
+
+/** Errors stay codes until they are drawn, so that they follow a change of language. */
+const byField = (codes) =>
+    codes.reduce((errors, [field, code]) => setIn(errors, field, code), {});
 
 /**
  * Formik, checked by the schema that the server uses. `onSubmit` gets the tidied values.
@@ -16,15 +19,6 @@ export function useForm({
     toInput = (values) => values,
     ...options
 }) {
-    const { t } = useTranslation();
-
-    const translate = (codes) =>
-        codes.reduce(
-            (errors, [field, code]) =>
-                setIn(errors, field, t([`errors.${code}`, 'errors.invalid'])),
-            {},
-        );
-
     function showFailure(error, values, form) {
         if (!(error instanceof ApiError)) reportError(error);
 
@@ -33,8 +27,8 @@ export function useForm({
             field ? { [field]: error.code } : (error.fields ?? {}),
         ).filter(([name]) => name && getIn(values, name) !== undefined);
 
-        if (codes.length) form.setErrors(translate(codes));
-        else form.setStatus(errorMessage(error, t));
+        if (codes.length) form.setErrors(byField(codes));
+        else form.setStatus(error);
     }
 
     return useFormik({
@@ -42,7 +36,7 @@ export function useForm({
         validateOnBlur: false,
         validate(values) {
             const { error } = schema.safeParse(toInput(values));
-            return translate(Object.entries(fieldErrors(error?.issues ?? [])));
+            return byField(Object.entries(fieldErrors(error?.issues ?? [])));
         },
         async onSubmit(values, form) {
             form.setStatus(undefined);
