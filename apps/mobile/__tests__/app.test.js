@@ -1,13 +1,18 @@
+import { toIso, toMinutes } from '@tachomira/hours';
 import {
+    act,
     fireEvent,
     render,
     screen,
     waitFor,
 } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
+import { timelineEndingAt } from '../../../dev/timelines';
 import { App } from '../app/app';
 import { http } from '../lib/api/client';
 import { queryClient } from '../lib/api/query-client';
+import { createCardReader } from '../lib/card-reader/create-card-reader';
+import { timelineToApi } from '../lib/own-timeline/overlay';
 
 jest.mock('../lib/config', () => ({
     SERVER_URL: 'https://tachomira.test',
@@ -94,21 +99,39 @@ http.defaults.adapter = (config) =>
 
 const PATIENCE = { timeout: 20_000 };
 
-const press = async (role, name) =>
-    fireEvent.press(
-        (await screen.findAllByRole(role, { name }, PATIENCE)).at(-1),
-    );
+async function press(role, name) {
+    const found = await screen.findAllByRole(role, { name }, PATIENCE);
+    await act(async () => fireEvent.press(found.at(-1)));
+}
 
-afterAll(() => queryClient.clear());
+/** Strings outside a Text, which a browser draws and a phone refuses. */
+function looseStrings(node) {
+    if (typeof node === 'string') return [node];
+    return node.type === 'Text'
+        ? []
+        : (node.children ?? []).flatMap(looseStrings);
+}
 
-test('on a phone, signing in opens the tabs and schedules reminders, and signing out ends both', async () => {
-    render(<App />);
+async function see(text) {
+    await screen.findAllByText(text, {}, PATIENCE);
+    expect([screen.toJSON()].flat().flatMap(looseStrings)).toEqual([]);
+}
+
+async function signIn() {
+    const unplugged = createCardReader({ findReader: async () => null });
+    render(<App cardReader={unplugged} />);
     fireEvent.changeText(
         await screen.findByLabelText('E-mail', {}, PATIENCE),
         user.email,
     );
     fireEvent.changeText(screen.getByLabelText('Password'), 'long enough');
     await press('button', 'Sign in');
+}
+
+afterAll(() => queryClient.clear());
+
+test('on a phone, signing in opens the tabs and schedules reminders, and signing out ends both', async () => {
+    await signIn();
 
     await waitFor(
         () =>
@@ -134,4 +157,51 @@ test('on a phone, signing in opens the tabs and schedules reminders, and signing
     expect(
         Notifications.cancelAllScheduledNotificationsAsync,
     ).toHaveBeenCalled();
+}, 120_000);
+
+test('on a phone, a driver goes through Home, the roadside check, a lesson, Analysis and Read card', async () => {
+    const now = toMinutes(new Date());
+    REPLIES['/me'] = {
+        user,
+        memberships: [{ ...membership, role: 'driver', driverId: '5' }],
+    };
+    REPLIES['/drivers/5/timeline'] = timelineToApi({
+        driver: {
+            id: '5',
+            fullName: 'A',
+            cardNumber: null,
+            issuingState: null,
+            cardExpiry: null,
+        },
+        isOnlyDriver: false,
+        lastCardDownload: toIso(now),
+        recordedUntil: now,
+        options: { timeZone: 'UTC', internationalGoods: false },
+        activities: timelineEndingAt(
+            'R45:00 D2:00 A1:00 D2:45 R0:45 D3:10',
+            now,
+        ),
+    });
+    await signIn();
+    await see('1 h 20 min');
+    await press('radio', 'Rest');
+    await see('Own log, not tachograph');
+
+    await press('button', 'Roadside check');
+    await press('button', /Break taken too late/);
+    await see('Availability is not a break');
+    await press('button', 'About breaks');
+    await see('Next lesson');
+    await press('button', 'Back');
+    await press('button', 'Close');
+    await press('button', 'Back');
+
+    await press('button', /My days and infractions/);
+    await press('tab', 'Infractions 1');
+    await see(/4:45 of 4:30/);
+    await press('button', 'Back');
+
+    await press('button', 'Read card');
+    await press('button', 'Start');
+    await see('No reader detected');
 }, 120_000);
