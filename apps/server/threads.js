@@ -1,26 +1,22 @@
 import { Piscina } from 'piscina';
+import { HEAP_LIMIT } from './heap-limit.js';
 
-/** Far more than any task needs. Under a limit, V8 lets less garbage pile up. */
-const MAX_HEAP_MB = 512;
 const SPARE_THREAD_IDLE_MS = 5000;
 
 /**
  * Runs a module's default export off the main thread, where it holds up no
  * request. Threads start on demand, and an idle one does not keep the process
- * alive. `scratchMb` is a thread's room for short-lived objects.
+ * alive. `scratchMb` is a thread's room for short-lived objects, and other options go to Piscina.
  */
-export function onThreads(module, { threads, scratchMb, workerData }) {
+export function onThreads(module, { threads, scratchMb, ...others }) {
     const options = {
         filename: module.href,
-        workerData,
         minThreads: 1,
         maxThreads: threads,
         idleTimeout: SPARE_THREAD_IDLE_MS,
-        resourceLimits: {
-            maxYoungGenerationSizeMb: scratchMb,
-            maxOldGenerationSizeMb: MAX_HEAP_MB,
-        },
+        resourceLimits: { ...HEAP_LIMIT, maxYoungGenerationSizeMb: scratchMb },
+        ...others,
     };
     let pool;
-    return (task) => (pool ??= new Piscina(options)).run(task);
+    return (...task) => (pool ??= new Piscina(options)).run(...task);
 }
