@@ -11,5 +11,5 @@ export const OLD_INFRACTION_DAYS = 56;
 /** The most days in one infraction statement. */
 export const MAX_STATEMENT_DAYS = 366;
 
-/** The most rows of hours in one spreadsheet, which is built in memory: 1,000 drivers for two months. */
+/** The most rows of hours in one spreadsheet: 1,000 drivers for two months. */
 export const MAX_SPREADSHEET_ROWS = 62_000;

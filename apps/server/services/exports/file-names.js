@@ -1,6 +1,6 @@
 import { toIso, toMinutes } from '@tachomira/hours';
+import { plainWords } from './download-name.js';
 import { nationSign } from './nation-signs.js';
-import { plainWords } from './scope.js';
 
 // The regulation fixes a file's content but not its name, so each country has its own.
 

@@ -1,6 +1,5 @@
-import { Readable } from 'node:stream';
-import { MAX_SPREADSHEET_ROWS, findingFromApi } from '@tachomira/contract';
-import { daysBetween, splitIntoDays } from '@tachomira/hours';
+import { MAX_SPREADSHEET_ROWS } from '@tachomira/contract';
+import { daysBetween, splitIntoDays, toMinutes } from '@tachomira/hours';
 import { sql } from 'kysely';
 import { countRows, folded } from '../../database/expressions.js';
 import { ApiError } from '../../errors.js';
@@ -9,10 +8,13 @@ import { loadInfractions } from '../analysis/infractions.js';
 import { resolveRange } from '../analysis/range.js';
 import { loadTimeline, loadVehicleUses } from '../analysis/timeline.js';
 import { withVehicles } from '../analysis/vehicles-used.js';
-import { distanceOn, loadDistances } from './distances.js';
-import { downloadName, resolveScope } from './scope.js';
-import { wordingFor } from './wording.js';
-import { buildWorkbook } from './workbook-process.js';
+import { wordingFor } from '../wording.js';
+import { distanceOn, loadDrives } from './distances.js';
+import { streamDocument } from './documents.js';
+import { downloadName } from './download-name.js';
+import { resolveScope } from './scope.js';
+
+const WRITER = new URL('write-workbook.js', import.meta.url);
 
 /** The drivers with a record in the scope, by name, each with a count of its UTC days. */
 function findDrivers({ database }, { company, driver, span }) {
@@ -57,7 +59,7 @@ async function loadHours(context, scope, { id, fullName, cardNumber }) {
         record,
         span,
     );
-    const distances = await loadDistances(context, id, span);
+    const drives = await loadDrives(context, id, span);
     const infractions = await loadInfractions(context, id, span);
 
     return {
@@ -66,16 +68,12 @@ async function loadHours(context, scope, { id, fullName, cardNumber }) {
             .filter(({ totals, start, end }) => totals.unknown < end - start)
             .map((day) => ({
                 ...describeDay(day),
-                distanceKm: distanceOn(day, activities, distances),
+                distanceKm: distanceOn(day, drives),
             })),
-        infractions: infractions
-            .map(findingFromApi)
-            .filter(
-                ({ confirmed, occurredAt }) =>
-                    confirmed &&
-                    occurredAt >= span.start &&
-                    occurredAt < span.end,
-            ),
+        infractions: infractions.filter(({ confirmed, occurredAt }) => {
+            const minute = toMinutes(occurredAt);
+            return confirmed && minute >= span.start && minute < span.end;
+        }),
     };
 }
 
@@ -91,19 +89,14 @@ export async function prepareHours(context, caller, query) {
     );
     if (rows > MAX_SPREADSHEET_ROWS) throw new ApiError(400, 'too_many_rows');
 
-    async function* eachRecord() {
-        for (const driver of drivers) yield loadHours(context, scope, driver);
-    }
-
     const { t, language } = await wordingFor(context, caller);
-
-    async function* build() {
-        yield buildWorkbook(eachRecord(), { language, timeZone });
-    }
 
     return {
         name: `${downloadName(t('exports.sheet.hours'), scope)}.xlsx`,
         type: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-        open: () => ({ body: Readable.from(build(), { objectMode: false }) }),
+        open: () =>
+            streamDocument(WRITER, { language, timeZone }, drivers, (driver) =>
+                loadHours(context, scope, driver),
+            ),
     };
 }

@@ -7,10 +7,13 @@ import { resolveScope } from './scope.js';
 
 const utcDate = (instant) => sql`(${instant} at time zone 'UTC')::date`;
 
-/** A card that lay unused has no record of the days before its download, yet none is missing. */
+/** A card that lay unused has no record of the days before its download, and its file proves that. */
+export const HELD_UNTIL = sql`
+    case kind when 'card' then greatest(period_end, downloaded_at) else period_end end`;
+
 const CARD_DAYS = sql`daterange(
     ${utcDate(sql`period_start`)},
-    ${utcDate(sql`greatest(period_start, period_end - interval '1 minute', downloaded_at)`)}, '[]')`;
+    ${utcDate(sql`greatest(period_start, ${HELD_UNTIL} - interval '1 minute')`)}, '[]')`;
 
 /** The scope's drivers and vehicles, each with the days that its own files hold. */
 function subjectsIn({ company, driver, vehicle }) {

@@ -2,9 +2,11 @@ import { spanToIso } from '@tachomira/hours';
 import { sql } from 'kysely';
 import { countWhere } from '../../database/expressions.js';
 import { loadOriginal } from '../files/read-original.js';
+import { wordingFor } from '../wording.js';
+import { downloadName } from './download-name.js';
 import { createNamer } from './file-names.js';
-import { downloadName, resolveScope } from './scope.js';
-import { wordingFor } from './wording.js';
+import { HELD_UNTIL } from './missing-days.js';
+import { resolveScope } from './scope.js';
 import { streamZip } from './zip.js';
 
 const FILES_PER_QUERY = 2000;
@@ -21,7 +23,7 @@ function filesIn({ database }, { company, driver, vehicle, span }) {
         .where('status', '=', 'parsed')
         .where(
             sql`coalesce(
-                period_start < ${end} and period_end > ${start},
+                period_start < ${end} and ${HELD_UNTIL} > ${start},
                 downloaded_at < ${end} and downloaded_at >= ${start})`,
         )
         .$if(Boolean(driver ?? vehicle), (query) =>

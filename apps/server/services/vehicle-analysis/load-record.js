@@ -83,6 +83,24 @@ function mergeDay(versions) {
     };
 }
 
+function mergeDays(versions) {
+    const days = Array.from(
+        groupBy(versions, ({ start }) => start).values(),
+        mergeDay,
+    );
+    const all = (part) => days.flatMap((day) => day[part]);
+    const driver = joinActivities(all('driver'));
+    const legs = findLegs(all('readings'), driver);
+    return {
+        slots: { driver, coDriver: joinActivities(all('coDriver')) },
+        legs,
+        moves: findMoves(legs, driver),
+    };
+}
+
+export const loadMoves = async (context, vehicleId, span) =>
+    mergeDays(await loadVersions(context, vehicleId, span)).moves;
+
 /** Keeps the last item with each value of `key`. */
 const distinct = (items, key) => [
     ...new Map(items.map((item) => [item[key], item])).values(),
@@ -94,14 +112,6 @@ const distinct = (items, key) => [
  */
 export async function loadVehicleRecord(context, vehicle, span) {
     const versions = await loadVersions(context, vehicle.id, span);
-    const days = Array.from(
-        groupBy(versions, ({ start }) => start).values(),
-        mergeDay,
-    );
-    const all = (part) => days.flatMap((day) => day[part]);
-
-    const driver = joinActivities(all('driver'));
-    const legs = findLegs(all('readings'), driver);
     const cards = distinct(
         versions
             .toSorted(byTrust)
@@ -109,14 +119,13 @@ export async function loadVehicleRecord(context, vehicle, span) {
             .reverse(),
         'cardNumber',
     );
+
     return {
-        slots: { driver, coDriver: joinActivities(all('coDriver')) },
+        ...mergeDays(versions),
         cards: await withHolders(context, vehicle.companyId, cards),
         files: distinct(
             versions.map(({ file }) => file),
             'id',
         ),
-        legs,
-        moves: findMoves(legs, driver),
     };
 }

@@ -16,19 +16,19 @@ import { generateWork } from '@tachomira/dev/timelines/index.js';
 import { DAY, toMinutes } from '@tachomira/hours';
 import { sql } from 'kysely';
 import {
-    CARD,
-    LAWFUL_DAY,
-    OTHER_CARD,
-    VIN,
     add,
     addDriver,
     addVehicle,
     analyse,
     assertRefused,
     byId,
+    CARD,
     cardFile,
+    LAWFUL_DAY,
+    OTHER_CARD,
     useServer,
     vehicleFile,
+    VIN,
 } from '../../files/__tests__/fixtures.js';
 
 const log = [];
@@ -92,6 +92,42 @@ test('the archive holds the unchanged files that touch the range', async () => {
             sizeBytes: own.length + unassigned.length + lorry.length,
         },
     );
+});
+
+test('the archive holds the file which shows that a card lay unused', async () => {
+    const manager = await signUpManager(server);
+    await addDriver(manager);
+    const february = cardFile(LAWFUL_DAY, { start: '2026-02-20T06:00:00Z' });
+    await add(manager, february, { readAt: '2026-04-02T10:00:00Z' });
+
+    const { items } = await manager.call(routes.listMissingDays, {
+        query: MARCH,
+    });
+    assert.deepEqual(items, []);
+    assert.deepEqual(Object.values(await archiveOf(manager)), [
+        sha256(february),
+    ]);
+});
+
+test('a file that goes while the archive streams fails the download, and never shortens it', async () => {
+    const manager = await signUpManager(server);
+    await add(manager, cardFile());
+    const last = await add(manager, vehicleFile());
+    const path = await linkFor(manager);
+
+    const response = await server.database
+        .transaction()
+        .execute(async (database) => {
+            await sql`lock table file_originals`.execute(database);
+            const started = await fetch(server.url + path);
+            await database
+                .deleteFrom('files')
+                .where('id', '=', last.id)
+                .execute();
+            return started;
+        });
+    assert.equal(response.status, 200);
+    await assert.rejects(response.bytes(), /terminated/);
 });
 
 test("files take the names of the company's country, and never the same one", async () => {
@@ -286,7 +322,10 @@ test('a row has local times, its share of the distance, and a name that stays te
     }
 
     await add(manager, vehicleFile({ [CARD]: night }, { start }));
-    assert.deepEqual((await rows())[0], [fullName, 22, 24, null, 'B-TM 100']);
+    assert.deepEqual(await rows(), [
+        [fullName, 22, 24, 140, 'B-TM 100'],
+        [fullName, 0, 2, 140, 'B-TM 100'],
+    ]);
 
     const distances = { '2026-03-02': 240, '2026-03-03': 70 };
     await add(manager, cardFile(night, { start, distances, vehicleUses: [] }));
@@ -294,6 +333,29 @@ test('a row has local times, its share of the distance, and a name that stays te
         [fullName, 22, 24, 160, 'B-TM 100'],
         [fullName, 0, 2, 150, 'B-TM 100'],
     ]);
+});
+
+test("a day's distance adds up over a card read at noon and two vehicles", async () => {
+    const manager = await signUpManager(server, { timeZone: 'UTC' });
+    await addDriver(manager);
+    const second = { plate: 'B-TM 200', vin: 'TESTVEH0000000002' };
+    await addVehicle(manager);
+    await addVehicle(manager, second);
+    const distance = async () =>
+        (await workbookOf(manager)).Hours[0]['Distance (km)'];
+
+    await add(
+        manager,
+        cardFile('D2:00 R1:00', { distances: { '2026-03-02': 150 } }),
+    );
+    assert.equal(await distance(), 150);
+
+    // The writer's lorries do 70 km/h.
+    await add(manager, vehicleFile({ [CARD]: 'D2:00 R1:00 D1:00 W0:30' }));
+    assert.equal(await distance(), 150 + 70);
+
+    await add(manager, vehicleFile({ [CARD]: 'U5:00 D2:00 W0:30' }, second));
+    assert.equal(await distance(), 150 + 70 + 140);
 });
 
 test('a spreadsheet past the limit is refused before any link is made', async () => {

@@ -5,22 +5,22 @@ import { readPdf } from '@tachomira/dev/testing/documents.js';
 import { signUpDriver, signUpManager } from '@tachomira/dev/testing/index.js';
 import { generateWork } from '@tachomira/dev/timelines/index.js';
 import { toMinutes } from '@tachomira/hours';
-import { wordingIn } from '../../exports/wording.js';
 import {
-    CARD,
-    LATE_BREAK,
-    LAWFUL_DAY,
-    NOW,
-    OTHER_CARD,
     add,
     addDriver,
     analyse,
     assertRefused,
     byId,
+    CARD,
     cardFile,
+    LATE_BREAK,
+    LAWFUL_DAY,
+    NOW,
+    OTHER_CARD,
     useServer,
 } from '../../files/__tests__/fixtures.js';
 import { rebuildCompany } from '../../files/rebuild.js';
+import { wordingIn } from '../../wording.js';
 
 const server = await useServer();
 

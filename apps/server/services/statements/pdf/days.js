@@ -1,13 +1,12 @@
-import { setImmediate } from 'node:timers/promises';
 import { statementDays } from '@tachomira/contract';
 import { BAR_HEIGHTS } from '@tachomira/theme';
 import { CHART_TYPES, drawBars, drawChart } from './chart.js';
 import {
+    heading,
     INK,
     LEFT,
-    RIGHT,
-    heading,
     makeRoom,
+    RIGHT,
     rule,
     styled,
     write,
@@ -78,17 +77,13 @@ function drawDay(doc, day, { format }) {
     doc.y = y + ROW_HEIGHT;
 }
 
-export async function drawDays(doc, statement, wording) {
+export function drawDays(doc, statement, wording) {
     heading(doc, wording.t('analysis.tabs.days'), 5 * ROW_HEIGHT);
     drawLegend(doc, wording);
     drawColumnHeads(doc, wording);
 
     for (const day of statementDays(statement)) {
-        if (makeRoom(doc, ROW_HEIGHT)) {
-            // Other requests get their turn between pages.
-            await setImmediate();
-            drawColumnHeads(doc, wording);
-        }
+        if (makeRoom(doc, ROW_HEIGHT)) drawColumnHeads(doc, wording);
         drawDay(doc, day, wording);
     }
     rule(doc, doc.y);

@@ -1,7 +1,7 @@
 import { BAR_HEIGHTS } from '@tachomira/theme';
 import { drawDays } from './days.js';
 import { drawGaps, drawInfractions } from './findings.js';
-import { INK, LEFT, RIGHT, WIDTH, styled, write } from './paper.js';
+import { INK, LEFT, RIGHT, styled, WIDTH, write } from './paper.js';
 import { drawSignatures } from './signatures.js';
 
 const BRAND = 'Tachomira';
@@ -91,13 +91,13 @@ function drawFooters(doc, { driverName, from, to }, { t, format }) {
 }
 
 /** Adds a statement's pages. The signatures follow the findings, and the days come after as evidence. */
-export async function drawStatement(doc, statement, wording) {
+export function drawStatement(doc, statement, wording) {
     doc.addPage();
     drawHeader(doc, statement, wording);
     drawTotals(doc, statement.content, wording);
     drawInfractions(doc, statement.content, wording);
     drawGaps(doc, statement.content, wording);
     drawSignatures(doc, statement, wording);
-    await drawDays(doc, statement, wording);
+    drawDays(doc, statement, wording);
     drawFooters(doc, statement, wording);
 }
