@@ -61,8 +61,11 @@ export function createFormat({ language, timeZone = 'UTC', t, now }) {
     const time = (value) => write(value, 'time');
     const dateTime = (value) => `${date(value)}, ${time(value)}`;
     const timeRange = (start, end) => `${time(start)}–${time(end)}`;
+    // French groups thousands with a narrow space, which our typefaces lack.
     const number = (value, maximumFractionDigits = 0) =>
-        value.toLocaleString(locale, { maximumFractionDigits });
+        value
+            .toLocaleString(locale, { maximumFractionDigits })
+            .replaceAll('\u202f', '\u00a0');
 
     /** The first of two dates names its year only where the second does not imply it. */
     function firstDate(from, to) {

@@ -112,10 +112,8 @@ export default {
             'Die Notiz verschwindet aus der Analyse und aus neuen Belehrungen. Die Lücke bleibt.',
     },
     empty: {
-        noData: 'Noch keine Kartendaten',
         noDataMessage:
             'Lesen Sie die Fahrerkarte aus oder laden Sie die Kartendatei hoch, um Tage und Verstöße zu sehen.',
-        readCard: 'Karte lesen',
         upload: 'Hochladen',
         file: 'Keine Tage in dieser Datei',
         fileMessage:

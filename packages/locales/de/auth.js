@@ -4,7 +4,6 @@ export default {
     password: 'Passwort',
     newPassword: 'Neues Passwort',
     passwordHint: 'Mindestens {{length}} Zeichen.',
-    language: 'Sprache: {{code}}',
     pitch: {
         title: 'Ihr Fahrtenschreiber im Klartext',
         timeLeft: 'Sehen, wie lange Sie noch fahren dürfen',

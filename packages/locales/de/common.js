@@ -1,4 +1,5 @@
 export default {
+    language: 'Sprache: {{language}} ({{code}})',
     mainMenu: 'Hauptmenü',
     tabs: {
         home: 'Start',

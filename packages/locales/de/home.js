@@ -41,9 +41,9 @@ export default {
             weekly_rest: 'Restlenkzeit bis zur wöchentlichen Ruhezeit',
         },
         needs: {
-            break: 'Fahrt noch unterbrechen',
-            daily_rest: 'Tägliche Ruhezeit: noch',
-            weekly_rest: 'Wöchentliche Ruhezeit: noch',
+            break: 'Noch nötige Unterbrechung',
+            daily_rest: 'Noch nötige tägliche Ruhezeit',
+            weekly_rest: 'Noch nötige wöchentliche Ruhezeit',
             new_week: 'Zeit bis zur neuen Woche',
         },
         finishBreak: 'Noch {{duration}} bis zur vollen Fahrtunterbrechung',

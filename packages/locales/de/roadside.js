@@ -3,7 +3,6 @@ export default {
     cardRead: 'Karte gelesen {{time}}',
     cardReadToday: 'Heute gelesen, {{time}}',
     language: 'Sprache für die Kontrolle',
-    languageButton: 'Sprache: {{language}} ({{code}})',
     recent: 'Heute und die vorherigen 28 Tage',
     earlier: 'Die 28 Tage davor',
     officerMayCheck: 'Bei einer Kontrolle können 56 Tage geprüft werden.',

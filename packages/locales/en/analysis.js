@@ -111,10 +111,8 @@ export default {
             'It goes from Analysis and from new statements. The gap stays.',
     },
     empty: {
-        noData: 'No card data yet',
         noDataMessage:
             'Read the driver card or upload its file to see days and infractions.',
-        readCard: 'Read card',
         upload: 'Upload file',
         file: 'No days in this file',
         fileMessage: 'Download it again, and include the activities.',

@@ -4,7 +4,6 @@ export default {
     password: 'Password',
     newPassword: 'New password',
     passwordHint: 'At least {{length}} characters.',
-    language: 'Language: {{code}}',
     pitch: {
         title: 'Your tachograph, in plain words',
         timeLeft: 'See how long you can still drive',

@@ -1,4 +1,5 @@
 export default {
+    language: 'Language: {{language}} ({{code}})',
     mainMenu: 'Main menu',
     tabs: {
         home: 'Home',

@@ -3,7 +3,6 @@ export default {
     cardRead: 'Card read {{time}}',
     cardReadToday: 'Card read today, {{time}}',
     language: 'Language for the officer',
-    languageButton: 'Language: {{language}} ({{code}})',
     recent: 'Today and the previous 28 days',
     earlier: 'The 28 days before that',
     officerMayCheck: 'An officer may check 56 days.',

@@ -111,10 +111,8 @@ export default {
             'Desaparece del análisis y de las nuevas cartas de infracciones. El hueco se mantiene.',
     },
     empty: {
-        noData: 'Aún no hay datos de la tarjeta',
         noDataMessage:
             'Lee la tarjeta de conductor o sube su archivo para ver los días y las infracciones.',
-        readCard: 'Leer tarjeta',
         upload: 'Subir archivo',
         file: 'Este archivo no contiene días',
         fileMessage: 'Vuelve a descargarlo e incluye las actividades.',

@@ -4,7 +4,6 @@ export default {
     password: 'Contraseña',
     newPassword: 'Nueva contraseña',
     passwordHint: 'Al menos {{length}} caracteres.',
-    language: 'Idioma: {{code}}',
     pitch: {
         title: 'Tu tacógrafo, fácil de entender',
         timeLeft: 'Mira cuánto puedes conducir todavía',

@@ -1,4 +1,5 @@
 export default {
+    language: 'Idioma: {{language}} ({{code}})',
     mainMenu: 'Menú principal',
     tabs: {
         home: 'Inicio',

@@ -71,7 +71,7 @@ export default {
         },
     },
     daily_rest: {
-        startBy: 'Límite para iniciar el descanso diario: {{time}}',
+        startBy: 'Descanso diario, como tarde:  {{time}}',
         wasDue: 'El descanso diario debía empezar: {{time}}',
         underWay: 'En descanso diario (inicio: {{time}})',
         last: 'Último descanso: {{duration}}',
@@ -81,7 +81,7 @@ export default {
         reductions_other: 'quedan {{count}} reducciones',
     },
     weekly_rest: {
-        startBy: 'Límite para iniciar el descanso semanal: {{time}}',
+        startBy: 'Descanso semanal, como tarde:  {{time}}',
         wasDue: 'El descanso semanal debía empezar: {{time}}',
         underWay: 'En descanso semanal (inicio: {{time}})',
         atLeast: 'Al menos {{duration}}',

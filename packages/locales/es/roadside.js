@@ -3,7 +3,6 @@ export default {
     cardRead: 'Lectura: {{time}}',
     cardReadToday: 'Lectura: hoy, {{time}}',
     language: 'Idioma para el agente',
-    languageButton: 'Idioma: {{language}} ({{code}})',
     recent: 'Hoy y los 28 días anteriores',
     earlier: 'Los 28 días previos a esos',
     officerMayCheck: 'Un agente puede revisar 56 días.',

@@ -112,10 +112,8 @@ export default {
             'Elle disparaît de l’analyse et des prochaines lettres d’infractions. La lacune reste.',
     },
     empty: {
-        noData: 'Pas encore de données de carte',
         noDataMessage:
             'Lisez la carte de conducteur ou importez son fichier pour voir les jours et les infractions.',
-        readCard: 'Lire la carte',
         upload: 'Importer',
         file: 'Aucun jour dans ce fichier',
         fileMessage: 'Téléchargez-le à nouveau en incluant les activités.',

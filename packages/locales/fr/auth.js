@@ -4,7 +4,6 @@ export default {
     password: 'Mot de passe',
     newPassword: 'Nouveau mot de passe',
     passwordHint: 'Au moins {{length}} caractères.',
-    language: 'Langue\u00a0: {{code}}',
     pitch: {
         title: 'Votre tachygraphe, en clair',
         timeLeft: 'Voyez combien de temps vous pouvez encore conduire',

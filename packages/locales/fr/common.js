@@ -1,4 +1,5 @@
 export default {
+    language: 'Langue\u00a0: {{language}} ({{code}})',
     mainMenu: 'Menu principal',
     tabs: {
         home: 'Accueil',

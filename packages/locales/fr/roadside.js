@@ -3,7 +3,6 @@ export default {
     cardRead: 'Carte lue le {{time}}',
     cardReadToday: 'Carte lue ce jour à {{time}}',
     language: 'Langue pour l’agent',
-    languageButton: 'Langue\u00a0: {{language}} ({{code}})',
     recent: 'Aujourd’hui et les 28 jours précédents',
     earlier: 'Les 28 jours d’avant',
     officerMayCheck: 'Un agent peut contrôler 56 jours.',

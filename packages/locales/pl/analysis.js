@@ -125,10 +125,8 @@ export default {
             'Zniknie z analizy i z nowych protokołów. Luka pozostanie.',
     },
     empty: {
-        noData: 'Brak danych z karty',
         noDataMessage:
             'Odczytaj kartę kierowcy lub prześlij jej plik, aby zobaczyć dni i naruszenia.',
-        readCard: 'Odczyt karty',
         upload: 'Prześlij plik',
         file: 'W tym pliku nie ma żadnych dni',
         fileMessage: 'Powtórz odczyt, tym razem z czynnościami.',

@@ -4,7 +4,6 @@ export default {
     password: 'Hasło',
     newPassword: 'Nowe hasło',
     passwordHint: 'Co najmniej {{length}} znaków.',
-    language: 'Język: {{code}}',
     pitch: {
         title: 'Twój tachograf prostym językiem',
         timeLeft: 'Sprawdź, ile jeszcze możesz jechać',

@@ -1,4 +1,5 @@
 export default {
+    language: 'Język: {{language}} ({{code}})',
     mainMenu: 'Menu główne',
     tabs: {
         home: 'Start',

@@ -3,7 +3,6 @@ export default {
     cardRead: 'Odczyt karty {{time}}',
     cardReadToday: 'Odczyt karty dziś, {{time}}',
     language: 'Język dla inspektora',
-    languageButton: 'Język: {{language}} ({{code}})',
     recent: 'Dziś i poprzednie 28 dni',
     earlier: 'Wcześniejsze 28 dni',
     officerMayCheck: 'Inspektor może sprawdzić 56 dni.',

@@ -1,5 +1,11 @@
 import { useWindowDimensions, View } from 'react-native';
-import { QueryState, Screen, Spinner, useFormat } from '../design-system';
+import {
+    QueryState,
+    Screen,
+    Spinner,
+    useFormat,
+    useIsCramped,
+} from '../design-system';
 import { RangePicker } from './range-picker';
 import { useView } from './use-view';
 import { paramsFromView } from './view-params';
@@ -29,9 +35,9 @@ export function AnalysisFrame({
     const onChange = (changes) =>
         setParams(paramsFromView({ ...view, ...changes }));
 
-    const isPickerInBody =
-        useWindowDimensions().width < TWO_BUTTONS_FROM &&
-        Boolean(action && query.data);
+    const { width } = useWindowDimensions();
+    const isHeaderFull = useIsCramped() || (action && width < TWO_BUTTONS_FROM);
+    const isPickerInBody = Boolean(isHeaderFull && query.data);
     const picker = from && (
         <RangePicker
             className={

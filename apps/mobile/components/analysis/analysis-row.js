@@ -55,7 +55,7 @@ export function UnverifiedMark() {
     const { t } = useTranslation();
 
     return (
-        <View aria-label={t('analysis.unverified.mark')} role="img">
+        <View accessible aria-label={t('analysis.unverified.mark')} role="img">
             <Icon color="soon" name="shield-alert" size={16} />
         </View>
     );

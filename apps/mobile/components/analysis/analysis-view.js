@@ -4,7 +4,6 @@ import { AnalysisBody } from './analysis-body';
 import { AnalysisFrame } from './analysis-frame';
 import { FileHeader } from './file-header';
 import { useAnalysis } from './use-analysis';
-import { useView } from './use-view';
 
 function Analysis({
     driverId,
@@ -16,8 +15,7 @@ function Analysis({
 }) {
     const { t } = useTranslation();
     const { driverId: ownId } = useMembership();
-    const { view } = useView(frame.params);
-    const query = useAnalysis({ driverId, fileId, uploadId }, view);
+    const query = useAnalysis({ driverId, fileId, uploadId }, frame.params);
     const colleague =
         (uploadId || (driverId && driverId !== ownId)) && query.data?.name;
 
@@ -35,7 +33,7 @@ function Analysis({
                             {header}
                             {fileId && (
                                 <FileHeader
-                                    cardNumber={view.cardNumber}
+                                    cardNumber={frame.params.cardNumber}
                                     fileId={fileId}
                                     onChange={body.onChange}
                                 />

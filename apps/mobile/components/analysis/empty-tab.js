@@ -1,31 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useOpenScreen } from '../../lib/navigation';
 import { Button, EmptyState, useFormat } from '../design-system';
+import { NoCardData } from '../home/card-actions';
 import { lastRecordedDays } from './ranges';
-
-function NoData() {
-    const { t } = useTranslation();
-    const open = useOpenScreen();
-
-    return (
-        <EmptyState
-            icon="id-card"
-            message={t('analysis.empty.noDataMessage')}
-            title={t('analysis.empty.noData')}
-        >
-            <Button icon="usb" onPress={() => open('ReadCard')}>
-                {t('analysis.empty.readCard')}
-            </Button>
-            <Button
-                icon="upload"
-                onPress={() => open('Upload')}
-                variant="secondary"
-            >
-                {t('analysis.empty.upload')}
-            </Button>
-        </EmptyState>
-    );
-}
 
 export function EmptyRange({ report, onChange }) {
     const { t } = useTranslation();
@@ -59,7 +35,7 @@ export function EmptyTab({ tab, report, isFile, onChange }) {
                 title={t('analysis.empty.file')}
             />
         ) : (
-            <NoData />
+            <NoCardData message={t('analysis.empty.noDataMessage')} />
         );
     }
     if (report.days.length === 0) {

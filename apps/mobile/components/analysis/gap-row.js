@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow, Text, useFormat } from '../design-system';
 
+export const rulesAtStake = (ruleCodes, t) =>
+    ruleCodes.map((code) => t(`rules.${code}.short`)).join(', ');
+
 /** Time with no record. Where a rule hangs on it, the row asks the question that would settle it. */
 export function GapRow({ gap, timeZone, onPress }) {
     const { t } = useTranslation();
     const format = useFormat(timeZone);
     const note = gap.notes?.at(-1);
-    const rules = gap.ruleCodes
-        .map((code) => t(`rules.${code}.short`))
-        .join(', ');
+    const rules = rulesAtStake(gap.ruleCodes, t);
 
     return (
         <ListRow

@@ -6,6 +6,7 @@ import { Banner, FormSheet, Text, useFormat } from '../design-system';
 import { RemarkButtons, useRemarkForm } from '../infractions';
 import { GAP_LESSON } from '../learn/lesson-links';
 import { Timeline, withMargin } from '../timeline';
+import { rulesAtStake } from './gap-row';
 import { Note, NoteFields } from './notes';
 
 /** The gap between its neighbours. It is drawn whole even where the range cuts it. */
@@ -29,7 +30,7 @@ function GapPicture({ gap, activities, timeZone }) {
 
 function Question({ ruleCodes }) {
     const { t } = useTranslation();
-    const rules = ruleCodes.map((code) => t(`rules.${code}.short`)).join(', ');
+    const rules = rulesAtStake(ruleCodes, t);
 
     return (
         <>

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useMembership } from '../../lib/session';
 import {
     Button,
-    ButtonRow,
     DateField,
     SegmentedControl,
     Sheet,
@@ -12,6 +11,10 @@ import {
     useFormat,
 } from '../design-system';
 import { presetRanges, rangeProblem } from './ranges';
+
+/** A range that needs two lines breaks at its dash. */
+const keepDatesWhole = (range) =>
+    range.replaceAll(' ', '\u00a0').replace('–\u00a0', '– ');
 
 function ZoneSwitch({ isUtc, onChange }) {
     const { t } = useTranslation();
@@ -60,9 +63,10 @@ function RangeSheet({ range, presets, isUtc, onChange, onClose }) {
             open
             title={t('analysis.range.title')}
         >
-            <ButtonRow>
+            <View className="flex-row flex-wrap gap-2">
                 {Object.entries(presets).map(([name, preset]) => (
                     <Button
+                        className="grow min-[360px]:min-w-[48%]"
                         icon={
                             preset.from === typed.from && preset.to === typed.to
                                 ? 'check'
@@ -76,7 +80,7 @@ function RangeSheet({ range, presets, isUtc, onChange, onClose }) {
                         {t(`analysis.range.presets.${name}`)}
                     </Button>
                 ))}
-            </ButtonRow>
+            </View>
             <View className="web:flex-row web:flex-wrap gap-2">
                 {['from', 'to'].map((field) => (
                     <DateField
@@ -127,7 +131,7 @@ export function RangePicker({
                 size="sm"
                 variant="secondary"
             >
-                {dates}
+                {keepDatesWhole(dates)}
             </Button>
             {isOpen && (
                 <RangeSheet

@@ -1,17 +1,24 @@
 import { HOUR } from '@tachomira/hours';
 import { useTranslation } from 'react-i18next';
-import { StatRow, StatTile, useFormat, useIsWide } from '../design-system';
+import {
+    StatRow,
+    StatTile,
+    useFormat,
+    useIsCramped,
+    useIsWide,
+} from '../design-system';
 
 const TYPES = ['driving', 'work', 'available', 'rest'];
 const LONG_FIGURE = 1000 * HOUR;
 
-/** A phone is short of room, so it shows availability only when there is some. */
+/** In one row on a phone, availability shows only when there is some. A cramped one has two rows. */
 export function Totals({ totals }) {
     const { t } = useTranslation();
     const format = useFormat();
     const isWide = useIsWide();
+    const showsAll = useIsCramped() || isWide;
     const types = TYPES.filter(
-        (type) => isWide || type !== 'available' || totals.available > 0,
+        (type) => showsAll || type !== 'available' || totals.available > 0,
     );
     const isCrowded =
         types.length > 3 || types.some((type) => totals[type] >= LONG_FIGURE);

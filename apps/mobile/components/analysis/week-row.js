@@ -1,14 +1,14 @@
 import { LIMITS, toMinutes } from '@tachomira/hours';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, ProgressBar, Text, useFormat } from '../design-system';
+import { Icon, ProgressBar, roomFor, Text, useFormat } from '../design-system';
 
 function Subtotal({ label, minutes, limit, format }) {
     const { t } = useTranslation();
     const isOver = minutes > limit;
 
     return (
-        <View accessible className="min-w-[124px] flex-1 justify-end gap-0.5">
+        <View accessible className="justify-end gap-0.5" style={roomFor(124)}>
             <Text variant="note">{label}</Text>
             <View className="flex-row items-center gap-1">
                 {isOver && <Icon color="bad" name="triangle-alert" size={13} />}

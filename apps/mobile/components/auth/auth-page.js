@@ -1,12 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LANGUAGE_OPTIONS, changeLanguage } from '../../lib/i18n';
+import { changeLanguage } from '../../lib/i18n';
 import {
-    Button,
     IconButton,
+    LanguageSwitch,
     Logo,
-    OptionSheet,
     Screen,
     Text,
     useIsWide,
@@ -15,38 +13,23 @@ import { Pitch } from './pitch';
 
 function LanguageButton() {
     const { t, i18n } = useTranslation();
-    const [isOpen, setIsOpen] = useState(false);
-    const code = i18n.language.toUpperCase();
 
     return (
-        <>
-            <Button
-                variant="secondary"
-                size="sm"
-                icon="languages"
-                aria-label={t('auth.language', { code })}
-                onPress={() => setIsOpen(true)}
-            >
-                {code}
-            </Button>
-            <OptionSheet
-                open={isOpen}
-                title={t('settings.language.title')}
-                options={LANGUAGE_OPTIONS}
-                value={i18n.language}
-                onChange={changeLanguage}
-                onClose={() => setIsOpen(false)}
-            />
-        </>
+        <LanguageSwitch
+            title={t('settings.language.title')}
+            value={i18n.language}
+            onChange={changeLanguage}
+        />
     );
 }
 
-/** The frame of every screen that comes before Home. */
+/** The frame of every screen that comes before Home. Where there is no pitch, `picture` heads it. */
 export function AuthPage({
     title,
     message,
     onBack,
     action = <LanguageButton />,
+    picture,
     children,
 }) {
     const { t } = useTranslation();
@@ -70,6 +53,7 @@ export function AuthPage({
                     {action}
                 </View>
                 <View className="wide:justify-center wide:pb-24 grow gap-4 px-1.5 pb-6 pt-8">
+                    {!isWide && picture}
                     <View className="gap-1.5 pb-2">
                         <Text variant="title" level={1}>
                             {title}

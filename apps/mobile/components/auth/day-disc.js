@@ -34,19 +34,20 @@ const TICKS = HOURS.map(
         `M${point(hour, RIM - 4)} L${point(hour, RIM - (hour % 6 ? 9 : 14))}`,
 ).join(' ');
 
-/** An ornament: a working day drawn as on a paper tachograph chart. */
-export function DayDisc() {
+/** An ornament: a working day drawn as on a paper tachograph chart. It lies `on` a card or the page. */
+export function DayDisc({ size = SIZE, on = 'card' }) {
     const colors = useColors();
+    const face = on === 'card' ? colors.page : colors.card;
 
     return (
         <View aria-hidden>
             <Svg
-                width={SIZE}
-                height={SIZE}
+                width={size}
+                height={size}
                 viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}
             >
-                <Circle r={RIM} fill={colors.page} stroke={colors.line} />
-                <Circle r={18} fill={colors.card} stroke={colors.line} />
+                <Circle r={RIM} fill={face} stroke={colors.line} />
+                <Circle r={18} fill={colors[on]} stroke={colors.line} />
                 <Path
                     d={TICKS}
                     stroke={colors.edge}

@@ -1,6 +1,6 @@
 import { routes } from '@tachomira/contract';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { callApi } from '../../lib/api';
 import { Form, FormError, useForm } from '../../lib/form';
 import { startSession, useSession } from '../../lib/session';
@@ -13,11 +13,16 @@ import {
     TextField,
 } from '../design-system';
 import { AuthPage } from './auth-page';
+import { DayDisc } from './day-disc';
 import { EmailField } from './fields';
 import { typedEmail } from './typed-email';
 
+/** On a shorter screen the picture would push the way to an account out of sight. */
+const PICTURE_FROM = 820;
+
 export default function SignInScreen({ navigation }) {
     const { t } = useTranslation();
+    const { height, fontScale } = useWindowDimensions();
     const expiredEmail = useSession((session) => session.expiredEmail);
     const form = useForm({
         schema: routes.login.body,
@@ -35,6 +40,11 @@ export default function SignInScreen({ navigation }) {
         <AuthPage
             title={t('auth.signIn.title')}
             message={t('auth.signIn.message')}
+            picture={
+                height / fontScale >= PICTURE_FROM && (
+                    <DayDisc on="page" size={120} />
+                )
+            }
         >
             {expiredEmail && (
                 <Banner tone="soon">{t('auth.signIn.expired')}</Banner>

@@ -1,8 +1,12 @@
 import { View } from 'react-native';
 import { Button } from './button';
 import { Icon } from './icon';
+import { roomFor } from './room';
 import { Text } from './text';
 import { TONES } from './theme';
+
+/** Beside the text, the button keeps its size. On a line of its own, it fills the line. */
+const TAKES_THE_SPARE_ROOM = { flexGrow: 1000 };
 
 export function Banner({
     tone = 'neutral',
@@ -17,10 +21,13 @@ export function Banner({
     return (
         <View
             aria-live="polite"
-            className={`bg-card flex-row flex-wrap items-center justify-end gap-x-2.5 gap-y-2 rounded-lg border px-3.5 py-3 ${border} ${className}`}
+            className={`bg-card flex-row flex-wrap items-center gap-x-2.5 gap-y-2 rounded-lg border px-3.5 py-3 ${border} ${className}`}
             role={tone === 'bad' ? 'alert' : 'status'}
         >
-            <View className="min-w-[200px] flex-1 flex-row items-center gap-2.5">
+            <View
+                className="flex-row items-center gap-2.5"
+                style={[roomFor(176), TAKES_THE_SPARE_ROOM]}
+            >
                 <Icon color={color} name={icon ?? TONES[tone].icon} size={18} />
                 <View className="flex-1">
                     {title ? (
@@ -37,6 +44,7 @@ export function Banner({
             </View>
             {action && (
                 <Button
+                    className="grow"
                     loading={action.loading}
                     onPress={action.onPress}
                     size="sm"

@@ -62,8 +62,10 @@ export function OptionList({ label, options, value, onChange }) {
                     subtitle={option.description}
                     title={option.label}
                     trailing={
-                        option.value === value && (
-                            <Icon color="brand" name="check" />
+                        option.value === value ? (
+                            <Icon color="brand" name="circle-check" />
+                        ) : (
+                            <Icon color="edge" name="circle" />
                         )
                     }
                 />

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Icon } from './icon';
+import { roomFor } from './room';
 import { Text } from './text';
 import { TONES } from './theme';
 import { Touchable } from './touchable';
@@ -24,7 +25,7 @@ export function ListRow({
             {leading}
             {icon && <Icon color={color} name={icon} />}
             <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
-                <View className="min-w-[45%] flex-1">
+                <View className="min-w-[45%]" style={roomFor(116)}>
                     <Text
                         tone={tone === 'neutral' ? 'text' : color}
                         variant="strong"

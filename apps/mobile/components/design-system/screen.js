@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { roomFor } from './room';
 import { Text } from './text';
 
 const WIDTHS = {
@@ -31,10 +32,11 @@ function ScreenHeader({ eyebrow, title, onBack, action, className }) {
                     onPress={onBack}
                 />
             )}
-            <View className="min-h-11 min-w-[104px] flex-1 justify-center">
+            <View className="min-h-11 justify-center" style={roomFor(104)}>
                 {eyebrow ? <Text variant="eyebrow">{eyebrow}</Text> : null}
                 {title ? (
                     <Text
+                        className={onBack ? 'max-[359px]:text-[18px]' : ''}
                         level={1}
                         numberOfLines={3}
                         variant={onBack ? 'heading' : 'title'}

@@ -3,13 +3,14 @@ import { View } from 'react-native';
 import { IconButton } from './button';
 import { Text } from './text';
 
+/** A long title keeps the whole width, and `action` moves under it. */
 export function SheetHeader({ eyebrow, title, action, onClose }) {
     const { t } = useTranslation();
 
     return (
-        <View className="flex-row items-center gap-1 pb-2 pl-[18px] pr-2">
-            <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-                <View className="min-w-[55%] flex-1">
+        <View className="flex-row items-start gap-1 pb-2 pl-[18px] pr-2">
+            <View className="min-h-11 flex-1 flex-row flex-wrap content-center items-center gap-x-2 gap-y-1">
+                <View className="max-w-full grow">
                     {eyebrow ? <Text variant="eyebrow">{eyebrow}</Text> : null}
                     <Text level={2} variant="heading">
                         {title}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { ProgressBar } from './progress';
+import { roomFor } from './room';
 import { Text } from './text';
 
 export function StatRow({ children }) {
@@ -21,7 +22,8 @@ export function StatTile({
     return (
         <View
             accessible
-            className={`border-line bg-card justify-between rounded-lg border py-3 pr-1 ${compact ? 'web:min-w-fit web:basis-0 min-w-[22%] grow pl-2.5 max-[359px]:!basis-2/5' : 'min-w-[92px] flex-1 pl-3'}`}
+            className={`border-line bg-card justify-between rounded-lg border py-3 pr-1 ${compact ? 'web:min-w-fit web:basis-0 min-w-[22%] grow pl-2.5 max-[359px]:!basis-2/5' : 'web:min-w-min pl-3'}`}
+            style={compact ? undefined : roomFor(88)}
             {...props}
         >
             <Text variant="eyebrow">{label}</Text>

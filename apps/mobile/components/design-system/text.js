@@ -22,6 +22,15 @@ const VARIANTS = {
     tick: 'font-mono text-[10px] leading-[14px]',
 };
 
+/** With the phone's text size, type that is already large grows less, as the system's own does. */
+const MOST_GROWTH = {
+    display: 1.3,
+    title: 1.4,
+    heading: 1.6,
+    figure: 1.6,
+    tick: 1.2,
+};
+
 const MUTED_VARIANTS = new Set(['caption', 'note', 'eyebrow', 'mono', 'tick']);
 
 const INKS = {
@@ -58,6 +67,7 @@ export function Text({
         <NativeText
             aria-level={level}
             className={`${type} ${ink} ${className}`}
+            maxFontSizeMultiplier={MOST_GROWTH[variant]}
             role={level ? 'heading' : undefined}
             {...props}
         >

@@ -48,13 +48,13 @@ export function OutOfDate() {
     );
 }
 
-export function NoCardData() {
+export function NoCardData({ message }) {
     const { t } = useTranslation();
 
     return (
         <EmptyState
             icon="id-card"
-            message={t('home.empty.message')}
+            message={message ?? t('home.empty.message')}
             title={t('home.empty.title')}
         >
             <OpenButton screen="ReadCard" size="lg" />

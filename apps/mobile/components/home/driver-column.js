@@ -1,15 +1,18 @@
 import { useOutlook } from '../../lib/own-log';
 import { GapQuestion } from '../own-log/gap-question';
 import { OwnLogCard } from '../own-log/own-log-card';
-import { PastStatements } from '../statements/own-statements';
+import {
+    PastStatements,
+    WaitingStatements,
+} from '../statements/own-statements';
 import { NoCardData, OutOfDate } from './card-actions';
 import { Columns } from './columns';
-import { DriverNotices } from './driver-notices';
 import { DrivingCard } from './driving-card';
 import { DueCard } from './due-card';
 import { Headline } from './headline';
 import { LeftTiles } from './left-tiles';
 import { PauseCard } from './pause-card';
+import { UnverifiedNotice } from './unverified-notice';
 
 function Figures({ timeline, isSplit }) {
     const outlook = useOutlook(timeline);
@@ -27,6 +30,7 @@ function Figures({ timeline, isSplit }) {
                 {isStale && <OutOfDate />}
                 {(!isStale || running) && <GapQuestion outlook={outlook} />}
                 <LeftTiles outlook={outlook} />
+                <UnverifiedNotice timeline={timeline} />
                 {isStale ? driving : due}
             </>
             <>
@@ -46,7 +50,7 @@ function Figures({ timeline, isSplit }) {
 export function DriverColumn({ timeline, isSplit }) {
     return (
         <>
-            <DriverNotices timeline={timeline} />
+            <WaitingStatements />
             {timeline.recordedUntil ? (
                 <Figures isSplit={isSplit} timeline={timeline} />
             ) : (

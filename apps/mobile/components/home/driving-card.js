@@ -1,7 +1,22 @@
+import { DAY, HOUR } from '@tachomira/hours';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useOpenScreen } from '../../lib/navigation';
 import { ListRow, RowCard, useFormat } from '../design-system';
+import { Timeline, TimelineLegend } from '../timeline';
 import { useMoment } from './use-moment';
+
+/** The record's last 24 hours, up to a full hour so that the axis has round times. */
+function LastHours({ timeline: { activities, recordedUntil } }) {
+    const end = Math.ceil(recordedUntil / HOUR) * HOUR;
+
+    return (
+        <View className="gap-2 px-3.5 pb-3">
+            <Timeline activities={activities} end={end} start={end - DAY} />
+            <TimelineLegend />
+        </View>
+    );
+}
 
 /** The way to the recorded days, and the driving that the figures come from. */
 export function DrivingCard({ timeline, outlook: { left, freshness } }) {
@@ -14,14 +29,17 @@ export function DrivingCard({ timeline, outlook: { left, freshness } }) {
 
     return (
         <RowCard>
-            <ListRow
-                icon="gauge"
-                onPress={() => open('Analysis')}
-                subtitle={t('home.recordedUntil', {
-                    time: moment(timeline.recordedUntil),
-                })}
-                title={t('home.myDays')}
-            />
+            <>
+                <ListRow
+                    icon="gauge"
+                    onPress={() => open('Analysis')}
+                    subtitle={t('home.recordedUntil', {
+                        time: moment(timeline.recordedUntil),
+                    })}
+                    title={t('home.myDays')}
+                />
+                {isRecent && <LastHours timeline={timeline} />}
+            </>
             {isRecent && (
                 <ListRow
                     icon="timer"

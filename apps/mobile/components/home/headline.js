@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
     Badge,
     Card,
@@ -16,6 +16,8 @@ import { useMoment } from './use-moment';
 const SPACING = 44;
 const CHARACTER_WIDTH = 21;
 const USUAL_CHARACTERS = '4 h 30 min'.length;
+/** With text any larger, the words need the whole card. */
+const RING_UP_TO_SCALE = 1.3;
 const SIZES = [
     { ring: 96, icon: 28, text: 'display' },
     { ring: 64, icon: 20, text: 'display' },
@@ -23,8 +25,10 @@ const SIZES = [
 const SMALLEST = { ring: 72, icon: 22, text: 'title' };
 
 /** Keeps the figure on one line: first the ring gives way, then the type. */
-function sizesFor(cardWidth, figure) {
-    const needed = CHARACTER_WIDTH * Math.max(figure.length, USUAL_CHARACTERS);
+function sizesFor(cardWidth, figure, fontScale) {
+    if (fontScale > RING_UP_TO_SCALE) return { text: 'display' };
+    const needed =
+        fontScale * CHARACTER_WIDTH * Math.max(figure.length, USUAL_CHARACTERS);
     return (
         SIZES.find(({ ring }) => ring + SPACING + needed <= cardWidth) ??
         SMALLEST
@@ -35,13 +39,14 @@ export function Headline({ outlook }) {
     const { t } = useTranslation();
     const format = useFormat();
     const moment = useMoment();
+    const { fontScale } = useWindowDimensions();
     const [width, setWidth] = useState(Infinity);
     const { label, minutes, share, tone, icon, note } = describeHeadline(
         outlook,
         { t, format, moment },
     );
     const figure = format.duration(minutes);
-    const sizes = sizesFor(width, figure);
+    const sizes = sizesFor(width, figure, fontScale);
     const alarm = tone === 'bad' || tone === 'soon' ? tone : undefined;
 
     return (
@@ -51,15 +56,17 @@ export function Headline({ outlook }) {
             onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
             role="timer"
         >
-            <RingGauge size={sizes.ring} tone={tone} value={share}>
-                {icon && (
-                    <Icon
-                        color={TONES[tone].color}
-                        name={icon}
-                        size={sizes.icon}
-                    />
-                )}
-            </RingGauge>
+            {sizes.ring && (
+                <RingGauge size={sizes.ring} tone={tone} value={share}>
+                    {icon && (
+                        <Icon
+                            color={TONES[tone].color}
+                            name={icon}
+                            size={sizes.icon}
+                        />
+                    )}
+                </RingGauge>
+            )}
             <View className="flex-1 items-start">
                 <Text variant="eyebrow">{label}</Text>
                 <Text

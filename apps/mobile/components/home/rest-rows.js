@@ -1,4 +1,5 @@
 import { dateOf } from '@tachomira/hours';
+import { bindUnits } from '@tachomira/locales';
 import { useTranslation } from 'react-i18next';
 import { ListRow, useFormat } from '../design-system';
 import { useMoment } from './use-moment';
@@ -28,7 +29,7 @@ function RestRow({ kind, icon, startBy, facts, outlook }) {
     return (
         <ListRow
             icon={icon}
-            subtitle={facts.join(' · ')}
+            subtitle={facts.map(bindUnits).join(' · ')}
             title={t(`home.${kind}.${stage}`, { time: moment(time) })}
             tone={tone}
         />

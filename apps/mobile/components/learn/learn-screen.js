@@ -6,6 +6,7 @@ import {
     RowCard,
     Screen,
     SplitView,
+    useIsCramped,
     useIsWide,
 } from '../design-system';
 import { Illustration } from './illustrations';
@@ -17,6 +18,7 @@ import { useProgress } from './use-progress';
 function LessonList({ selectedId, onOpen }) {
     const { t } = useTranslation();
     const { finished } = useProgress();
+    const isCramped = useIsCramped();
 
     return (
         <Screen
@@ -39,7 +41,12 @@ function LessonList({ selectedId, onOpen }) {
                     <ListRow
                         key={id}
                         leading={
-                            <Illustration lessonId={id} variant="thumbnail" />
+                            !isCramped && (
+                                <Illustration
+                                    lessonId={id}
+                                    variant="thumbnail"
+                                />
+                            )
                         }
                         title={t(`learn.lessons.${id}.title`)}
                         subtitle={t(`learn.lessons.${id}.summary`)}

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Icon, Text } from '../design-system';
+import { Card, Icon, roomFor, Text } from '../design-system';
 
 function Duty({ icon, subject, period }) {
     return (
-        <View accessible className="min-w-36 flex-1">
+        <View accessible style={roomFor(144)}>
             <Text variant="heading">{period}</Text>
             <View className="flex-row items-center gap-1.5">
                 <Icon name={icon} size={16} />

@@ -1,7 +1,8 @@
 import { READER_ERRORS } from '@tachomira/card-reader';
 import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { errorMessage } from '../../lib/api';
 import { Card, Icon, ProgressBar, Text } from '../design-system';
 
@@ -27,6 +28,15 @@ function Stage({ icon = 'id-card', color = 'brand', children }) {
 }
 
 function Message({ title, lines, role, ...stage }) {
+    const news = role && [title, ...lines].join('. ');
+
+    // VoiceOver has no live regions.
+    useEffect(() => {
+        if (news && Platform.OS === 'ios') {
+            AccessibilityInfo.announceForAccessibility(news);
+        }
+    }, [news]);
+
     return (
         <Stage {...stage}>
             <View

@@ -28,7 +28,11 @@ function DayCell({ state, number, className }) {
                     </Svg>
                 </View>
             )}
-            <Text tone={isInfraction ? 'inverse' : 'text'} variant="badge">
+            <Text
+                maxFontSizeMultiplier={1}
+                tone={isInfraction ? 'inverse' : 'text'}
+                variant="badge"
+            >
                 {number}
                 {isInfraction && '!'}
             </Text>

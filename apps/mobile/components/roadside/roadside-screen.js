@@ -6,13 +6,13 @@ import { useOwnTimeline } from '../../lib/own-timeline';
 import { useNow } from '../../lib/use-now';
 import {
     InLanguage,
+    LanguageSwitch,
     QueryState,
     Screen,
     useDeviceTimeZone,
     useFormat,
 } from '../design-system';
 import { NoCardData } from '../home/card-actions';
-import { LanguageSwitch } from './language-switch';
 import { RoadsideReport } from './roadside-report';
 import { ShareButton } from './share-button';
 
@@ -24,7 +24,7 @@ function describeRead(readAt, now, { t, format }) {
 }
 
 /** Judged on the phone from the saved record, so it needs no connection. The own log has no say. */
-function RoadsideCheck(header) {
+function RoadsideCheck({ language, onLanguage, onBack }) {
     const { t } = useTranslation();
     const format = useFormat();
     const dayTimeZone = useDeviceTimeZone();
@@ -43,7 +43,13 @@ function RoadsideCheck(header) {
 
     return (
         <Screen
-            {...header}
+            action={
+                <LanguageSwitch
+                    onChange={onLanguage}
+                    title={t('roadside.language')}
+                    value={language}
+                />
+            }
             eyebrow={describeRead(timeline?.lastCardDownload, now, {
                 t,
                 format,
@@ -57,6 +63,7 @@ function RoadsideCheck(header) {
                     />
                 )
             }
+            onBack={onBack}
             title={t('roadside.title')}
         >
             <QueryState query={query}>
@@ -81,10 +88,9 @@ export default function RoadsideScreen({ navigation }) {
         <InLanguage language={language}>
             <View className="flex-1" lang={language}>
                 <RoadsideCheck
-                    action={
-                        <LanguageSwitch onChange={setChosen} value={language} />
-                    }
+                    language={language}
                     onBack={navigation.goBack}
+                    onLanguage={setChosen}
                 />
             </View>
         </InLanguage>

@@ -4,9 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApiQuery } from '../../lib/api';
 import { useMembership } from '../../lib/session';
-import { InLanguage, QueryState, Screen } from '../design-system';
+import {
+    InLanguage,
+    LanguageSwitch,
+    QueryState,
+    Screen,
+} from '../design-system';
 import { DownloadButton } from '../exports/download-button';
-import { LanguageSwitch } from '../roadside/language-switch';
 import { Acknowledge } from './acknowledge';
 import { ManagerActions } from './manager-actions';
 import { StatementView } from './statement-view';

@@ -12,7 +12,7 @@ export function Axis({ labels }) {
                 <Text
                     className={place}
                     key={index}
-                    maxFontSizeMultiplier={1.2}
+
                     variant="tick"
                 >
                     {labels[index]}

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text, Touchable, useFormat } from '../design-system';
+import { roomFor, Text, Touchable, useFormat } from '../design-system';
 import { Chart } from './chart';
-
 import { visibleActivities } from './geometry';
 
-const ROW = 'gap-1.5 px-3.5 pb-3.5 pt-2.5';
+const ROW = 'gap-1.5 px-3.5 pb-3.5 pt-2';
 
 /** One calendar day. `figure` replaces its driving time, and `caption` goes under the chart. */
 export function DayRow({
@@ -23,12 +22,17 @@ export function DayRow({
 
     const content = (
         <>
-            <View className="flex-row flex-wrap items-center justify-end gap-x-2.5 gap-y-1">
-                <Text className="grow" variant="strong">
-                    {format.shortDay(day.date)}
-                </Text>
-                {badge}
-                <Text variant="mono">
+            <View className="flex-row flex-wrap items-start gap-x-2.5">
+                <View
+                    className="flex-row flex-wrap items-center gap-x-2 gap-y-1"
+                    style={roomFor(120)}
+                >
+                    <Text className="grow py-px" variant="strong">
+                        {format.shortDay(day.date)}
+                    </Text>
+                    {badge}
+                </View>
+                <Text className="py-[3px]" variant="mono">
                     {figure ??
                         t('analysis.driven', {
                             time: format.hours(day.totals.driving),

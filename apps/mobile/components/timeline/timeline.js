@@ -18,15 +18,7 @@ function tickLabels({ start, end }, format) {
 }
 
 /** Any stretch of time. `excess` spans turn red, and each of `marks` is a red line. */
-export function Timeline({
-    activities,
-    start,
-    end,
-    excess,
-    marks,
-    timeZone,
-    axis = true,
-}) {
+export function Timeline({ activities, start, end, excess, marks, timeZone }) {
     const format = useFormat(timeZone);
     const visible = visibleActivities(activities, { start, end });
 
@@ -39,7 +31,7 @@ export function Timeline({
                 marks={marks}
                 start={start}
             />
-            {axis && <Axis labels={tickLabels({ start, end }, format)} />}
+            <Axis labels={tickLabels({ start, end }, format)} />
         </View>
     );
 }

@@ -28,12 +28,11 @@ function isAhead({ recordedUntil }, analysis, from) {
  */
 export function useLocalAnalysis(
     query,
-    { driverId, uploadId, from, to, isUtc },
+    { driverId, uploadId, from, to, timeZone },
 ) {
     const { company, driverId: ownId } = useMembership();
     const own = useOwnTimeline();
     const [read] = useQueuedReads(({ id }) => id === uploadId).reads;
-    const timeZone = isUtc ? 'UTC' : company.timeZone;
     const unverifiedFiles = query.data?.unverifiedFiles;
 
     const saved = driverId && driverId === ownId ? own.data : undefined;

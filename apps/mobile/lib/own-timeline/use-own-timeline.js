@@ -57,11 +57,7 @@ export function useOwnTimeline() {
         data,
         error: isReady ? query.error : null,
         isPending: !data && (query.isPending || !isReady),
-        asOf:
-            query.asOf &&
-            Math.max(
-                query.asOf,
-                ...reads.map((read) => Date.parse(read.readAt)),
-            ),
+        // A queued read is newer than anything that the server could send.
+        asOf: data?.hasQueuedRead ? null : query.asOf,
     };
 }

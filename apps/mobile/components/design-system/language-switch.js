@@ -2,7 +2,8 @@ import { LANGUAGE_NAMES } from '@tachomira/locales';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_OPTIONS } from '../../lib/i18n';
-import { Button, OptionSheet } from '../design-system';
+import { Button } from './button';
+import { OptionSheet } from './select';
 
 export function LanguageSwitch({ title, value, onChange }) {
     const { t } = useTranslation();
@@ -12,7 +13,7 @@ export function LanguageSwitch({ title, value, onChange }) {
     return (
         <>
             <Button
-                aria-label={t('roadside.languageButton', {
+                aria-label={t('common.language', {
                     language: LANGUAGE_NAMES[value],
                     code,
                 })}
@@ -28,7 +29,7 @@ export function LanguageSwitch({ title, value, onChange }) {
                 onClose={() => setIsOpen(false)}
                 open={isOpen}
                 options={LANGUAGE_OPTIONS}
-                title={title ?? t('roadside.language')}
+                title={title}
                 value={value}
             />
         </>
