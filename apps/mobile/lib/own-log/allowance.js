@@ -26,13 +26,11 @@ export function allowanceFrom(from, left) {
     const rest = nextRest(left);
     const untilRest = Math.max(0, rest.startBy - from);
     const breakNeeded = left.pause?.goals[0].remaining || left.breakNeeded;
+    const beforeRest = drivingWithin(untilRest, left.untilBreak, breakNeeded);
 
     return {
-        limit: untilRest <= left.driving ? rest.limit : left.binding,
+        limit: beforeRest <= left.driving ? rest.limit : left.binding,
         driving: Math.min(left.driving, untilRest),
-        today: Math.min(
-            left.today,
-            drivingWithin(untilRest, left.untilBreak, breakNeeded),
-        ),
+        today: Math.min(left.today, beforeRest),
     };
 }

@@ -24,6 +24,15 @@ test.each([
     },
 );
 
+test('a break after which no driving would fit gives way to the rest', () => {
+    // The break is due in 1 h 20 min, and the daily rest in 2 h.
+    expect(after(0, [], 'R45:00 W5:15 D3:50 R0:45 D3:10').allowance).toEqual({
+        driving: 80,
+        today: 80,
+        limit: 'daily_rest',
+    });
+});
+
 test('a week of which nothing is known is not offered as time left', () => {
     const monday = 3 * DAY;
 
