@@ -20,14 +20,15 @@ export function Totals({ totals }) {
     const types = TYPES.filter(
         (type) => showsAll || type !== 'available' || totals.available > 0,
     );
-    const isCrowded =
-        types.length > 3 || types.some((type) => totals[type] >= LONG_FIGURE);
+    const isLong = !isWide && types.some((type) => totals[type] >= LONG_FIGURE);
+    const isCompact = isLong || (!isWide && types.length > 3);
 
     return (
         <StatRow>
             {types.map((type) => (
                 <StatTile
-                    compact={isCrowded && !isWide}
+                    compact={isCompact}
+                    figure={isLong ? 'code' : undefined}
                     key={type}
                     label={t(`analysis.activity.${type}`)}
                     value={format.hours(totals[type])}

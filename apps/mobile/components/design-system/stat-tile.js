@@ -7,7 +7,7 @@ export function StatRow({ children }) {
     return <View className="flex-row flex-wrap gap-2">{children}</View>;
 }
 
-/** A `compact` tile is as wide as its content, so that four fit across a phone. */
+/** A `compact` tile is as wide as its content, so that four fit across a phone. `figure` is a Text variant. */
 export function StatTile({
     label,
     value,
@@ -15,6 +15,7 @@ export function StatTile({
     tone = 'brand',
     muted = false,
     compact = false,
+    figure = compact ? 'smallFigure' : 'figure',
     ...props
 }) {
     const alarm = tone === 'bad' || tone === 'soon' ? tone : 'text';
@@ -32,7 +33,7 @@ export function StatTile({
                     adjustsFontSizeToFit
                     numberOfLines={1}
                     tone={muted ? 'muted' : alarm}
-                    variant={compact ? 'smallFigure' : 'figure'}
+                    variant={figure}
                 >
                     {value}
                 </Text>
