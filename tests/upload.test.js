@@ -117,4 +117,15 @@ test('a driver uploads one file', async (t) => {
             await page.getByText('1:11 driving').waitFor();
         },
     );
+
+    await t.test(
+        'the Analysis of a damaged file says what is missing',
+        async () => {
+            await button(page, 'Back').click();
+            await button(page, 'Upload file').click();
+            await choose(page, 'short.ddd', OWN_CARD.subarray(0, -100));
+            await page.getByText('The download stopped early').waitFor();
+            await page.getByText('7:10 driving').waitFor();
+        },
+    );
 });
