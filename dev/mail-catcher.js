@@ -1,5 +1,4 @@
 import { EventEmitter, once } from 'node:events';
-import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
 const HOST = '127.0.0.1';
@@ -13,6 +12,8 @@ export async function startMailCatcher({ port = 0, onMail } = {}) {
     let smtp;
 
     async function receive(stream, { envelope }) {
+        // Slow to load, and most tests get no mail.
+        const { simpleParser } = await import('mailparser');
         const { subject, text } = await simpleParser(stream);
         const to = envelope.rcptTo.map(({ address }) => address).join(', ');
         messages.push({ to, subject, text });

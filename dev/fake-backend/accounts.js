@@ -1,8 +1,14 @@
-import { records } from '@tachomira/contract';
+import {
+    companyRecord,
+    driverRecord,
+    membershipRecord,
+    notificationSettings,
+    userRecord,
+} from '@tachomira/contract';
 import { findOne, insert, refuse, where } from './records.js';
 
 const NOTIFICATIONS = Object.fromEntries(
-    Object.keys(records.notifications.shape).map((name) => [name, false]),
+    Object.keys(notificationSettings.shape).map((name) => [name, false]),
 );
 
 function startSession({ sessions }, user) {
@@ -15,7 +21,7 @@ function startSession({ sessions }, user) {
 
 const join = ({ memberships }, { user, company, role, driver }) => ({
     company,
-    membership: insert(memberships, records.membership, {
+    membership: insert(memberships, membershipRecord, {
         userId: user.id,
         companyId: company.id,
         role,
@@ -28,7 +34,7 @@ export function register(tables, { body }) {
         refuse(409, 'email_taken');
     }
 
-    const user = insert(tables.users, records.user, {
+    const user = insert(tables.users, userRecord, {
         ...body,
         displayName: body.displayName ?? body.email.split('@')[0],
         notifications: NOTIFICATIONS,
@@ -65,12 +71,12 @@ export function deleteAccount(tables, { user }) {
 }
 
 export function createCompany(tables, { user, body }) {
-    const company = insert(tables.companies, records.company, {
+    const company = insert(tables.companies, companyRecord, {
         ...body,
         ownerId: user.id,
     });
     const driver = body.solo
-        ? insert(tables.drivers, records.driver, {
+        ? insert(tables.drivers, driverRecord, {
               companyId: company.id,
               userId: user.id,
               fullName: user.displayName,

@@ -1,8 +1,9 @@
 import {
     analyseTimeline,
+    driverRecord,
     packActivities,
-    records,
     routes,
+    vehicleRecord,
 } from '@tachomira/contract';
 import {
     compareDeadlines,
@@ -127,7 +128,7 @@ export const listVehicles = (tables, { company }) =>
 
 export function createDriver(tables, { company, body }) {
     const inviteCode = crypto.randomUUID().slice(0, 8).toUpperCase();
-    const driver = insert(tables.drivers, records.driver, {
+    const driver = insert(tables.drivers, driverRecord, {
         ...body,
         companyId: company.id,
         inviteCode,
@@ -137,7 +138,7 @@ export function createDriver(tables, { company, body }) {
 }
 
 export function createVehicle(tables, { company, body }) {
-    const vehicle = insert(tables.vehicles, records.vehicle, {
+    const vehicle = insert(tables.vehicles, vehicleRecord, {
         ...body,
         companyId: company.id,
     });

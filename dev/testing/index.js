@@ -1,6 +1,5 @@
 export { addressOf, createClient } from './api-client.js';
-export { createTestClock } from './clock.js';
-export { DATABASE_URL, createTestDatabase } from './database.js';
+export { createTestDatabase } from './database.js';
 export { signUp, signUpDriver, signUpManager } from './people.js';
 export { addRemoteSource } from './remote-source.js';
 export { startTestServer } from './test-server.js';

@@ -1,6 +1,7 @@
 // A timeline as text: "R45:00 D4:30+crew U0:45". Each token is a letter for the
 // type, a length as h:mm, and any flags.
-import { fillGaps, HOUR, toMinutes } from '@tachomira/hours';
+import { fillGaps, HOUR } from '@tachomira/hours';
+import { toMinutes } from '../writer/timeline.js';
 
 const TYPES = {
     D: 'driving',
@@ -14,7 +15,7 @@ const TOKEN = /^([DWARU])(\d+):([0-5]\d)((?:\+(?:manual|crew|ferry|out))*)$/;
 
 /** `start` is a minute or an ISO instant. */
 export function parseTimeline(text, start) {
-    let reached = typeof start === 'number' ? start : toMinutes(start);
+    let reached = toMinutes(start);
     return (text.match(/\S+/g) ?? []).map((token) => {
         const match = TOKEN.exec(token);
         if (!match)
@@ -37,8 +38,7 @@ export function parseTimeline(text, start) {
 /** The same, placed so that the last activity ends at `end`. */
 export function timelineEndingAt(text, end) {
     const length = parseTimeline(text, 0).at(-1)?.end ?? 0;
-    const last = typeof end === 'number' ? end : toMinutes(end);
-    return parseTimeline(text, last - length);
+    return parseTimeline(text, toMinutes(end) - length);
 }
 
 function formatToken(activity) {

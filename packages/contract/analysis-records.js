@@ -1,16 +1,14 @@
 import { ACTIVITY_TYPES, SEVERITIES } from '@tachomira/hours';
 import { z } from 'zod';
-import { count, date, id, instant } from './fields.js';
+import { count, date, id, instant, span } from './fields.js';
 import { SIGNATURES } from './file-records.js';
 
 export const GAP_REASONS = ['leave', 'sickness', 'other_work', 'other'];
 
-const span = z.object({ start: instant, end: instant });
-
 /** The options of `@tachomira/hours` that are in force for a driver. */
 export const ruleOptionsRecord = z.record(z.string(), z.unknown());
 
-export const activityRecord = span.extend({
+const activityRecord = span.extend({
     type: z.enum(ACTIVITY_TYPES),
     fileId: id.nullable(),
     vehicleId: id.nullable(),

@@ -103,12 +103,13 @@ export const locale = text(35)
 
 export const search = oneLine.max(200, 'too_long').optional();
 
-/** The days of an analysis, both included. */
-export const dateRange = z.object({
-    from: date.optional(),
-    to: date.optional(),
-    tz: timeZone.optional(),
-});
+export const span = z.object({ start: instant, end: instant });
+
+/** Both days are included. */
+export const period = z.object({ from: date, to: date });
+
+/** The days of an analysis. */
+export const dateRange = period.extend({ tz: timeZone }).partial();
 
 /** Spread into the query of every list. */
 export const page = {
@@ -123,3 +124,15 @@ export const page = {
 
 export const listOf = (item) =>
     z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+
+/** Spread into a route that lists the fleet: searched, sorted, and counted under each filter. */
+export const filteredList = (item, filter) => ({
+    query: z.object({
+        q: search,
+        filter: filter.default('all'),
+        sort: z.enum(['due', 'name']).default('due'),
+        ...page,
+    }),
+    status: 200,
+    reply: listOf(item).extend({ counts: z.record(filter, count) }),
+});

@@ -2,7 +2,7 @@ import { spanToIso, spanToMinutes, toIso, toMinutes } from '@tachomira/hours';
 
 // The packages count in minutes, and the API has ISO instants.
 
-export const infractionId = (driverId, { ruleCode, occurredAt }) =>
+const infractionId = (driverId, { ruleCode, occurredAt }) =>
     `${driverId}-${ruleCode}-${occurredAt}`;
 
 /**

@@ -5,7 +5,7 @@ const minutes = (max) =>
     z.int('invalid').min(0, 'out_of_range').max(max, 'out_of_range');
 
 /** The most minutes off a limit that are still minor, and still serious. */
-export const band = z
+export const severityBand = z
     .object({ minor: minutes(WEEK), serious: minutes(WEEK) })
     .refine(({ minor, serious }) => minor <= serious, {
         path: ['serious'],
@@ -23,7 +23,7 @@ const night = z
 /** A company's part of the options of `@tachomira/hours`. */
 export const ruleSettings = z.object({
     severityPreset: z.enum(['bands', 'eu']).default('bands'),
-    bands: z.partialRecord(z.enum(RULE_CODES), band).default({}),
+    bands: z.partialRecord(z.enum(RULE_CODES), severityBand).default({}),
     workingTime: z.boolean().default(false),
     night: night.default(DEFAULT_NIGHT),
 });

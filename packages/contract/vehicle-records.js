@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { analysisRecord, gapNoteRecord } from './analysis-records.js';
-import { count, id, instant } from './fields.js';
+import { count, id, span } from './fields.js';
 
 /**
  * What an inspector asks about: driving with no card, distance with neither a
@@ -19,8 +19,6 @@ export const VEHICLE_REASONS = [
     'hired_out',
     'other',
 ];
-
-const span = z.object({ start: instant, end: instant });
 
 /** Null where the odometer does not tell. */
 const km = count.nullable();

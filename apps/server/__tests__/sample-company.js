@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { routes } from '@tachomira/contract';
 import { signUpDriver, signUpManager } from '@tachomira/dev/testing/index.js';
+import { parseTimeline } from '@tachomira/dev/timelines/index.js';
 import {
-    timeline,
     writeCardFile,
     writeVehicleFile,
 } from '@tachomira/dev/writer/index.js';
@@ -16,12 +16,7 @@ const VEHICLE = { plate: 'HIDDEN 1', vin: 'HIDDEN00000000001' };
 const CARD = {
     cardNumber: 'HIDDEN0000000100',
     surname: 'HIDDEN',
-    activities: timeline('2026-12-01T00:00Z', [
-        ['rest', 660],
-        ['driving', 310],
-        ['unknown', 60],
-        ['rest', 660],
-    ]),
+    activities: parseTimeline('R11:00 D5:10 U1:00 R11:00', '2026-12-01T00:00Z'),
 };
 const GAP = { start: '2026-12-01T16:10:00Z', end: '2026-12-01T17:10:00Z' };
 
@@ -46,7 +41,7 @@ export async function createSampleCompany(server) {
         writeVehicleFile({
             ...VEHICLE,
             drivers: [CARD],
-            withoutCard: timeline(GAP.start, [['driving', 10]]),
+            withoutCard: parseTimeline('D0:10', GAP.start),
         }),
     );
     const [infraction] = (await manager.call(routes.listInfractions)).items;

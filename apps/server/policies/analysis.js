@@ -1,13 +1,17 @@
 import { notAllowed, notFound } from '../errors.js';
 import { visibleDriver, visibleVehicle } from './records.js';
+import { isManager } from './roles.js';
 
-/** What belongs to a driver is seen by whoever may see that driver. */
-async function visibleThroughDriver(context, caller, table, id) {
-    const record = await context.database
+const findRecord = ({ database }, table, id) =>
+    database
         .selectFrom(table)
         .selectAll()
         .where('id', '=', id)
         .executeTakeFirstOrThrow(notFound);
+
+/** What belongs to a driver is seen by whoever may see that driver. */
+async function visibleThroughDriver(context, caller, table, id) {
+    const record = await findRecord(context, table, id);
     await visibleDriver(context, caller, record.driverId);
     return record;
 }
@@ -17,17 +21,13 @@ export const visibleInfraction = (context, caller, id) =>
 
 export async function deletableGapNote(context, caller, id) {
     const note = await visibleThroughDriver(context, caller, 'gapNotes', id);
-    if (caller.role !== 'manager' && note.authorId !== caller.userId)
+    if (!isManager(caller) && note.authorId !== caller.userId)
         throw notAllowed();
     return note;
 }
 
 export async function visibleVehicleNote(context, caller, id) {
-    const note = await context.database
-        .selectFrom('vehicleNotes')
-        .selectAll()
-        .where('id', '=', id)
-        .executeTakeFirstOrThrow(notFound);
+    const note = await findRecord(context, 'vehicleNotes', id);
     await visibleVehicle(context, caller, note.vehicleId);
     return note;
 }

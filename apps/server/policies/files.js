@@ -1,4 +1,5 @@
 import { notFound } from '../errors.js';
+import { isManager } from './roles.js';
 
 /** Managers see every file, drivers their own cards, and all senders what they sent. */
 export function visibleFiles({ database }, caller) {
@@ -31,4 +32,4 @@ export const visibleFile = (context, caller, id) =>
         .executeTakeFirstOrThrow(notFound);
 
 export const mayDeleteFile = (caller, file) =>
-    caller.role === 'manager' || file.uploadedBy === caller.userId;
+    isManager(caller) || file.uploadedBy === caller.userId;

@@ -5,12 +5,9 @@ import {
     markStatementSigned,
     withdrawStatement,
 } from '../services/statements/answer.js';
+import { countStatements } from '../services/statements/counts.js';
 import { issueStatements } from '../services/statements/issue.js';
-import {
-    countStatements,
-    getStatement,
-    listStatements,
-} from '../services/statements/list.js';
+import { getStatement, listStatements } from '../services/statements/list.js';
 
 export default [
     {

@@ -1,6 +1,6 @@
 import { createFormat, createI18n } from '@tachomira/locales';
 
-/** The texts and formats of a document. Its dates always name their year. */
+/** The texts and formats of a document or mail. Its dates always name their year. */
 export function wordingIn(locale, timeZone) {
     const { t, resolvedLanguage: language } = createI18n(locale);
     return { t, language, format: createFormat({ language, timeZone, t }) };

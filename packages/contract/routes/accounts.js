@@ -1,5 +1,11 @@
 import { z } from 'zod';
 import {
+    companyRecord,
+    membershipRecord,
+    notificationSettings,
+    userRecord,
+} from '../account-records.js';
+import {
     email,
     givenPassword,
     locale,
@@ -8,10 +14,9 @@ import {
     resetCode,
     text,
 } from '../fields.js';
-import { company, membership, notifications, user } from '../records.js';
 
 const displayName = text(100);
-const session = z.object({ token: z.string(), user });
+const session = z.object({ token: z.string(), user: userRecord });
 
 export const register = {
     method: 'POST',
@@ -66,9 +71,12 @@ export const getMe = {
     summary: 'The signed-in user and their companies',
     status: 200,
     reply: z.object({
-        user,
+        user: userRecord,
         memberships: z.array(
-            membership.extend({ company, soleManager: z.boolean() }),
+            membershipRecord.extend({
+                company: companyRecord,
+                soleManager: z.boolean(),
+            }),
         ),
     }),
 };
@@ -78,10 +86,14 @@ export const updateMe = {
     path: '/me',
     summary: 'Change the name, language or notification toggles',
     body: z
-        .object({ displayName, locale, notifications: notifications.partial() })
+        .object({
+            displayName,
+            locale,
+            notifications: notificationSettings.partial(),
+        })
         .partial(),
     status: 200,
-    reply: user,
+    reply: userRecord,
 };
 
 export const changePassword = {

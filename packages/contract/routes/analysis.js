@@ -14,6 +14,7 @@ import {
     instant,
     longText,
     orNull,
+    span,
     text,
 } from '../fields.js';
 
@@ -66,9 +67,7 @@ export const createGapNote = {
     path: '/drivers/:id/gap-notes',
     summary: 'Say what a gap was. It never becomes rest',
     params: idParams,
-    body: z.object({
-        start: instant,
-        end: instant,
+    body: span.extend({
         reason: z.enum(GAP_REASONS, 'required'),
         text: orNull(longText(500)).optional(),
     }),

@@ -1,9 +1,13 @@
 import { z } from 'zod';
+import { companyRecord, membershipRecord } from '../account-records.js';
 import { country, id, inviteCode, text, timeZone } from '../fields.js';
-import { company, membership, ruleSettings } from '../records.js';
+import { ruleSettings } from '../rule-settings.js';
 
 const name = text(200);
-const joined = z.object({ company, membership });
+const joined = z.object({
+    company: companyRecord,
+    membership: membershipRecord,
+});
 
 export const createCompany = {
     method: 'POST',
@@ -34,7 +38,7 @@ export const updateCompany = {
     summary: 'Change the company. New rule settings apply in the background',
     body: z.object({ name, country, timeZone, ruleSettings }).partial(),
     status: 200,
-    reply: company,
+    reply: companyRecord,
 };
 
 export const deleteCompany = {
@@ -50,7 +54,7 @@ export const startDriving = {
     summary: 'Give a manager a driver record: a new one, or an unclaimed one',
     body: z.object({ driverId: id.optional() }),
     status: 200,
-    reply: membership,
+    reply: membershipRecord,
 };
 
 export const handOverCompany = {
@@ -59,5 +63,5 @@ export const handOverCompany = {
     summary: 'Make a member a manager and the owner',
     body: z.object({ membershipId: id }),
     status: 200,
-    reply: company,
+    reply: companyRecord,
 };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { count, listOf, page } from '../fields.js';
-import { deadline } from '../records.js';
+import { deadlineRecord } from '../fleet-records.js';
 
 export const listDeadlines = {
     method: 'GET',
@@ -8,7 +8,7 @@ export const listDeadlines = {
     summary: "A driver's own deadlines or the company's, most urgent first",
     query: z.object(page),
     status: 200,
-    reply: listOf(deadline),
+    reply: listOf(deadlineRecord),
 };
 
 export const listReminders = {
@@ -21,7 +21,9 @@ export const listReminders = {
             z.object({
                 date: z.iso.date(),
                 count,
-                first: deadline.describe('The most urgent, as of that date'),
+                first: deadlineRecord.describe(
+                    'The most urgent, as of that date',
+                ),
             }),
         ),
     }),

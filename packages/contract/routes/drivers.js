@@ -1,15 +1,6 @@
 import { z } from 'zod';
-import {
-    cardNumber,
-    count,
-    idParams,
-    listOf,
-    orNull,
-    page,
-    search,
-    text,
-} from '../fields.js';
-import { driver } from '../records.js';
+import { cardNumber, filteredList, idParams, orNull, text } from '../fields.js';
+import { driverRecord } from '../fleet-records.js';
 
 const filter = z.enum([
     'all',
@@ -30,14 +21,7 @@ export const listDrivers = {
     method: 'GET',
     path: '/drivers',
     summary: 'Drivers, and how many of them each filter holds',
-    query: z.object({
-        q: search,
-        filter: filter.default('all'),
-        sort: z.enum(['due', 'name']).default('due'),
-        ...page,
-    }),
-    status: 200,
-    reply: listOf(driver).extend({ counts: z.record(filter, count) }),
+    ...filteredList(driverRecord, filter),
 };
 
 export const createDriver = {
@@ -46,7 +30,7 @@ export const createDriver = {
     summary: 'Add a driver, with an invite code',
     body: details,
     status: 201,
-    reply: driver,
+    reply: driverRecord,
 };
 
 export const getDriver = {
@@ -55,7 +39,7 @@ export const getDriver = {
     summary: 'A driver, for a manager or that driver',
     params: idParams,
     status: 200,
-    reply: driver,
+    reply: driverRecord,
 };
 
 export const updateDriver = {
@@ -65,7 +49,7 @@ export const updateDriver = {
     params: idParams,
     body: details.partial(),
     status: 200,
-    reply: driver,
+    reply: driverRecord,
 };
 
 export const markDriverLeft = {
@@ -74,7 +58,7 @@ export const markDriverLeft = {
     summary: 'End the deadlines and access of a driver. Their files stay',
     params: idParams,
     status: 200,
-    reply: driver,
+    reply: driverRecord,
 };
 
 export const restoreDriver = {
@@ -83,7 +67,7 @@ export const restoreDriver = {
     summary: 'Bring back a driver who left, with their access',
     params: idParams,
     status: 200,
-    reply: driver,
+    reply: driverRecord,
 };
 
 export const renewDriverInvite = {
@@ -92,5 +76,5 @@ export const renewDriverInvite = {
     summary: 'Replace the invite code of a driver who has no account',
     params: idParams,
     status: 200,
-    reply: driver,
+    reply: driverRecord,
 };

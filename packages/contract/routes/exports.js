@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { count, date, id, listOf, locale, page } from '../fields.js';
+import { count, id, listOf, locale, page, period } from '../fields.js';
 
-const period = z.object({ from: date, to: date });
 const ofDrivers = period.extend({ driverId: id.optional() });
 const ofFleet = ofDrivers.extend({ vehicleId: id.optional() });
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { membershipRecord } from '../account-records.js';
 import { id, idParams, instant, listOf, page, search } from '../fields.js';
-import { membership, role } from '../records.js';
 
-const member = membership.extend({
+const member = membershipRecord.extend({
     displayName: z.string(),
     email: z.string(),
 });
@@ -23,7 +23,7 @@ export const updateMember = {
     path: '/members/:id',
     summary: 'Change a role. The last manager gets 409',
     params: idParams,
-    body: z.object({ role }),
+    body: membershipRecord.pick({ role: true }),
     status: 200,
     reply: member,
 };

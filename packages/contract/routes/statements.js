@@ -11,9 +11,10 @@ import {
     longText,
     orNull,
     page,
+    period,
 } from '../fields.js';
 
-const selection = z.object({ from: date, to: date, driverId: id.optional() });
+const selection = period.extend({ driverId: id.optional() });
 
 const summary = z.object({
     id,

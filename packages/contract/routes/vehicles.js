@@ -1,16 +1,14 @@
 import { z } from 'zod';
 import {
-    count,
     date,
+    filteredList,
     idParams,
-    listOf,
     orNull,
-    page,
-    search,
+    period,
     text,
     vin,
 } from '../fields.js';
-import { vehicle } from '../records.js';
+import { vehicleRecord } from '../fleet-records.js';
 
 const filter = z.enum([
     'all',
@@ -31,14 +29,7 @@ export const listVehicles = {
     method: 'GET',
     path: '/vehicles',
     summary: 'Vehicles, and how many of them each filter holds',
-    query: z.object({
-        q: search,
-        filter: filter.default('all'),
-        sort: z.enum(['due', 'name']).default('due'),
-        ...page,
-    }),
-    status: 200,
-    reply: listOf(vehicle).extend({ counts: z.record(filter, count) }),
+    ...filteredList(vehicleRecord, filter),
 };
 
 export const createVehicle = {
@@ -47,7 +38,7 @@ export const createVehicle = {
     summary: 'Add a vehicle. The VIN of a deleted one brings it back',
     body: details,
     status: 201,
-    reply: vehicle,
+    reply: vehicleRecord,
 };
 
 export const getVehicle = {
@@ -56,10 +47,8 @@ export const getVehicle = {
     summary: 'A vehicle, with the days missing between its files',
     params: idParams,
     status: 200,
-    reply: vehicle.extend({
-        missingPeriods: z.array(
-            z.object({ from: z.iso.date(), to: z.iso.date() }),
-        ),
+    reply: vehicleRecord.extend({
+        missingPeriods: z.array(period),
     }),
 };
 
@@ -70,7 +59,7 @@ export const updateVehicle = {
     params: idParams,
     body: details.partial(),
     status: 200,
-    reply: vehicle,
+    reply: vehicleRecord,
 };
 
 export const deleteVehicle = {
@@ -87,5 +76,5 @@ export const restoreVehicle = {
     summary: 'Bring back a deleted vehicle',
     params: idParams,
     status: 200,
-    reply: vehicle,
+    reply: vehicleRecord,
 };

@@ -1,4 +1,4 @@
-import { records, routes } from '@tachomira/contract';
+import { routes, severityBand } from '@tachomira/contract';
 import { RULES } from '@tachomira/hours';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -15,7 +15,7 @@ const minutes = z
 
 const typedBand = z
     .object({ minor: minutes, serious: minutes })
-    .pipe(records.band);
+    .pipe(severityBand);
 
 const asTyped = ({ minor, serious }) => ({
     minor: `${minor}`,

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { routes } from '@tachomira/contract';
 import { signUpManager } from '@tachomira/dev/testing/index.js';
+import pLimit from 'p-limit';
+import { sha256Of } from '../../services/files/digest.js';
 import {
     addDriver,
     addVehicle,
@@ -11,8 +13,7 @@ import {
     drivingIn,
     OTHER_CARD,
     vehicleFile,
-} from '../../services/files/__tests__/fixtures.js';
-import { sha256Of } from '../../services/files/ingest.js';
+} from '../fixtures.js';
 
 const SENDERS = 4;
 const DAYS = 8;
@@ -41,13 +42,8 @@ export async function createFleet(server) {
 }
 
 /** Calls `send` with each file, several at a time. */
-export async function inBulk(files, send) {
-    const queue = files.values();
-    const sender = async () => {
-        for (const bytes of queue) await send(bytes);
-    };
-    await Promise.all(Array.from({ length: SENDERS }, sender));
-}
+export const inBulk = (files, send) =>
+    pLimit(SENDERS).map(files, (bytes) => send(bytes));
 
 export const list = async (manager, route, query) =>
     (await manager.call(route, { query: { ...EVERYTHING, ...query } })).items;

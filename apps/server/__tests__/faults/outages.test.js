@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { routes } from '@tachomira/contract';
 import { sql } from 'kysely';
-import { add, CARD, VIN } from '../../services/files/__tests__/fixtures.js';
+import { add, CARD, VIN } from '../fixtures.js';
 import { sendRaw } from '../raw-request.js';
 import {
     assertCountedOnce,

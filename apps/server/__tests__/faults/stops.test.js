@@ -5,9 +5,9 @@ import { after, test } from 'node:test';
 import { routes } from '@tachomira/contract';
 import { sql } from 'kysely';
 import { inTransaction } from '../../database/transaction.js';
-import { add } from '../../services/files/__tests__/fixtures.js';
-import { sha256Of } from '../../services/files/ingest.js';
+import { sha256Of } from '../../services/files/digest.js';
 import { lockFleet } from '../../services/files/locks.js';
+import { add } from '../fixtures.js';
 import {
     assertCountedOnce,
     assertEqualsRebuild,

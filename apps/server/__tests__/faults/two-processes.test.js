@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { routes } from '@tachomira/contract';
 import { signUp } from '@tachomira/dev/testing/index.js';
-import { add, byId } from '../../services/files/__tests__/fixtures.js';
+import { add, byId } from '../fixtures.js';
 import {
     assertCountedOnce,
     assertEqualsRebuild,

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { records } from '@tachomira/contract';
+import { ruleSettings } from '@tachomira/contract';
 import { sql } from 'kysely';
 import { inTransaction } from '../../database/transaction.js';
 import { notFound } from '../../errors.js';
@@ -14,7 +14,7 @@ export const createCompany = (context, { userId }, { solo, ...details }) =>
             .values({
                 ...details,
                 ownerId: userId,
-                ruleSettings: records.ruleSettings.parse({}),
+                ruleSettings: ruleSettings.parse({}),
                 createdAt: context.clock.now(),
             })
             .returningAll()

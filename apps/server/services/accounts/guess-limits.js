@@ -9,7 +9,7 @@ const MONTH = 30 * 24 * 60;
  * After `strikes` strikes within `memory` minutes, each try must wait `wait` minutes from the last.
  * With `inARow`, a right guess clears the count. Counts are in the database, for all processes.
  */
-export const defineLimit = (name, rule) => (subject) => ({
+const defineLimit = (name, rule) => (subject) => ({
     ...rule,
     keyHash: hashToken(`${name}:${subject}`),
 });

@@ -1,4 +1,4 @@
-import { records } from '@tachomira/contract';
+import { notificationSettings } from '@tachomira/contract';
 import { sql } from 'kysely';
 import { whenDuplicate } from '../../database/errors.js';
 import { inTransaction } from '../../database/transaction.js';
@@ -10,7 +10,7 @@ import { hashSecret } from './secrets.js';
 import { startSession } from './sessions.js';
 
 const ALL_NOTIFICATIONS = Object.fromEntries(
-    Object.keys(records.notifications.shape).map((toggle) => [toggle, true]),
+    Object.keys(notificationSettings.shape).map((toggle) => [toggle, true]),
 );
 
 export const findUserByEmail = ({ database }, email) =>

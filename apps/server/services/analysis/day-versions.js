@@ -52,7 +52,7 @@ function mergeDay(versions, sources) {
 }
 
 /** Merges the days that need it and saves. Resolves to the ids of new versions. */
-async function settle(context, scope, { days, sources, changed }) {
+async function mergeAndSave(context, scope, { days, sources, changed }) {
     const toSave = new Set(changed);
     for (const versions of days.values()) {
         if (!rankDay(versions, sources)) continue;
@@ -118,7 +118,7 @@ export async function addDays(context, driverId, fileId, record) {
         version.holders += 1;
     }
 
-    const newIds = await settle(context, scope, {
+    const newIds = await mergeAndSave(context, scope, {
         days,
         sources,
         changed: held,
@@ -172,5 +172,5 @@ export async function removeDays(context, driverId, fileId) {
     await findHeirs(context, scope, orphans, sources);
 
     const days = groupByDay(versions.filter(isKept));
-    await settle(context, scope, { days, sources, changed });
+    await mergeAndSave(context, scope, { days, sources, changed });
 }

@@ -14,7 +14,7 @@ import {
 } from '@tachomira/hours';
 import { isOnlyDriver } from '../files/matching.js';
 import { dayOf } from './day-content.js';
-import { withNotes } from './gap-notes.js';
+import { withGapNotes } from './gap-notes.js';
 import { loadInfractions } from './infractions.js';
 import { driverRange } from './range.js';
 import { ruleOptions } from './rule-options.js';
@@ -84,7 +84,7 @@ export async function analyseDriver(context, company, driver, query) {
         recordedFrom: driver.recordedFrom,
         recordedUntil: driver.recordedUntil,
         vehicles,
-        gaps: await withNotes(context, driver.id, described.gaps),
+        gaps: await withGapNotes(context, driver.id, described.gaps),
         unverifiedFiles: await findUnverifiedFiles(
             context,
             described.activities,

@@ -3,13 +3,7 @@ import {
     tidyCode,
     withInfractionIds,
 } from '@tachomira/contract';
-import {
-    dateOf,
-    findInfractions,
-    rangeBounds,
-    toIso,
-    toMinutes,
-} from '@tachomira/hours';
+import { findInfractions, rangeBounds, toIso } from '@tachomira/hours';
 import { isSameCard } from '@tachomira/tachograph';
 import { notFound } from '../../errors.js';
 import { isManager } from '../../policies/roles.js';
@@ -21,9 +15,9 @@ import {
     vehicleRecord,
     vehicleRecordOfCard,
 } from './file-record.js';
-import { withNotes } from './gap-notes.js';
+import { withGapNotes } from './gap-notes.js';
 import { loadInfractions } from './infractions.js';
-import { resolveRange } from './range.js';
+import { fileRange } from './range.js';
 import { ruleOptions } from './rule-options.js';
 import { fromFile } from './timeline.js';
 import { withVehicles } from './vehicles-used.js';
@@ -93,24 +87,11 @@ async function toInfractions(context, findings, { file, driver, bounds }) {
     });
 }
 
-function defaultDates({ clock }, { periodStart, periodEnd }, timeZone) {
-    if (!periodStart)
-        return { lastDate: dateOf(toMinutes(clock.now()), timeZone) };
-    return {
-        firstDate: dateOf(toMinutes(periodStart), timeZone),
-        lastDate: dateOf(toMinutes(periodEnd) - 1, timeZone),
-    };
-}
-
 /** One file alone, straight from its original. */
 export async function analyseFile(context, caller, file, query) {
     const { company } = caller;
-    const timeZone = query.tz ?? company.timeZone;
-    const range = resolveRange(query, {
-        ...defaultDates(context, file, timeZone),
-        timeZone,
-    });
-    const bounds = rangeBounds(range.from, range.to, timeZone);
+    const range = fileRange(context, company, file, query);
+    const bounds = rangeBounds(range.from, range.to, range.timeZone);
 
     const record = await chooseRecord(context, caller, file, query.cardNumber);
     const driver = await findOwner(context, file, record);
@@ -147,7 +128,7 @@ export async function analyseFile(context, caller, file, query) {
         recordedUntil: isEmpty ? null : toIso(activities.at(-1).end),
         vehicles,
         gaps: driver
-            ? await withNotes(context, driver.id, described.gaps)
+            ? await withGapNotes(context, driver.id, described.gaps)
             : described.gaps,
         unverifiedFiles: isEmpty || file.signature === 'valid' ? [] : [file],
     };

@@ -2,35 +2,25 @@ import { findGaps, spanToMinutes, toIso } from '@tachomira/hours';
 import { ApiError } from '../../errors.js';
 import { deletableGapNote } from '../../policies/analysis.js';
 import { visibleDriver } from '../../policies/records.js';
+import { insertAuthored, selectAuthored, toNote } from '../authored.js';
 import { loadTimeline } from './timeline.js';
 
 const overlaps = (a) => (b) => a.start < b.end && b.start < a.end;
 
-export const selectNotes = (database, table = 'gapNotes') =>
-    database
-        .selectFrom(table)
-        .leftJoin('users', 'users.id', 'authorId')
-        .selectAll(table)
-        .select([
-            'startAt as start',
-            'endAt as end',
-            'displayName as authorName',
-        ]);
-
 /** A note belongs to every gap that it overlaps, since later files can shorten or split one. */
-export async function withNotes({ database }, driverId, gaps) {
+export async function withGapNotes(context, driverId, gaps) {
     if (gaps.length === 0) return gaps;
-    const notes = await selectNotes(database)
+    const rows = await selectAuthored(context, 'gapNotes')
         .where('driverId', '=', driverId)
         .where('startAt', '<', gaps.at(-1).end)
         .where('endAt', '>', gaps[0].start)
         .orderBy('gapNotes.id')
         .execute();
+    const notes = rows.map(toNote);
     return gaps.map((gap) => ({ ...gap, notes: notes.filter(overlaps(gap)) }));
 }
 
 export async function createGapNote(context, caller, driverId, input) {
-    const { database, clock } = context;
     await visibleDriver(context, caller, driverId);
 
     const note = spanToMinutes(input);
@@ -40,22 +30,14 @@ export async function createGapNote(context, caller, driverId, input) {
         throw new ApiError(400, 'not_a_gap');
     }
 
-    const { id } = await database
-        .insertInto('gapNotes')
-        .values({
-            driverId,
-            startAt: toIso(Math.max(note.start, gaps[0].start)),
-            endAt: toIso(Math.min(note.end, gaps.at(-1).end)),
-            reason: note.reason,
-            text: note.text,
-            authorId: caller.userId,
-            createdAt: clock.now(),
-        })
-        .returning('id')
-        .executeTakeFirstOrThrow();
-    return selectNotes(database)
-        .where('gapNotes.id', '=', id)
-        .executeTakeFirstOrThrow();
+    const row = await insertAuthored(context, caller, 'gapNotes', {
+        driverId,
+        startAt: toIso(Math.max(note.start, gaps[0].start)),
+        endAt: toIso(Math.min(note.end, gaps.at(-1).end)),
+        reason: note.reason,
+        text: note.text,
+    });
+    return toNote(row);
 }
 
 export async function deleteGapNote(context, caller, id) {

@@ -7,6 +7,7 @@ import {
     toMinutes,
 } from '@tachomira/hours';
 import { fieldError } from '../../errors.js';
+import { calendarOf } from '../calendar.js';
 
 const clamp = (date, earliest, latest) => [earliest, date, latest].sort()[1];
 
@@ -36,10 +37,21 @@ export function resolveRange(query, { firstDate, lastDate, timeZone }) {
     return { from, to, timeZone };
 }
 
-export function driverRange({ clock }, company, query) {
+export function driverRange(context, company, query) {
     const timeZone = query.tz ?? company.timeZone;
-    const lastDate = dateOf(toMinutes(clock.now()), timeZone);
+    const lastDate = calendarOf(context, { timeZone }).today;
     return resolveRange(query, { lastDate, timeZone });
+}
+
+/** A file's range defaults to its period. */
+export function fileRange(context, company, { periodStart, periodEnd }, query) {
+    if (!periodStart) return driverRange(context, company, query);
+    const timeZone = query.tz ?? company.timeZone;
+    return resolveRange(query, {
+        firstDate: dateOf(toMinutes(periodStart), timeZone),
+        lastDate: dateOf(toMinutes(periodEnd) - 1, timeZone),
+        timeZone,
+    });
 }
 
 /** A vehicle is downloaded every 3 months, so its range defaults to the last 3 that are recorded. */

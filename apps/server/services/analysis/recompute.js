@@ -1,6 +1,7 @@
 import { changeRecords, touchDrivers } from '../files/changes.js';
 import { shareFleet } from '../files/locks.js';
 
+/** A rules version below any real one, so that the job `rebuild-outdated` picks the driver up. */
 const OUTDATED = 0;
 
 /**

@@ -2,7 +2,7 @@ import { findingToApi, withInfractionIds } from '@tachomira/contract';
 import { RULES_VERSION } from '@tachomira/hours';
 import { sql } from 'kysely';
 import { onThreads } from '../../threads.js';
-import { instantOrNull } from '../files/read-original.js';
+import { instantOrNull } from '../files/file-columns.js';
 import { findReplacedFileIds } from '../files/replaced-files.js';
 import { OPEN_INFRACTION_COUNT } from './infractions.js';
 import { ruleOptions } from './rule-options.js';

@@ -1,9 +1,10 @@
 import { OLD_INFRACTION_DAYS } from '@tachomira/contract';
-import { addDays, dateOf, dayBounds, toIso, toMinutes } from '@tachomira/hours';
+import { addDays, dayBounds, toIso } from '@tachomira/hours';
 import { sql } from 'kysely';
 import { countRows } from '../../database/expressions.js';
 import { inTransaction } from '../../database/transaction.js';
 import { notFound } from '../../errors.js';
+import { calendarOf } from '../calendar.js';
 import { lockFleet } from '../files/locks.js';
 import { IS_OPEN, OPEN_INFRACTION_COUNT } from './infractions.js';
 
@@ -14,8 +15,7 @@ const companyInfractions = ({ database }, caller) =>
 
 /** Open infractions from before the days that an officer may check. */
 function oldInfractions(context, caller) {
-    const { timeZone } = caller.company;
-    const today = dateOf(toMinutes(context.clock.now()), timeZone);
+    const { today, timeZone } = calendarOf(context, caller.company);
     const { start } = dayBounds(addDays(today, -OLD_INFRACTION_DAYS), timeZone);
     return companyInfractions(context, caller)
         .where('occurredAt', '<', toIso(start))

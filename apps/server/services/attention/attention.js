@@ -1,23 +1,23 @@
 import { sql } from 'kysely';
 import { countRows } from '../../database/expressions.js';
-import { calendarOf } from '../deadlines/deadline-rows.js';
+import { calendarOf } from '../calendar.js';
 import { selectSubjects } from '../fleet/subjects.js';
 import {
     failedFiles,
     filesDeletedByDrivers,
     notValidFiles,
+    silentRemoteSources,
     unassignedFiles,
-} from './file-sources.js';
+} from './file-checks.js';
 import {
     deadlines,
     expiringCards,
     missingDays,
     openInfractions,
-} from './fleet-sources.js';
-import { silentRemoteSources } from './silent-sources.js';
+} from './fleet-checks.js';
 
-/** By tone and kind, most urgent first. A source is `(context, caller, calendar) => firstFew(…)`. */
-const SOURCES = {
+/** By tone and kind, most urgent first. A check is `(context, caller, calendar) => firstFew(…)`. */
+const CHECKS = {
     bad: {
         card_download_overdue: deadlines('card_download', 'overdue'),
         vu_download_overdue: deadlines('vu_download', 'overdue'),
@@ -42,11 +42,11 @@ export async function getAttention(context, caller) {
     const calendar = calendarOf(context, caller.company);
     const [totals, ...groups] = await Promise.all([
         getTotals(context, caller),
-        ...Object.entries(SOURCES).flatMap(([tone, sources]) =>
-            Object.entries(sources).map(async ([kind, source]) => ({
+        ...Object.entries(CHECKS).flatMap(([tone, checks]) =>
+            Object.entries(checks).map(async ([kind, check]) => ({
                 kind,
                 tone,
-                ...(await source(context, caller, calendar)),
+                ...(await check(context, caller, calendar)),
             })),
         ),
     ]);

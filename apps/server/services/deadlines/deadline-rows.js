@@ -24,12 +24,6 @@ const SOURCES = {
     },
 };
 
-/** Deadlines are calendar dates in the company's zone. */
-export function calendarOf({ clock }, { timeZone }) {
-    const now = toMinutes(clock.now());
-    return { now, timeZone, today: dateOf(now, timeZone) };
-}
-
 /** The kinds of deadline that a member sees. */
 export const kindsFor = (member) =>
     isManager(member) ? Object.keys(SOURCES) : ['card_download'];

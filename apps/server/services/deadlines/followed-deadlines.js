@@ -1,7 +1,7 @@
 import { compareDeadlines } from '@tachomira/hours';
 import { listOwnMemberships } from '../accounts/memberships.js';
+import { calendarOf } from '../calendar.js';
 import {
-    calendarOf,
     kindsFor,
     lastDateOf,
     selectDeadlineRows,

@@ -2,12 +2,8 @@ import { count } from '@tachomira/contract';
 import { compareDeadlines } from '@tachomira/hours';
 import { z } from 'zod';
 import { readCursor, writeCursor } from '../../database/paging.js';
-import {
-    calendarOf,
-    kindsFor,
-    selectDeadlineRows,
-    toDeadline,
-} from './deadline-rows.js';
+import { calendarOf } from '../calendar.js';
+import { kindsFor, selectDeadlineRows, toDeadline } from './deadline-rows.js';
 
 const takenByKind = z.record(z.string(), count);
 

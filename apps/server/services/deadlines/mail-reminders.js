@@ -1,16 +1,16 @@
 import {
-    HOUR,
     addDays,
     dateOf,
     daysBetween,
+    HOUR,
     isReminderDay,
     localTime,
     toMinutes,
 } from '@tachomira/hours';
 import { inTransaction } from '../../database/transaction.js';
+import { calendarOf } from '../calendar.js';
 import { queueMail } from '../mail/queue-mail.js';
 import { tryEach } from '../try-each.js';
-import { calendarOf } from './deadline-rows.js';
 import { followedDeadlines } from './followed-deadlines.js';
 import { writeDigest } from './write-digest.js';
 

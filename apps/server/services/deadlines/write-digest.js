@@ -1,9 +1,9 @@
-import { createFormat, createI18n, describeDeadline } from '@tachomira/locales';
+import { describeDeadline } from '@tachomira/locales';
+import { wordingIn } from '../wording.js';
 
 /** One person's reminder mail for a day, in their language, with a section for each company. */
 export function writeDigest({ publicUrl }, user, sections) {
-    const { t, resolvedLanguage } = createI18n(user.locale);
-    const format = createFormat({ language: resolvedLanguage, t });
+    const { t, format } = wordingIn(user.locale);
 
     const lists = sections.map(({ company, deadlines }) => ({
         title: company.name,

@@ -1,6 +1,6 @@
-import { dateOf, toMinutes } from '@tachomira/hours';
 import { sql } from 'kysely';
 import { paginate } from '../../database/paging.js';
+import { calendarOf } from '../calendar.js';
 import { resolveScope } from './scope.js';
 
 // Cards and vehicles both record by UTC day, so that is the day that is missing or not.
@@ -32,7 +32,7 @@ function subjectsIn({ company, driver, vehicle }) {
 }
 
 /**
- * Nobody owes today. A driver or vehicle that has gone owes no day after its last file,
+ * The days that need a file: up to yesterday. For a driver or vehicle that has gone, up to its last file,
  * since it may have been marked as gone much later.
  */
 const owedUntil = (today) => sql`case
@@ -42,7 +42,7 @@ const owedUntil = (today) => sql`case
 
 export async function listMissingDays(context, caller, query) {
     const scope = await resolveScope(context, caller, query);
-    const today = dateOf(toMinutes(context.clock.now()), scope.timeZone);
+    const { today } = calendarOf(context, scope);
     const owed = sql`daterange(${scope.from}, ${scope.to}, '[]') * ${owedUntil(today)}`;
 
     const missing = sql`(

@@ -19,7 +19,7 @@ export async function streamZip(entries, load) {
     const zip = new ZipFile();
     const body = zip.outputStream;
     zip.on('error', (error) => body.destroy(error));
-    // Nothing is read, and so nothing can fail, until someone is there to hear of it.
+    // Loading waits for the reply to be piped, since an error before that would have no listener.
     const wanted = new Promise((resolve) => body.once('resume', resolve));
 
     for (const [index, entry] of entries.entries()) {

@@ -14,7 +14,7 @@ import { lockFleet } from './locks.js';
 import { findCardHolder, findVehicle } from './matching.js';
 
 /** A large archive takes several requests, each well inside the app's timeout. */
-const ASSIGN_ALL_BUDGET_MS = 5000;
+const REQUEST_BUDGET_MS = 5000;
 
 async function giveToDriver(context, file, driverId) {
     await followCard(context, await giveFile(context, file, { driverId }));
@@ -113,7 +113,7 @@ async function assignNext(context, companyId, counts) {
 
 export async function assignWaitingFiles(context, { companyId }) {
     const counts = { files: 0, drivers: 0, vehicles: 0 };
-    const stopAt = performance.now() + ASSIGN_ALL_BUDGET_MS;
+    const stopAt = performance.now() + REQUEST_BUDGET_MS;
     let found;
     do {
         found = await changeRecords(context, companyId, lockFleet, (context) =>

@@ -1,37 +1,21 @@
-import { createHash } from 'node:crypto';
 import { MAX_FILE_BYTES } from '@tachomira/contract';
 import { clamp } from 'date-fns/clamp';
-import { isAfter } from 'date-fns/isAfter';
 import { sql } from 'kysely';
 import { inTransaction } from '../../database/transaction.js';
 import { ApiError, notFound } from '../../errors.js';
-import { followCard } from './adopt.js';
-import { changeRecords } from './changes.js';
-import { refile } from './filing.js';
-import { lockFile, lockFleet, shareFleet } from './locks.js';
+import { sha256Of } from './digest.js';
+import { shareFleet } from './locks.js';
 import { matchOwner } from './matching.js';
 import { readBytes } from './read-original.js';
-import { settleFile, settleStoredFile } from './settle.js';
+import { answerRepeat } from './repeats.js';
+import { settleFile } from './settle.js';
+import { tidyName } from './tidy-name.js';
 import { inTurn } from './turns.js';
 
-const MAX_NAME_LENGTH = 200;
-const UNNAMED = 'unnamed.ddd';
 /** A driver card that fails for these reasons may still say whose it is. */
 const PARTIAL_CARD = ['file_cut_short', 'no_activity_data'];
 
-export const sha256Of = (bytes) =>
-    createHash('sha256').update(bytes).digest('hex');
-
 const cardMismatch = () => new ApiError(403, 'card_mismatch');
-
-/** One printable line with no folders. A long name keeps its end, and so its extension. */
-export const tidyName = (name = '') =>
-    name
-        .split(/[/\\]/)
-        .at(-1)
-        .slice(-MAX_NAME_LENGTH)
-        .replace(/[\p{Cc}\p{Cf}\p{Cs}\p{Zl}\p{Zp}]/gu, '')
-        .trim() || UNNAMED;
 
 /** Commits the original. Resolves to nothing if the company already has it. */
 function storeOriginal({ database }, row, bytes) {
@@ -62,59 +46,6 @@ async function refuseOtherCard(context, sender, reading) {
         return matchOwner(context, sender, { decoded, verdict });
     });
     if (!driverId) throw cardMismatch();
-}
-
-/**
- * The same card file again can still say two things: that a waiting file is
- * the sender's, and that an unused card, whose bytes never change, was read anew.
- */
-function repeatCard(context, sender, { id }, { reading, readAt }) {
-    return changeRecords(
-        context,
-        sender.companyId,
-        lockFleet,
-        async (context) => {
-            let file = await lockFile(context, id);
-            if (!file) throw notFound();
-
-            const driverId =
-                file.driverId ??
-                (await matchOwner(context, sender, reading)).driverId;
-            const downloadMoved =
-                Boolean(readAt) && isAfter(readAt, file.downloadedAt ?? 0);
-            if (downloadMoved || driverId !== file.driverId) {
-                const changes = {
-                    driverId,
-                    ...(downloadMoved && { readAt, correctedDownload: null }),
-                };
-                file = await refile(context, file, changes, reading.decoded);
-                await followCard(context, file);
-            }
-            return { file, repeat: true, downloadMoved };
-        },
-    );
-}
-
-async function answerRepeat(context, sender, row, read) {
-    let file = await context.database
-        .selectFrom('files')
-        .selectAll()
-        .where('companyId', '=', row.companyId)
-        .where('sha256', '=', row.sha256)
-        .executeTakeFirst();
-    if (file?.status === 'uploaded')
-        file = await settleStoredFile(context, file);
-    if (!file) return undefined;
-
-    const readAt = row.source === 'reader' ? row.readAt : null;
-    const isCard = file.status === 'parsed' && file.kind === 'card';
-    if (isCard && (readAt || (sender.driverId && !file.driverId))) {
-        return repeatCard(context, sender, file, {
-            reading: await read(),
-            readAt,
-        });
-    }
-    return { file, repeat: true, downloadMoved: false };
 }
 
 async function answerNew(context, sender, fileId, reading) {
@@ -164,7 +95,7 @@ async function takeIn(context, sender, upload) {
     const stored = await storeOriginal(context, row, bytes);
     if (stored) return answerNew(context, sender, stored.fileId, await read());
 
-    // If the twin was deleted in the meantime, this is a new file after all.
+    // If the stored copy was deleted in the meantime, this is a new file after all.
     return (
         (await answerRepeat(context, sender, row, read)) ??
         takeIn(context, sender, upload)

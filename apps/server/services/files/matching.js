@@ -1,5 +1,6 @@
 import { cardKey, isSameCard } from '@tachomira/tachograph';
 import { sql } from 'kysely';
+import { isManager } from '../../policies/roles.js';
 import { findVehicleFiles } from './held-cards.js';
 
 export const NOBODY = { driverId: null, vehicleId: null };
@@ -74,7 +75,7 @@ export async function awaitsCard(context, sender) {
  */
 async function mayClaim(context, sender, { decoded, verdict }) {
     if (!(await awaitsCard(context, sender))) return false;
-    if (sender.role === 'manager') return isOnlyDriver(context, sender);
+    if (isManager(sender)) return isOnlyDriver(context, sender);
     return (
         verdict.signature === 'valid' ||
         isNewToCompany(context, sender.companyId, decoded)

@@ -4,10 +4,11 @@ import { recomputeDriver } from '../analysis/recompute.js';
 import { tryEach } from '../try-each.js';
 import { changeRecords, touchDrivers } from './changes.js';
 import { forgetEntries } from './entries.js';
+import { columnsOf } from './file-columns.js';
 import { refile } from './filing.js';
 import { lockFile, lockFleet, shareFleet } from './locks.js';
 import { NOBODY } from './matching.js';
-import { columnsOf, readOriginal } from './read-original.js';
+import { readOriginal } from './read-original.js';
 import { settleStoredFile } from './settle.js';
 
 /** A job takes this many files and drivers, so that it never holds up a shutdown. */

@@ -1,6 +1,5 @@
 import { MAX_FILE_BYTES } from '@tachomira/contract';
 import { ApiError } from '../../errors.js';
-import { sha256Of } from './ingest.js';
 
 /** The parser cuts a file short at its limit, so that lies one byte past ours. */
 const LIMITS = {
@@ -74,10 +73,3 @@ export const receiveMultipart = (request) => receive(request, readParts);
 
 /** Reads a body that is the file itself, as `{ bytes }`. */
 export const receiveRaw = (request) => receive(request, readRaw);
-
-/** Refuses bytes that are not what the sender hashed. */
-export function checkDigest(bytes, digest = '') {
-    if (digest.trim().toLowerCase() !== sha256Of(bytes)) {
-        throw new ApiError(400, 'checksum_mismatch');
-    }
-}

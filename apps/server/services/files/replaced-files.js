@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
-// Downloading again is the fix for a file that is not valid. Each driver and
-// vehicle lists the files that were fixed so, and Home need not compare any.
+// A file that is not valid stops needing attention once a valid, later download replaces it.
+// Each driver and vehicle lists its replaced files, so that Home need not compare files.
 
 /** For an update of their `replacedFileIds`. `owner` is a column of `files`. */
 export const findReplacedFileIds = (owner, id) => sql`array(

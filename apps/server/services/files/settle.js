@@ -1,9 +1,10 @@
 import { followCard } from './adopt.js';
 import { changeRecords } from './changes.js';
+import { columnsOf } from './file-columns.js';
 import { refile } from './filing.js';
 import { lockFile, lockFleet, shareFleet } from './locks.js';
 import { awaitsCard, matchOwner } from './matching.js';
-import { columnsOf, readOriginal } from './read-original.js';
+import { readOriginal } from './read-original.js';
 
 /**
  * Takes a stored file from its reading to deadlines and infractions, unless

@@ -1,8 +1,9 @@
 import { fieldErrors, fileRecord, routes } from '@tachomira/contract';
 import { ApiError, invalidInput, notFound } from '../../errors.js';
+import { checkDigest } from './digest.js';
 import { ingestFile } from './ingest.js';
 import { describeFile } from './list.js';
-import { checkDigest, receiveMultipart } from './receive.js';
+import { receiveMultipart } from './receive.js';
 
 function readFields(fields) {
     const { data, error } = routes.uploadFile.parts.safeParse(fields);

@@ -3,7 +3,7 @@ import { whenDuplicate } from '../../database/errors.js';
 import { inTransaction } from '../../database/transaction.js';
 import { fieldError } from '../../errors.js';
 import { visibleVehicle } from '../../policies/records.js';
-import { calendarOf } from '../deadlines/deadline-rows.js';
+import { calendarOf } from '../calendar.js';
 import { adoptVehicleFiles } from '../files/adopt.js';
 import { lockFleet } from '../files/locks.js';
 import { refreshVehicle } from '../files/refresh-vehicle.js';

@@ -1,6 +1,6 @@
 import {
-    CARD_EXPIRY_NOTICE_DAYS,
     addDays,
+    CARD_EXPIRY_NOTICE_DAYS,
     cardExpiryNotice,
 } from '@tachomira/hours';
 import { sql } from 'kysely';
@@ -8,11 +8,8 @@ import { folded, matchesSearch } from '../../database/expressions.js';
 import { notFound } from '../../errors.js';
 import { visibleDriver } from '../../policies/records.js';
 import { OLDEST_OPEN_INFRACTION } from '../analysis/infractions.js';
-import {
-    calendarOf,
-    stateConditions,
-    toDeadline,
-} from '../deadlines/deadline-rows.js';
+import { calendarOf } from '../calendar.js';
+import { stateConditions, toDeadline } from '../deadlines/deadline-rows.js';
 import { filteredList } from './filtered-list.js';
 
 const ORDERS = {

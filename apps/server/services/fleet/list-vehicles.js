@@ -1,11 +1,8 @@
 import { sql } from 'kysely';
 import { folded, matchesSearch } from '../../database/expressions.js';
 import { visibleVehicle } from '../../policies/records.js';
-import {
-    calendarOf,
-    stateConditions,
-    toDeadline,
-} from '../deadlines/deadline-rows.js';
+import { calendarOf } from '../calendar.js';
+import { stateConditions, toDeadline } from '../deadlines/deadline-rows.js';
 import { filteredList } from './filtered-list.js';
 import { listMissingPeriods } from './missing-periods.js';
 

@@ -1,13 +1,14 @@
 import { subHours } from 'date-fns/subHours';
 import { visibleFiles } from '../../policies/files.js';
-import { ingestFile, tidyName } from '../files/ingest.js';
+import { ingestFile } from '../files/ingest.js';
+import { tidyName } from '../files/tidy-name.js';
 import { noteFailure } from './failures.js';
 import { refuseIfRevoked } from './logins.js';
 import { noteDelivery } from './sources.js';
 
 const RENAME_WITHIN_HOURS = 24;
 
-/** Where both channels end. Resolves to `{ file, repeat }` once the original is committed. */
+/** Takes a file from HTTPS or SFTP. Resolves to `{ file, repeat }` once the original is committed. */
 export async function deliverFile(context, sender, { bytes, name }) {
     await refuseIfRevoked(context, sender);
     const outcome = await ingestFile(context, sender, {

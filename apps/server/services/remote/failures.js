@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import { sql } from 'kysely';
 import { ApiError } from '../../errors.js';
-import { tidyName } from '../files/ingest.js';
+import { tidyName } from '../files/tidy-name.js';
 import { keepNewest } from './keep-newest.js';
 
 const KEPT_FAILURES = 10;

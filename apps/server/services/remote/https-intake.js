@@ -1,7 +1,8 @@
 import { fileRecord, routes } from '@tachomira/contract';
 import { ApiError, notFound } from '../../errors.js';
+import { checkDigest } from '../files/digest.js';
 import { describeFile } from '../files/list.js';
-import { checkDigest, receiveMultipart, receiveRaw } from '../files/receive.js';
+import { receiveMultipart, receiveRaw } from '../files/receive.js';
 import { deliverFile } from './deliveries.js';
 import { notingRefusal, transferBroken } from './failures.js';
 

@@ -10,7 +10,7 @@ import { selectLiveSources } from './sources.js';
 
 const wrongSecret = () => new ApiError(401, 'wrong_secret');
 
-/** The source as ingest knows a sender. */
+/** The live source with these columns, as the sender that `ingestFile` takes. */
 const findSender = (context, columns) =>
     selectLiveSources(context)
         .select(['id as remoteSourceId', 'companyId', 'name'])

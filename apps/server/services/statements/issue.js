@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import {
-    MAX_STATEMENT_DAYS,
     activitiesFromAnalysis,
+    MAX_STATEMENT_DAYS,
     packActivities,
     routes,
 } from '@tachomira/contract';
@@ -14,10 +14,11 @@ import {
 import { ApiError, fieldError } from '../../errors.js';
 import { analyseDriver } from '../analysis/driver-analysis.js';
 import { resolveScope } from '../exports/scope.js';
-import { nameOf, unstatedInfractions } from './list.js';
+import { unstatedInfractions } from './counts.js';
+import { nameOf } from './list.js';
 
 /** A large fleet takes several requests, so that each ends well within the app's timeout. */
-const WORK_MS = 2000;
+const REQUEST_BUDGET_MS = 2000;
 
 /** A copy of what Analysis shows. The schema drops what a statement leaves out, such as reviews. */
 function contentOf(analysis, company, driver) {
@@ -87,7 +88,7 @@ export async function issueStatements(context, caller, input) {
         ? [scope.driver]
         : await driversToTell(context, scope);
 
-    const stopAt = performance.now() + WORK_MS;
+    const stopAt = performance.now() + REQUEST_BUDGET_MS;
     const ids = [];
     for (const driver of drivers) {
         ids.push(await issueTo(context, caller, driver, scope));

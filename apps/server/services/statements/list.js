@@ -1,12 +1,9 @@
-import { spanToIso } from '@tachomira/hours';
 import { sql } from 'kysely';
-import { countRows, countWhere } from '../../database/expressions.js';
 import { paginate } from '../../database/paging.js';
 import { notFound } from '../../errors.js';
 import { visibleStatements } from '../../policies/statements.js';
-import { resolveScope } from '../exports/scope.js';
 
-const IS_WAITING = sql`(acknowledged_at is null)`;
+export const IS_WAITING = sql`(acknowledged_at is null)`;
 
 const SUMMARY = [
     'statements.id',
@@ -52,33 +49,3 @@ export const getStatement = (context, caller, statementId) =>
     findStatements(context, caller, { statementId })
         .select([...SUMMARY, 'content'])
         .executeTakeFirstOrThrow(notFound);
-
-/** Confirmed infractions that are on no statement. A driver who has left counts only when named. */
-export function unstatedInfractions({ database }, { company, driver, span }) {
-    const { start, end } = spanToIso(span);
-    return database
-        .selectFrom('infractions')
-        .innerJoin('drivers', 'drivers.id', 'driverId')
-        .where('infractions.companyId', '=', company.id)
-        .where(driver ? sql`drivers.id = ${driver.id}` : sql`left_at is null`)
-        .where('confirmed', '=', true)
-        .where('occurredAt', '>=', start)
-        .where('occurredAt', '<', end)
-        .where(
-            sql`not exists (select from statements
-                where statements.driver_id = infractions.driver_id
-                    and infractions.id = any(infraction_ids))`,
-        );
-}
-
-export async function countStatements(context, caller, query) {
-    const scope = await resolveScope(context, caller, query);
-    const unstated = await unstatedInfractions(context, scope)
-        .select(countRows.as('infractions'))
-        .select(sql`count(distinct driver_id)::int`.as('drivers'))
-        .executeTakeFirstOrThrow();
-    const counts = await findStatements(context, caller, query)
-        .select([countRows.as('issued'), countWhere(IS_WAITING).as('waiting')])
-        .executeTakeFirstOrThrow();
-    return { unstated, ...counts };
-}

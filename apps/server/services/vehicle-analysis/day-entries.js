@@ -1,6 +1,7 @@
 import { packActivities, unpackActivities } from '@tachomira/contract';
-import { clipActivities, DAY, touching } from '@tachomira/hours';
+import { DAY } from '@tachomira/hours';
 import { groupBy } from '../../group-by.js';
+import { hasNoCard, within } from './odometer.js';
 
 /** A slot's day as `[cardNumber, packed activities]` for each card, with null for no card. */
 const packSlot = (activities) =>
@@ -43,12 +44,9 @@ export function dayEntries({ days, slots, insertions, periodEnd }) {
 
     return days.flatMap(({ start, odometerKm }) => {
         const day = { start, end: Math.min(start + DAY, periodEnd) };
-        const within = (slot) => clipActivities(touching(slot, day), day);
-        const driver = packSlot(within(slots.driver));
+        const driver = packSlot(within(slots.driver, day));
         const coDriver = packSlot(
-            within(slots.coDriver).filter(
-                ({ cardNumber }) => cardNumber !== null,
-            ),
+            within(slots.coDriver, day).filter((each) => !hasNoCard(each)),
         );
         if (driver.length === 0) return [];
 

@@ -20,7 +20,8 @@ export const isDriving = ({ type }) => type === 'driving';
 
 export const hasNoCard = ({ cardNumber }) => cardNumber === null;
 
-const within = (activities, span) =>
+/** The parts of sorted activities that lie in a span. */
+export const within = (activities, span) =>
     clipActivities(touching(activities, span), span);
 
 /** Drops a card's reading that the day's own two contradict, and keeps one reading a minute. */

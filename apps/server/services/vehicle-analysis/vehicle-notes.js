@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { ApiError } from '../../errors.js';
 import { visibleVehicleNote } from '../../policies/analysis.js';
 import { visibleVehicle } from '../../policies/records.js';
-import { selectNotes } from '../analysis/gap-notes.js';
+import { insertAuthored, selectAuthored, toNote } from '../authored.js';
 import { loadVehicleRecord } from './load-record.js';
 import { findQuestions } from './questions.js';
 import { findStints, sumByDriver } from './who-drove.js';
@@ -16,15 +16,16 @@ const answers = (note, question) =>
         ? isSameCard(note, question)
         : overlap(note, question) > 0);
 
-export async function withVehicleNotes({ database }, vehicleId, questions) {
+export async function withVehicleNotes(context, vehicleId, questions) {
     if (questions.length === 0) return questions;
-    const notes = await selectNotes(database, 'vehicleNotes')
+    const rows = await selectAuthored(context, 'vehicleNotes')
         .where('vehicleId', '=', vehicleId)
         .where(
             sql`(kind = 'card' or end_at > ${toIso(questions.at(-1).start)})`,
         )
         .orderBy('vehicleNotes.id')
         .execute();
+    const notes = rows.map(toNote);
     const timed = notes.map(spanToMinutes);
     return questions.map((question) => ({
         ...question,
@@ -42,29 +43,20 @@ async function findQuestion(context, vehicle, { kind, start, cardNumber }) {
 }
 
 export async function createVehicleNote(context, caller, vehicleId, input) {
-    const { database, clock } = context;
     const vehicle = await visibleVehicle(context, caller, vehicleId);
     const question = await findQuestion(context, vehicle, input);
     if (!question) throw new ApiError(400, 'nothing_to_explain');
 
-    const { id } = await database
-        .insertInto('vehicleNotes')
-        .values({
-            vehicleId,
-            kind: question.kind,
-            startAt: toIso(question.start),
-            endAt: toIso(question.end),
-            cardNumber: question.cardNumber,
-            reason: input.reason,
-            text: input.text,
-            authorId: caller.userId,
-            createdAt: clock.now(),
-        })
-        .returning('id')
-        .executeTakeFirstOrThrow();
-    return selectNotes(database, 'vehicleNotes')
-        .where('vehicleNotes.id', '=', id)
-        .executeTakeFirstOrThrow();
+    const row = await insertAuthored(context, caller, 'vehicleNotes', {
+        vehicleId,
+        kind: question.kind,
+        startAt: toIso(question.start),
+        endAt: toIso(question.end),
+        cardNumber: question.cardNumber,
+        reason: input.reason,
+        text: input.text,
+    });
+    return toNote(row);
 }
 
 export async function deleteVehicleNote(context, caller, id) {

@@ -28,7 +28,7 @@ import {
     NOW,
     useServer,
     vehicleFile,
-} from '../../files/__tests__/fixtures.js';
+} from '../../../__tests__/fixtures.js';
 
 const server = await useServer();
 

@@ -12,7 +12,7 @@ import {
     LATE_BREAK,
     MONDAY,
     useServer,
-} from '../../files/__tests__/fixtures.js';
+} from '../../../__tests__/fixtures.js';
 
 const server = await useServer();
 

@@ -19,7 +19,7 @@ import {
     RENEWED_CARD,
     useServer,
     vehicleFile,
-} from '../../files/__tests__/fixtures.js';
+} from '../../../__tests__/fixtures.js';
 import { rebuildCompany } from '../../files/rebuild.js';
 
 const server = await useServer();

@@ -29,7 +29,7 @@ import {
     useServer,
     vehicleFile,
     VIN,
-} from '../../files/__tests__/fixtures.js';
+} from '../../../__tests__/fixtures.js';
 
 const log = [];
 const server = await useServer({

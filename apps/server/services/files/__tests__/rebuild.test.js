@@ -6,8 +6,6 @@ import { tamper } from '@tachomira/dev/writer/index.js';
 import { mergeActivities, spanToMinutes, toMinutes } from '@tachomira/hours';
 import { decodeFile } from '@tachomira/tachograph';
 import fc from 'fast-check';
-import { sha256Of } from '../ingest.js';
-import { rebuildCompany } from '../rebuild.js';
 import {
     add,
     addDriver,
@@ -22,7 +20,9 @@ import {
     OTHER_CARD,
     useServer,
     vehicleFile,
-} from './fixtures.js';
+} from '../../../__tests__/fixtures.js';
+import { sha256Of } from '../digest.js';
+import { rebuildCompany } from '../rebuild.js';
 
 const server = await useServer();
 

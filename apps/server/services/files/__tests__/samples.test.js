@@ -11,7 +11,7 @@ import {
     assertRefused,
     byId,
     useServer,
-} from './fixtures.js';
+} from '../../../__tests__/fixtures.js';
 
 const folder = process.env.TACHOMIRA_SAMPLES;
 const options = { skip: !folder && 'TACHOMIRA_SAMPLES is not set' };

@@ -20,7 +20,7 @@ import {
     OTHER_CARD,
     useServer,
     vehicleFile,
-} from './fixtures.js';
+} from '../../../__tests__/fixtures.js';
 
 const server = await useServer();
 

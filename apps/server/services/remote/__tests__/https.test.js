@@ -8,19 +8,19 @@ import {
     createClient,
     signUpDriver,
 } from '@tachomira/dev/testing/index.js';
-import { anyone } from '../../../policies/roles.js';
-import { endpoints } from '../../../routes/index.js';
-import { addStrike, limits } from '../../accounts/guess-limits.js';
 import {
-    LATE_BREAK,
-    NOW,
     addDriver,
     assertRefused,
     byId,
     cardFile,
+    LATE_BREAK,
+    NOW,
     useServer,
     vehicleFile,
-} from '../../files/__tests__/fixtures.js';
+} from '../../../__tests__/fixtures.js';
+import { anyone } from '../../../policies/roles.js';
+import { endpoints } from '../../../routes/index.js';
+import { addStrike, limits } from '../../accounts/guess-limits.js';
 import { setUpSource } from './fixtures.js';
 
 const server = await useServer();

@@ -9,7 +9,7 @@ import {
     connectSsh,
     openSftp,
 } from '@tachomira/dev/testing/sftp-client.js';
-import { cardFile, useServer } from '../../files/__tests__/fixtures.js';
+import { cardFile, useServer } from '../../../__tests__/fixtures.js';
 import { createSftpDrop } from '../sftp/drop.js';
 import { setUpSource, startSecondServer, writeAt } from './fixtures.js';
 

@@ -6,14 +6,14 @@ import { routes } from '@tachomira/contract';
 import { addRemoteSource, createClient } from '@tachomira/dev/testing/index.js';
 import { connectSftp, connectSsh } from '@tachomira/dev/testing/sftp-client.js';
 import {
-    LATE_BREAK,
-    NOW,
     addDriver,
     byId,
     cardFile,
+    LATE_BREAK,
+    NOW,
     useServer,
     vehicleFile,
-} from '../../files/__tests__/fixtures.js';
+} from '../../../__tests__/fixtures.js';
 import { setUpSource, startSecondServer, writeAt } from './fixtures.js';
 
 const server = await useServer({ sftp: { limits: { shutdownIdleMs: 0 } } });

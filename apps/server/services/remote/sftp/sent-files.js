@@ -12,7 +12,7 @@ export function createSentFiles() {
         }
     }
 
-    /** Waits for a close that is under way, since a client need not. */
+    /** Waits for a close that is under way, since a client may send its rename before the answer. */
     async function find(path) {
         const transfer = byPath.get(path);
         await transfer?.settled;

@@ -18,7 +18,7 @@ import {
     NOW,
     OTHER_CARD,
     useServer,
-} from '../../files/__tests__/fixtures.js';
+} from '../../../__tests__/fixtures.js';
 import { rebuildCompany } from '../../files/rebuild.js';
 import { wordingIn } from '../../wording.js';
 

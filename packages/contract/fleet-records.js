@@ -1,45 +1,6 @@
 import { DEADLINE_KINDS, DEADLINE_STATES } from '@tachomira/hours';
 import { z } from 'zod';
 import { count, id, instant } from './fields.js';
-import { band, ruleSettings } from './rule-settings.js';
-
-export { band, ruleSettings };
-
-export const role = z.enum(['manager', 'driver']);
-
-export const notifications = z.object({
-    email: z.boolean().describe('Deadline reminders by e-mail'),
-    device: z.boolean().describe('Deadline reminders on the device'),
-    breaks: z.boolean().describe('Alerts before a break or rest is due'),
-    ...Object.fromEntries(DEADLINE_KINDS.map((kind) => [kind, z.boolean()])),
-});
-
-export const user = z.object({
-    id,
-    email: z.string(),
-    displayName: z.string(),
-    locale: z.string(),
-    notifications,
-    createdAt: instant,
-});
-
-export const company = z.object({
-    id,
-    name: z.string(),
-    country: z.string(),
-    timeZone: z.string(),
-    ownerId: id.nullable(),
-    ruleSettings,
-    createdAt: instant,
-});
-
-export const membership = z.object({
-    id,
-    userId: id,
-    companyId: id,
-    role,
-    driverId: id.nullable(),
-});
 
 const due = z.object({
     dueAt: z.iso.date().nullable(),
@@ -47,7 +8,7 @@ const due = z.object({
     state: z.enum(DEADLINE_STATES),
 });
 
-export const deadline = due.extend({
+export const deadlineRecord = due.extend({
     subjectType: z.enum(['driver', 'vehicle']),
     subjectId: id,
     subjectName: z.string(),
@@ -58,7 +19,7 @@ export const deadline = due.extend({
         .describe('The legal limit of 90 days, when it comes before dueAt'),
 });
 
-export const driver = z.object({
+export const driverRecord = z.object({
     id,
     companyId: id,
     userId: id.nullable(),
@@ -74,10 +35,10 @@ export const driver = z.object({
     leftAt: instant.nullable(),
     openInfractions: count,
     oldestOpenInfraction: instant.nullable(),
-    deadlines: z.array(deadline),
+    deadlines: z.array(deadlineRecord),
 });
 
-export const vehicle = z.object({
+export const vehicleRecord = z.object({
     id,
     companyId: id,
     plate: z.string(),
@@ -92,5 +53,5 @@ export const vehicle = z.object({
     recordedUntil: instant.nullable(),
     missingDays: count,
     deletedAt: instant.nullable(),
-    deadlines: z.array(deadline),
+    deadlines: z.array(deadlineRecord),
 });

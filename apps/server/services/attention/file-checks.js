@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import { sql } from 'kysely';
 import { isNotReplaced } from '../files/replaced-files.js';
+import { isSilent, selectLiveSources } from '../remote/sources.js';
 import { firstFew } from './first-few.js';
 
 /** By then even a vehicle is due for its next download. */
@@ -55,4 +56,18 @@ export const filesDeletedByDrivers = ({ database, clock }, { companyId }) =>
             .where('deleterRole', '=', 'driver')
             .where('deletedAt', '>', subDays(clock.now(), DELETION_SHOWN_DAYS))
             .orderBy('id', 'desc'),
+    );
+
+export const silentRemoteSources = (context, { companyId }) =>
+    firstFew(
+        selectLiveSources(context)
+            .select(sql.lit('remote_source').as('subjectType'))
+            .select([
+                'id as subjectId',
+                'name as subjectName',
+                'lastDeliveryAt as at',
+            ])
+            .where('companyId', '=', companyId)
+            .where(isSilent(context))
+            .orderBy('id'),
     );
