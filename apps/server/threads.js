@@ -6,15 +6,19 @@ const SPARE_THREAD_IDLE_MS = 5000;
 /**
  * Runs a module's default export off the main thread, where it holds up no
  * request. Threads start on demand, and an idle one does not keep the process
- * alive. `scratchMb` is a thread's room for short-lived objects, and other options go to Piscina.
+ * alive. `scratchMb` is a thread's room for short-lived objects, and `heapMb`
+ * for the rest. Other options go to Piscina.
  */
-export function onThreads(module, { threads, scratchMb, ...others }) {
+export function onThreads(module, { threads, scratchMb, heapMb, ...others }) {
     const options = {
         filename: module.href,
         minThreads: 1,
         maxThreads: threads,
         idleTimeout: SPARE_THREAD_IDLE_MS,
-        resourceLimits: { ...HEAP_LIMIT, maxYoungGenerationSizeMb: scratchMb },
+        resourceLimits: {
+            maxOldGenerationSizeMb: heapMb ?? HEAP_LIMIT.maxOldGenerationSizeMb,
+            maxYoungGenerationSizeMb: scratchMb,
+        },
         ...others,
     };
     let pool;

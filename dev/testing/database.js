@@ -39,11 +39,20 @@ export const ensureDatabase = (url) =>
         return createDatabase(url);
     });
 
-/** An empty database on the server of DATABASE_URL. */
-export async function createTestDatabase() {
+/**
+ * An empty database on the server of DATABASE_URL. No test stops PostgreSQL itself, so commits
+ * wait for the disk only when `durable`, as a benchmark's must.
+ */
+export async function createTestDatabase({ durable = false } = {}) {
     const suffix = randomBytes(6).toString('hex');
     const url = withName(DATABASE_URL, `tachomira_test_${suffix}`);
     await createDatabase(url);
+    if (!durable) {
+        await administer(
+            url,
+            (name) => `alter database ${name} set synchronous_commit = off`,
+        );
+    }
     return {
         url,
         drop: () =>

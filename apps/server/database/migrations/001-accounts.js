@@ -28,6 +28,7 @@ export async function up(database) {
             expires_at timestamptz not null
         );
 
+        -- Wrong guesses. See services/accounts/guess-limits.js.
         create table strikes (
             key_hash bytea primary key,
             count integer not null,

@@ -30,8 +30,11 @@ export async function up(database) {
             -- Derived from files, so that lists read nothing else.
             card_expiry date,
             last_card_download timestamptz,
+            recorded_from timestamptz,
             recorded_until timestamptz,
-            open_infractions integer not null default 0
+            open_infractions integer not null default 0,
+            replaced_file_ids bigint[] not null default '{}',
+            rules_version integer
         );
         create unique index drivers_card
             on drivers (company_id, card_key, coalesce(issuing_state, ''));
@@ -54,9 +57,16 @@ export async function up(database) {
             last_vu_download timestamptz,
             recorded_until timestamptz,
             missing_days integer not null default 0,
+            replaced_file_ids bigint[] not null default '{}',
 
             unique (company_id, vin)
         );
+
+        -- First-generation cards name a vehicle by its plate alone.
+        create function plate_key(plate text) returns text
+            language sql immutable
+            return upper(translate(plate, ' -.', ''));
+        create index on vehicles (company_id, plate_key(plate));
 
         create table memberships (
             id bigint generated always as identity primary key,

@@ -6,6 +6,7 @@ import { onThreads } from '../../threads.js';
 const write = onThreads(new URL('document-worker.js', import.meta.url), {
     threads: 1,
     scratchMb: 6,
+    heapMb: 256,
     minThreads: 0,
     concurrentTasksPerWorker: 4,
 });

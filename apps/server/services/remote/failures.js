@@ -11,19 +11,19 @@ export const transferBroken = () => new ApiError(400, 'transfer_broken');
 
 /** Nobody watches a portal send, so what goes wrong is kept for the manager. */
 export async function noteFailure(context, { remoteSourceId }, code, name) {
-    const at = context.clock.now();
+    const lastAt = context.clock.now();
     await context.database
         .insertInto('remoteFailures')
         .values({
-            sourceId: remoteSourceId,
+            remoteSourceId,
             code,
             fileName: name ? tidyName(name) : '',
-            at,
+            lastAt,
         })
         .onConflict((conflict) =>
             conflict
-                .columns(['sourceId', 'code', 'fileName'])
-                .doUpdateSet({ at, count: sql`remote_failures.count + 1` }),
+                .columns(['remoteSourceId', 'code', 'fileName'])
+                .doUpdateSet({ lastAt, count: sql`remote_failures.count + 1` }),
         )
         .execute();
     await keepNewest(context, 'remoteFailures', remoteSourceId, KEPT_FAILURES);
@@ -44,19 +44,21 @@ export async function withFailures({ database, clock }, sources) {
     if (sources.length === 0) return sources;
     const failures = await database
         .selectFrom('remoteFailures')
-        .select(['id', 'sourceId', 'code', 'at', 'count'])
+        .select(['id', 'remoteSourceId', 'code', 'lastAt as at', 'count'])
         .select(sql`nullif(file_name, '')`.as('fileName'))
         .where(
-            'sourceId',
+            'remoteSourceId',
             'in',
             sources.map(({ id }) => id),
         )
-        .where('at', '>', subDays(clock.now(), SHOWN_DAYS))
-        .orderBy('at', 'desc')
+        .where('lastAt', '>', subDays(clock.now(), SHOWN_DAYS))
+        .orderBy('lastAt', 'desc')
         .orderBy('id', 'desc')
         .execute();
     return sources.map((source) => ({
         ...source,
-        failures: failures.filter(({ sourceId }) => sourceId === source.id),
+        failures: failures.filter(
+            ({ remoteSourceId }) => remoteSourceId === source.id,
+        ),
     }));
 }

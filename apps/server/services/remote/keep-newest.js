@@ -1,10 +1,10 @@
 /** Bounds a table that a source can add rows to at will. */
-export function keepNewest({ database }, table, sourceId, count) {
+export function keepNewest({ database }, table, remoteSourceId, count) {
     const surplus = database
         .selectFrom(table)
         .select('id')
-        .where('sourceId', '=', sourceId)
-        .orderBy('at', 'desc')
+        .where('remoteSourceId', '=', remoteSourceId)
+        .orderBy('lastAt', 'desc')
         .orderBy('id', 'desc')
         .offset(count);
     return database.deleteFrom(table).where('id', 'in', surplus).execute();

@@ -52,7 +52,12 @@ async function issueTo(context, caller, driver, { from, to }) {
         throw new ApiError(400, 'nothing_recorded');
     }
 
-    const shown = { driverName: driver.fullName, from, to, content };
+    const shown = {
+        driverName: driver.fullName,
+        fromDate: from,
+        toDate: to,
+        content,
+    };
     const digest = createHash('sha256').update(JSON.stringify(shown)).digest();
     const { id } = await context.database
         .insertInto('statements')

@@ -9,8 +9,8 @@ const SUMMARY = [
     'statements.id',
     'statements.driverId',
     'driverName',
-    'from',
-    'to',
+    'fromDate as from',
+    'toDate as to',
     'issuedAt',
     'issuerName',
     'acknowledgedAt',
@@ -28,8 +28,8 @@ export function findStatements(context, caller, filters) {
     const conditions = [
         ['statements.id', '=', filters.statementId],
         ['statements.driverId', '=', filters.driverId],
-        ['to', '>=', filters.from],
-        ['from', '<=', filters.to],
+        ['toDate', '>=', filters.from],
+        ['fromDate', '<=', filters.to],
         [IS_WAITING, '=', filters.waiting],
     ];
     return conditions

@@ -8,7 +8,7 @@ const KEPT_FOLDERS = 5000;
 const isWithin =
     ({ remoteSourceId }, path) =>
     (where) =>
-        where('sourceId', '=', remoteSourceId).and(
+        where('remoteSourceId', '=', remoteSourceId).and(
             where('path', '=', path).or('path', '^@', `${path}/`),
         );
 
@@ -26,7 +26,7 @@ export async function isFolder({ database }, sender, path) {
 export async function addFolder(context, { remoteSourceId }, path) {
     await context.database
         .insertInto('sftpFolders')
-        .values({ sourceId: remoteSourceId, path, at: context.clock.now() })
+        .values({ remoteSourceId, path, lastAt: context.clock.now() })
         .onConflict((conflict) => conflict.doNothing())
         .execute();
     await keepNewest(context, 'sftpFolders', remoteSourceId, KEPT_FOLDERS);

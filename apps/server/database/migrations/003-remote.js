@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 export async function up(database) {
     await sql`
+        -- A source is revoked and never deleted, so that its files keep their sender.
         create table remote_sources (
             id bigint generated always as identity primary key,
             company_id bigint not null references companies on delete cascade,
@@ -14,26 +15,22 @@ export async function up(database) {
         );
         create index on remote_sources (company_id);
 
-        alter table files add foreign key (remote_source_id)
-            references remote_sources deferrable initially deferred;
-        create index on files (remote_source_id) where remote_source_id is not null;
-
         create table remote_failures (
             id bigint generated always as identity primary key,
-            source_id bigint not null references remote_sources on delete cascade,
+            remote_source_id bigint not null references remote_sources on delete cascade,
             code text not null,
             file_name text not null,
             count integer not null default 1,
-            at timestamptz not null,
-            unique (source_id, code, file_name)
+            last_at timestamptz not null,
+            unique (remote_source_id, code, file_name)
         );
 
         create table sftp_folders (
             id bigint generated always as identity primary key,
-            source_id bigint not null references remote_sources on delete cascade,
+            remote_source_id bigint not null references remote_sources on delete cascade,
             path text not null,
-            at timestamptz not null,
-            unique (source_id, path)
+            last_at timestamptz not null,
+            unique (remote_source_id, path)
         );
 
         create table sftp_host_keys (
