@@ -6,8 +6,6 @@ import {
     vehicleRecord,
 } from '@tachomira/contract';
 import {
-    compareDeadlines,
-    DEADLINE_KINDS,
     findInfractions,
     mergeActivities,
     recordedUntil,
@@ -87,7 +85,7 @@ function describeVehicle(tables, company, vehicle) {
     };
 }
 
-function visibleDriver(tables, { id, member, company }) {
+export function getDriver(tables, { id, member, company }) {
     if (member.role !== 'manager' && member.driverId !== id) {
         refuse(404, 'not_found');
     }
@@ -146,57 +144,8 @@ export function createVehicle(tables, { company, body }) {
     return describeVehicle(tables, company, vehicle);
 }
 
-export function listDeadlines(tables, request) {
-    const { role, driverId } = request.member;
-    const subjects =
-        role === 'manager'
-            ? [listDrivers, listVehicles].flatMap(
-                  (list) => list(tables, request).items,
-              )
-            : [visibleDriver(tables, { ...request, id: driverId })];
-
-    return listOf(
-        subjects.flatMap((subject) => subject.deadlines).sort(compareDeadlines),
-    );
-}
-
-/** Of all that needs attention, only the deadlines. */
-export function getAttention(tables, request) {
-    const deadlines = listDeadlines(tables, request).items;
-    const drivers = listDrivers(tables, request).items;
-    const groups = Object.entries({ overdue: 'bad', due_soon: 'soon' }).flatMap(
-        ([state, tone]) =>
-            DEADLINE_KINDS.map((kind) => {
-                const items = where(deadlines, { kind, state });
-                return {
-                    kind: `${kind}_${state}`,
-                    tone,
-                    count: items.length,
-                    items,
-                };
-            }),
-    );
-
-    return {
-        groups: groups.filter(({ count }) => count > 0),
-        totals: {
-            drivers: drivers.length,
-            vehicles: listVehicles(tables, request).items.length,
-            openInfractions: drivers.reduce(
-                (sum, driver) => sum + driver.openInfractions,
-                0,
-            ),
-            hasFiles:
-                where(tables.files, { companyId: request.company.id }).length >
-                0,
-        },
-    };
-}
-
-export const getDriver = visibleDriver;
-
 export function getDriverAnalysis(tables, request) {
-    const driver = visibleDriver(tables, request);
+    const driver = getDriver(tables, request);
     const { from, to, tz: timeZone = request.company.timeZone } = request.query;
 
     return analyseTimeline(
@@ -206,7 +155,7 @@ export function getDriverAnalysis(tables, request) {
 }
 
 export function getDriverTimeline(tables, request) {
-    const driver = visibleDriver(tables, request);
+    const driver = getDriver(tables, request);
 
     return {
         ...driver,

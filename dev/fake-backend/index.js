@@ -1,5 +1,6 @@
 import { fieldErrors, routes } from '@tachomira/contract';
 import * as accounts from './accounts.js';
+import * as deadlines from './deadlines.js';
 import * as files from './files.js';
 import * as fleet from './fleet.js';
 import { findOne, refuse, where } from './records.js';
@@ -7,7 +8,7 @@ import { findOne, refuse, where } from './records.js';
 export { NETWORKS } from './networks.js';
 
 /** By the name of its route. Each takes the tables and the request. */
-const HANDLERS = { ...accounts, ...fleet, ...files };
+const HANDLERS = { ...accounts, ...fleet, ...deadlines, ...files };
 
 const FOR_ANYONE = ['register', 'login', 'requestReset'];
 const FOR_USERS = [
