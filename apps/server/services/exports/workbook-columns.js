@@ -3,8 +3,20 @@ import { DAY, toDate, toMinutes } from '@tachomira/hours';
 
 const ACTIVITIES = ['driving', 'work', 'available', 'rest', 'unknown'];
 
+/** In a cell's text, `_xHHHH_` stands for a character. It is also the only way to write those that XML forbids. */
+const escapeText = (text) =>
+    text?.replace(
+        /_(?=x[\dA-Fa-f]{4}_)|[\uFFFE\uFFFF]/g,
+        (character) =>
+            `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
+    );
+
 /** A string always becomes a text cell, so a name that starts with "=" is never a formula. */
-const words = (heading, width, valueOf) => ({ heading, width, valueOf });
+const words = (heading, width, valueOf) => ({
+    heading,
+    width,
+    valueOf: (row, driver) => escapeText(valueOf(row, driver)),
+});
 
 const figures = (heading, numFmt, valueOf) => ({
     heading,

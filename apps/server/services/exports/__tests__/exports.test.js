@@ -302,7 +302,7 @@ test('the spreadsheet equals Analysis, across a change of the clocks', async () 
 
 test('a row has local times, its share of the distance, and a name that stays text', async () => {
     const manager = await signUpManager(server, { timeZone: 'Europe/Madrid' });
-    const fullName = '=SUM(1;2) <b>& Ζωή';
+    const fullName = '=SUM(1;2) <b>& Ζωή _x000D_ \uFFFF';
     await manager.call(routes.createDriver, {
         body: { fullName, cardNumber: CARD },
     });
