@@ -5,6 +5,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
+import { brotliCompressSync } from 'node:zlib';
 import { routes } from '@tachomira/contract';
 import {
     createClient,
@@ -63,6 +64,20 @@ test('scripts are compressed and cached for good, and a missing one is 404', asy
     assert.equal(script.headers.get('content-encoding'), 'br');
     assert.match(script.headers.get('cache-control'), /immutable/);
     assert.equal((await fetch(`${server.url}/_expo/old.js`)).status, 404);
+});
+
+test('a script that the build compressed is sent as it is', async () => {
+    await writeFile(join(folder, 'built.js'), 'start();'.repeat(1000));
+    await writeFile(
+        join(folder, 'built.js.br'),
+        brotliCompressSync('built();'),
+    );
+    const script = await fetch(`${server.url}/built.js`, {
+        headers: { 'accept-encoding': 'gzip, deflate, br' },
+    });
+    assert.equal(await script.text(), 'built();');
+    assert.match(script.headers.get('content-type'), /javascript/);
+    assert.match(script.headers.get('vary'), /accept-encoding/);
 });
 
 test('a browser that leaves in the middle of a script is no error', async () => {
