@@ -5,6 +5,9 @@ import { Text as NativeText } from 'react-native';
 // for. Left to itself, a device fills in the rest at regular weight, letter by letter.
 const GREEK_OR_CYRILLIC = /([\u0370-\u052f\u1f00-\u1fff]+)/;
 
+// Greek capitals carry no accents, and a browser drops them only when told the language.
+const GREEK = /[\u0370-\u03ff]/;
+
 export const needsSystemFont = (text) =>
     typeof text === 'string' && GREEK_OR_CYRILLIC.test(text);
 
@@ -13,7 +16,11 @@ function splitWords(text, className) {
         index % 2 === 0 ? (
             part
         ) : (
-            <NativeText className={className} key={index}>
+            <NativeText
+                className={className}
+                key={index}
+                lang={GREEK.test(part) ? 'el' : undefined}
+            >
                 {part}
             </NativeText>
         ),
