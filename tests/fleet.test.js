@@ -134,9 +134,10 @@ test('a manager looks after a driver', async (t) => {
             await filter(page, 'All 1').waitFor();
             await filter(page, 'Infractions 1').click();
             await row.getByText('2 open infractions').click();
-            await page.waitForURL(/driverId=/);
+            await page.waitForURL(/\/fleet\/\d+\?/);
 
             await page.reload();
+            await row.waitFor();
             await button(page, 'Break taken too late').waitFor();
             await button(page, 'Weekly rest missing').waitFor();
             await assertAccessible(page);

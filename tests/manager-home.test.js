@@ -62,6 +62,7 @@ test('each row on a manager’s Home leads to its fix, until all is clear', asyn
     await sheet.getByLabel('Last calibration').fill(TODAY);
     await button('Save', sheet).click();
     await sheet.waitFor({ state: 'detached' });
+    await heading('Vehicles').waitFor();
     await button('Back').click();
     await heading('Nothing overdue').waitFor();
 

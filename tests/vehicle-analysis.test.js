@@ -22,6 +22,7 @@ test('a manager accounts for what a lorry of the demo fleet did', async (t) => {
     }
 
     await button(/9072 LFC/).click();
+    await tab('Drivers').click();
     await button(/Jürgen Köhler.* h .*km$/s).waitFor();
     await page.getByText('Not in the fleet').waitFor();
     await assertAccessible(page);
@@ -67,7 +68,7 @@ test('a manager accounts for what a lorry of the demo fleet did', async (t) => {
     await closeSheet();
 
     // This event is on the driver's card and in the lorry's file.
-    await tab('Days').click();
+    await tab('Drivers').click();
     await button(/^Jürgen Köhler/).click();
     await tab(/^Infractions/).waitFor();
     await tab(/^Events/).click();

@@ -1,25 +1,34 @@
 import { getStateFromPath } from '@react-navigation/native';
-import { TABS, isTab } from '../lib/navigation';
+import { TABS, isTab, sectionOf } from '../lib/navigation';
 import { SCREENS } from './screens';
 
 const tabs = SCREENS.filter(({ name }) => isTab(name));
+const pushed = SCREENS.filter(({ name }) => !isTab(name));
 
 const pathsOf = (screens) =>
     Object.fromEntries(screens.map(({ name, path }) => [name, path]));
 
-/** An address such as /files/12 opens over the tab that it starts with, so Back leads there. */
-function stateOverItsTab(address, config) {
-    const state = getStateFromPath(address, config);
-    const [start] = address.split('/').filter(Boolean);
-    const tab = tabs.find(({ path }) => path === start);
-    const pushed = state?.routes.slice(1) ?? [];
-    if (!tab || !pushed.length) return state;
+const configWith = (screens) => ({
+    // Puts the tabs under a screen that is opened by its address, so that Back leads somewhere.
+    initialRouteName: TABS,
+    screens: { [TABS]: { screens: pathsOf(tabs) }, ...pathsOf(screens) },
+});
+
+/** A detail shares its address with its tab, and the address opens the tab. */
+const INCOMING = configWith(pushed.filter(({ detailOf }) => !detailOf));
+
+/** An address such as /fleet/inspection opens over the tab that it starts with, so Back leads there. */
+function stateOverItsTab(address) {
+    const state = getStateFromPath(address, INCOMING);
+    const tab = tabs.find(({ path }) => sectionOf(path) === sectionOf(address));
+    const above = state?.routes.slice(1) ?? [];
+    if (!tab || !above.length) return state;
 
     return {
         ...state,
         routes: [
             { name: TABS, state: { routes: [{ name: tab.name }] } },
-            ...pushed,
+            ...above,
         ],
     };
 }
@@ -27,14 +36,5 @@ function stateOverItsTab(address, config) {
 export const linking = {
     getStateFromPath: stateOverItsTab,
     prefixes: ['tachomira://'],
-    config: {
-        // Puts the tabs under a screen that is opened by its address, so that Back leads somewhere.
-        initialRouteName: TABS,
-        screens: {
-            [TABS]: {
-                screens: pathsOf(tabs),
-            },
-            ...pathsOf(SCREENS.filter(({ name }) => !isTab(name))),
-        },
-    },
+    config: configWith(pushed),
 };

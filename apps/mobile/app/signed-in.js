@@ -7,17 +7,27 @@ export { default as Home } from '../components/home/home-screen';
 export { default as Roadside } from '../components/roadside/roadside-screen';
 export { default as Analysis } from '../components/analysis/analysis-screen';
 export { default as ReadCard } from '../components/read-card/read-card-screen';
-export { default as Fleet } from '../components/fleet/fleet-screen';
-export { default as Driver } from '../components/fleet/driver-screen';
-export { default as Vehicles } from '../components/vehicles/vehicles-screen';
-export { default as Vehicle } from '../components/vehicles/vehicle-screen';
+export {
+    default as Fleet,
+    default as Driver,
+} from '../components/fleet/fleet-screen';
+export {
+    default as Vehicles,
+    default as Vehicle,
+} from '../components/vehicles/vehicles-screen';
 export { default as Inspection } from '../components/exports/inspection-screen';
 export { default as Statements } from '../components/statements/statements-screen';
 export { default as Statement } from '../components/statements/statement-screen';
-export { default as Files } from '../components/files/files-screen';
-export { default as File } from '../components/files/file-screen';
+export {
+    default as Files,
+    default as File,
+} from '../components/files/files-screen';
 export { default as Upload } from '../components/upload/upload-screen';
-export { default as Learn } from '../components/learn/learn-screen';
-export { default as Lesson } from '../components/learn/lesson-screen';
-export { default as Settings } from '../components/settings/settings-screen';
-export { default as SettingsSection } from '../components/settings/section-screen';
+export {
+    default as Learn,
+    default as Lesson,
+} from '../components/learn/learn-screen';
+export {
+    default as Settings,
+    default as SettingsSection,
+} from '../components/settings/settings-screen';

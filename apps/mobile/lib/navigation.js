@@ -21,8 +21,15 @@ export const TAB_ICONS = {
 
 export const isTab = (name) => name in TAB_ICONS;
 
+/** The first part of a path, which names its tab. */
+export const sectionOf = (path) => path.split('/').find(Boolean) ?? '';
+
 /** The entries of app/screens.js that this user may open. */
 export const ScreensContext = createContext([]);
+
+/** The tab that lists what a pushed screen shows, if there is one. */
+export const tabOf = (name, screens) =>
+    screens.find((screen) => screen.name === name)?.detailOf;
 
 export function useTabs() {
     const screens = useContext(ScreensContext);
@@ -48,18 +55,27 @@ function openTab(root, screen, params) {
     root.dispatch(StackActions.popToTop());
 }
 
-/** Returns `open(name, params, { replace, merge })`, which reaches a tab or a pushed screen from anywhere. */
+/**
+ * Returns `open(name, params, { replace, merge })`, which reaches a tab or a pushed screen from
+ * anywhere. With `merge`, a screen that already shows, on its own or in its tab, only gains the params.
+ */
 export function useOpenScreen() {
     const root = useContext(NavigationContainerRefContext);
     const navigation = useNavigation();
+    const screens = useContext(ScreensContext);
 
     return useCallback(
         (name, params, { replace = false, merge = false } = {}) => {
+            const isShown = [name, tabOf(name, screens)].includes(
+                root.getCurrentRoute().name,
+            );
+
             if (isTab(name)) openTab(root, name, params);
+            else if (merge && isShown) navigation.setParams(params);
             else if (replace)
                 navigation.dispatch(StackActions.replace(name, params));
-            else navigation.navigate(name, params, { merge });
+            else navigation.navigate(name, params);
         },
-        [root, navigation],
+        [root, navigation, screens],
     );
 }

@@ -5,8 +5,6 @@ export default {
     progress: '{{done}} von {{total}} erledigt',
     done: 'Erledigt',
     next: 'Nächste Lektion',
-    allLessons: 'Alle Lektionen',
-    notFound: 'Diese Lektion gibt es nicht',
     source: 'Verordnung {{regulation}}, Art. {{articles}}',
     reminder: {
         title: 'Rechtzeitig auslesen und analysieren',

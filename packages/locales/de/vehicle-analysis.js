@@ -7,8 +7,8 @@ export default {
     withoutCardFor: '{{duration}} ohne Karte',
     drivers: {
         title: 'Wer gefahren ist',
-        more_one: '{{count}} weitere Karte anzeigen',
-        more_other: '{{count}} weitere Karten anzeigen',
+        tab: 'Fahrer',
+        none: 'An diesen Tagen steckte keine Karte',
         stranger: 'Nicht in der Flotte',
         workshop: 'Werkstattkarte',
         unnamed: 'Karte ohne Namen',

@@ -8,7 +8,6 @@ export default {
     vin: 'FIN',
     serial: 'Seriennr. des Fahrtenschreibers',
     lastCalibration: 'Letzte Kalibrierung',
-    calibrated: 'Kalibriert am {{date}}',
     unknown: 'Noch unbekannt',
     empty: {
         title: 'Noch keine Fahrzeuge',

@@ -5,8 +5,6 @@ export default {
     progress: '{{done}} of {{total}} done',
     done: 'Done',
     next: 'Next lesson',
-    allLessons: 'All lessons',
-    notFound: 'There is no such lesson',
     source: 'Regulation {{regulation}}, Art. {{articles}}',
     reminder: {
         title: 'Download and analyse on time',

@@ -7,8 +7,8 @@ export default {
     withoutCardFor: '{{duration}} without a card',
     drivers: {
         title: 'Who drove',
-        more_one: 'Show {{count}} more card',
-        more_other: 'Show {{count}} more cards',
+        tab: 'Drivers',
+        none: 'No card was inserted on these days',
         stranger: 'Not in the fleet',
         workshop: 'Workshop card',
         unnamed: 'Unnamed card',

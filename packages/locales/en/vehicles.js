@@ -8,7 +8,6 @@ export default {
     vin: 'VIN',
     serial: 'Tachograph serial number',
     lastCalibration: 'Last calibration',
-    calibrated: 'Calibrated {{date}}',
     unknown: 'Not known yet',
     empty: {
         title: 'No vehicles yet',

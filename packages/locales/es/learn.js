@@ -5,8 +5,6 @@ export default {
     progress: '{{done}} de {{total}} hechas',
     done: 'Hecha',
     next: 'Siguiente lección',
-    allLessons: 'Ver lecciones',
-    notFound: 'Esta lección no existe',
     source: 'Reglamento {{regulation}}, art. {{articles}}',
     reminder: {
         title: 'Descarga y analiza a tiempo',

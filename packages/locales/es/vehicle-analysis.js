@@ -7,8 +7,8 @@ export default {
     withoutCardFor: '{{duration}} sin tarjeta',
     drivers: {
         title: 'Quién condujo',
-        more_one: 'Ver {{count}} tarjeta más',
-        more_other: 'Ver {{count}} tarjetas más',
+        tab: 'Conductores',
+        none: 'No se insertó ninguna tarjeta en estos días',
         stranger: 'No es de la flota',
         workshop: 'Tarjeta de taller',
         unnamed: 'Tarjeta sin nombre',

@@ -8,7 +8,6 @@ export default {
     vin: 'Bastidor (VIN)',
     serial: 'Número de serie del tacógrafo',
     lastCalibration: 'Último calibrado',
-    calibrated: 'Calibrado el {{date}}',
     unknown: 'Aún no consta',
     empty: {
         title: 'Aún no hay vehículos',

@@ -5,8 +5,6 @@ export default {
     progress: '{{done}} sur {{total}}',
     done: 'Faite',
     next: 'Leçon suivante',
-    allLessons: 'Toutes les leçons',
-    notFound: 'Cette leçon n’existe pas',
     source: 'Règlement {{regulation}}, art. {{articles}}',
     reminder: {
         title: 'Téléchargez et analysez à temps',

@@ -7,8 +7,8 @@ export default {
     withoutCardFor: '{{duration}} sans carte',
     drivers: {
         title: 'Qui a conduit',
-        more_one: 'Voir {{count}} autre carte',
-        more_other: 'Voir {{count}} autres cartes',
+        tab: 'Conducteurs',
+        none: 'Aucune carte n’a été insérée ces jours-là',
         stranger: 'Hors flotte',
         workshop: 'Carte d’atelier',
         unnamed: 'Carte sans nom',

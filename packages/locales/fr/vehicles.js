@@ -8,7 +8,6 @@ export default {
     vin: 'VIN',
     serial: 'Numéro de série du tachygraphe',
     lastCalibration: 'Dernier étalonnage',
-    calibrated: 'Étalonné le {{date}}',
     unknown: 'Non renseigné',
     empty: {
         title: 'Pas encore de véhicules',

@@ -5,8 +5,6 @@ export default {
     progress: 'Ukończono {{done}} z {{total}}',
     done: 'Ukończono',
     next: 'Następna lekcja',
-    allLessons: 'Wszystkie lekcje',
-    notFound: 'Nie ma takiej lekcji',
     source: 'Rozporządzenie {{regulation}}, art. {{articles}}',
     reminder: {
         title: 'Odczytuj i analizuj w terminie',

@@ -7,10 +7,8 @@ export default {
     withoutCardFor: '{{duration}} bez karty',
     drivers: {
         title: 'Kto prowadził',
-        more_one: 'Pokaż jeszcze {{count}} kartę',
-        more_few: 'Pokaż jeszcze {{count}} karty',
-        more_many: 'Pokaż jeszcze {{count}} kart',
-        more_other: 'Pokaż jeszcze {{count}} karty',
+        tab: 'Kierowcy',
+        none: 'W tych dniach nie włożono żadnej karty',
         stranger: 'Spoza floty',
         workshop: 'Karta warsztatowa',
         unnamed: 'Karta bez nazwiska',

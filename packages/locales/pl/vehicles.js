@@ -8,7 +8,6 @@ export default {
     vin: 'VIN',
     serial: 'Numer seryjny tachografu',
     lastCalibration: 'Ostatnia kalibracja',
-    calibrated: 'Skalibrowano {{date}}',
     unknown: 'Brak danych',
     empty: {
         title: 'Nie ma jeszcze pojazdów',

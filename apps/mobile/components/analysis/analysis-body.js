@@ -1,16 +1,14 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useMembership } from '../../lib/session';
-import { CardList, SegmentedControl } from '../design-system';
 import { InfractionSheet, ReviewBar } from '../infractions';
 import { AnalysisRow } from './analysis-row';
 import { DaySheet } from './day-sheet';
 import { EmptyTab } from './empty-tab';
 import { GapSheet } from './gap-sheet';
-import { TAB_ITEMS } from './report';
+import { tabItems } from './report';
+import { TabbedList, chooseTab } from './tabbed-list';
 import { Totals } from './totals';
-import { UnverifiedBanner } from './unverified-banner';
 
 function ItemSheet({ item, report, onClose }) {
     const { driverId } = useMembership();
@@ -31,12 +29,12 @@ function ItemSheet({ item, report, onClose }) {
     );
 }
 
-/** Totals, tabs and rows, in one list so that they scroll together. */
 export function AnalysisBody({
     query,
     tab: wantedTab,
     extraTabs,
     header,
+    infractionsNotice,
     isFile,
     namesZone,
     onChange,
@@ -44,69 +42,51 @@ export function AnalysisBody({
     const { t } = useTranslation();
     const [openKey, setOpenKey] = useState(null);
     const report = query.data;
-    const { from, to, timeZone } = report;
+    const { timeZone } = report;
+    const rows = useMemo(() => tabItems(report), [report]);
 
     const tabs = [
-        { value: 'days', label: t('analysis.tabs.days') },
+        { value: 'days', label: t('analysis.tabs.days'), items: rows.days },
         {
             value: 'infractions',
             label: t('analysis.tabs.infractions'),
             count: report.infractions.length,
+            items: rows.infractions,
+            above: (
+                <>
+                    {infractionsNotice}
+                    <ReviewBar
+                        infractions={report.infractions}
+                        timeZone={timeZone}
+                    />
+                </>
+            ),
         },
         {
             value: 'gaps',
             label: t('analysis.tabs.gaps'),
             count: report.gaps.length,
+            items: rows.gaps,
         },
         ...extraTabs,
     ];
-    const { value: tab, render } =
-        tabs.find(({ value }) => value === wantedTab) ?? tabs[0];
-    const items = useMemo(() => TAB_ITEMS[tab]?.(report) ?? [], [tab, report]);
-    const openItem = items.find(({ key }) => key === openKey);
+    const tab = chooseTab(tabs, wantedTab);
+    const openItem = tab.items?.find(({ key }) => key === openKey);
 
     return (
         <>
-            <CardList
-                dividers={tab !== 'days'}
+            <TabbedList
                 empty={
-                    render ? (
-                        <View className="gap-2.5">
-                            {render({ range: { from, to }, timeZone })}
-                        </View>
-                    ) : (
-                        <EmptyTab
-                            isFile={isFile}
-                            onChange={onChange}
-                            report={report}
-                            tab={tab}
-                        />
-                    )
+                    <EmptyTab
+                        isFile={isFile}
+                        onChange={onChange}
+                        report={report}
+                        tab={tab.value}
+                    />
                 }
-                getItemType={({ kind }) => kind}
-                header={
-                    <>
-                        {header}
-                        <UnverifiedBanner files={report.unverifiedFiles} />
-                        {report.days.length > 0 && (
-                            <Totals totals={report.totals} />
-                        )}
-                        <SegmentedControl
-                            label={t('analysis.title')}
-                            onChange={(next) => onChange({ tab: next })}
-                            options={tabs}
-                            value={tab}
-                        />
-                        {tab === 'infractions' && (
-                            <ReviewBar
-                                infractions={report.infractions}
-                                timeZone={timeZone}
-                            />
-                        )}
-                    </>
-                }
-                items={items}
-                keyOf={({ key }) => key}
+                header={header}
+                label={t('analysis.title')}
+                onChange={onChange}
                 query={query}
                 renderItem={(item) => (
                     <AnalysisRow
@@ -116,6 +96,9 @@ export function AnalysisBody({
                         timeZone={timeZone}
                     />
                 )}
+                tab={tab}
+                tabs={tabs}
+                totals={<Totals totals={report.totals} />}
             />
             {openItem && (
                 <ItemSheet

@@ -72,7 +72,7 @@ export function AnalysisFrame({
             title={title}
             width="full"
         >
-            <QueryState query={query}>
+            <QueryState query={query} timeZone={timeZone}>
                 {() =>
                     children({
                         query,

@@ -11,6 +11,7 @@ function Analysis({
     uploadId,
     title,
     extraTabs = [],
+    infractionsNotice,
     ...frame
 }) {
     const { t } = useTranslation();
@@ -40,6 +41,7 @@ function Analysis({
                             )}
                         </>
                     }
+                    infractionsNotice={infractionsNotice}
                     isFile={Boolean(fileId)}
                     {...body}
                 />
@@ -50,7 +52,7 @@ function Analysis({
 
 /**
  * A whole screen with the analysis of a driver or of one file. `header` shows above the totals,
- * and `extraTabs` are `{ value, label, count, render({ range, timeZone }) }`. What the user has
+ * `infractionsNotice` above the infractions, and `extraTabs` are TabbedList's. What the user has
  * chosen is kept in the screen's `params`: `{ tab, from, to, tz, cardNumber }`.
  */
 export function AnalysisView(props) {

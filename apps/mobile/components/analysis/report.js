@@ -108,14 +108,16 @@ export function dayItems({ days, weeks }) {
 }
 
 /** The rows of each of the view's own tabs. */
-export const TAB_ITEMS = {
-    days: dayItems,
-    infractions: ({ infractions }) =>
-        infractions.map((infraction) => ({
-            kind: 'infraction',
-            key: infraction.id,
-            infraction,
-        })),
-    gaps: ({ gaps }) =>
-        gaps.map((gap) => ({ kind: 'gap', key: `gap ${gap.start}`, gap })),
-};
+export const tabItems = (report) => ({
+    days: dayItems(report),
+    infractions: report.infractions.map((infraction) => ({
+        kind: 'infraction',
+        key: infraction.id,
+        infraction,
+    })),
+    gaps: report.gaps.map((gap) => ({
+        kind: 'gap',
+        key: `gap ${gap.start}`,
+        gap,
+    })),
+});

@@ -2,30 +2,31 @@ import { useTranslation } from 'react-i18next';
 import { useOpenScreen } from '../../lib/navigation';
 import { Badge, Icon, ListRow, RowCard, TONES } from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
-import { DueBadge } from '../roster/deadline';
+import { DueBadge } from '../roster';
 import { countOf } from './count-of';
 import { KINDS } from './kinds';
 
 /** The most rows for one kind. A larger group gives its last row to a link to the rest. */
 const ROWS_A_KIND = 4;
 
-/** The groups of one tone, each row leading to its fix. */
-export function AttentionCard({ tone, groups, className }) {
+/** The groups of one tone, each row leading to its fix. `isSolo` says that the user is the only driver. */
+export function AttentionCard({ tone, groups, isSolo, className }) {
     const { t } = useTranslation();
     const format = useCompanyFormat();
     const open = useOpenScreen();
 
     function drawItem(kind, item) {
-        const { icon, describe } = KINDS[kind];
-        const { text, deadline, fix } = describe(item, { t, format });
+        const { icon, describe, needsNoName } = KINDS[kind];
+        const { text, deadline, fix } = describe(item, { t, format, isSolo });
+        const isOwn = isSolo && needsNoName;
 
         return (
             <ListRow
                 key={`${kind} ${item.subjectId}`}
                 leading={<Icon color={TONES[tone].color} name={icon} />}
                 onPress={() => open(...fix)}
-                subtitle={text}
-                title={item.subjectName}
+                subtitle={!isOwn && text}
+                title={isOwn ? text : item.subjectName}
                 trailing={deadline && <DueBadge deadline={deadline} />}
             />
         );

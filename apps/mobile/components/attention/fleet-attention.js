@@ -12,7 +12,7 @@ import { Verdict } from './verdict';
 const REFRESH_MS = 5 * 60_000;
 
 /** One card for each tone, side by side where there is room. */
-function Concerns({ groups }) {
+function Concerns({ groups, isSolo }) {
     const tones = [...new Set(groups.map(({ tone }) => tone))];
 
     return (
@@ -21,6 +21,7 @@ function Concerns({ groups }) {
                 <AttentionCard
                     className="shrink grow basis-[400px]"
                     groups={groups.filter((group) => group.tone === tone)}
+                    isSolo={isSolo}
                     key={tone}
                     tone={tone}
                 />
@@ -38,7 +39,7 @@ function OwnerOperator({ attention: { groups, totals } }) {
     return (
         <>
             {others.length > 0 ? (
-                <Concerns groups={others} />
+                <Concerns groups={others} isSolo />
             ) : (
                 <NextDeadlines isShown={isNotOwnCard} />
             )}

@@ -1,11 +1,6 @@
+import { joinFacts } from '../design-system';
 import { infractionsSince } from '../fleet/infraction-range';
-import {
-    DEADLINE_ICONS,
-    dueFacts,
-    dueText,
-    expiryDeadline,
-    joinFacts,
-} from '../roster/deadline';
+import { DEADLINE_ICONS, dueFacts, dueText, expiryDeadline } from '../roster';
 
 const SUBJECT_SCREENS = {
     driver: (driverId, params) => ['Driver', { driverId, ...params }],
@@ -48,6 +43,7 @@ const DELETION_LOG = ['Files', { filter: 'deleted' }];
 /**
  * How each kind that the server reports is shown. `describe(item, { t, format })` gives a row's
  * `text`, its `deadline` if it has one, and its `fix`. `fix` and `all` are `[screen, params]`.
+ * With `needsNoName`, the only driver of a company is not told their own name.
  */
 export const KINDS = {
     ...deadlines('card_download', 'Fleet', 'card'),
@@ -65,9 +61,16 @@ export const KINDS = {
     open_infractions: {
         icon: 'triangle-alert',
         all: ['Fleet', { filter: 'infractions' }],
-        describe: (item, { t, format }) => ({
+        needsNoName: true,
+        describe: (item, { t, format, isSolo }) => ({
             text: t('fleet.openInfractions', { count: item.count }),
-            fix: subjectOf(item, infractionsSince(item.at, format)),
+            fix: [
+                isSolo ? 'Analysis' : 'Driver',
+                {
+                    driverId: item.subjectId,
+                    ...infractionsSince(item.at, format),
+                },
+            ],
         }),
     },
     missing_days: {
@@ -88,7 +91,10 @@ export const KINDS = {
             fix: REMOTE_SOURCES,
         }),
     },
-    files_not_valid: files('shield-alert', 'untrusted'),
+    files_not_valid: {
+        ...files('shield-alert', 'untrusted'),
+        needsNoName: true,
+    },
     files_failed: files('circle-x', 'failed'),
     files_unassigned: files('file-text', 'unassigned'),
     files_deleted: {

@@ -2,9 +2,9 @@ import { routes } from '@tachomira/contract';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../lib/api';
 import { useOpenScreen } from '../../lib/navigation';
-import { RowCard } from '../design-system';
+import { ListRow, RowCard } from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
-import { DeadlineRow, dueFacts } from '../roster/deadline';
+import { DEADLINE_ICONS, DueBadge, dueFacts } from '../roster';
 import { subjectOf } from './kinds';
 
 const SHOWN = 5;
@@ -22,12 +22,13 @@ export function NextDeadlines({ isShown = () => true }) {
     return (
         <RowCard title={t('attention.next')}>
             {deadlines.map((deadline) => (
-                <DeadlineRow
-                    deadline={deadline}
+                <ListRow
+                    icon={DEADLINE_ICONS[deadline.kind]}
                     key={`${deadline.kind} ${deadline.subjectId}`}
                     onPress={() => open(...subjectOf(deadline))}
                     subtitle={dueFacts(deadline, { t, format })}
                     title={deadline.subjectName}
+                    trailing={<DueBadge deadline={deadline} />}
                 />
             ))}
         </RowCard>

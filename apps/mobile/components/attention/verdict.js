@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Icon, Text } from '../design-system';
-import { joinFacts } from '../roster/deadline';
+import { Card, Icon, Text, joinFacts } from '../design-system';
 import { countOf } from './count-of';
 
 function describeFleet(

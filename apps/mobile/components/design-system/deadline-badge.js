@@ -17,14 +17,14 @@ function wording(dueAt, today, t) {
     return t('common.due.daysLeft', { count: days });
 }
 
-/** Days to a due date, counted in the company's `timeZone`. */
-export function DeadlineBadge({ deadline, timeZone }) {
+/** The days to a due date as `text`, counted in the company's `timeZone`, with their `tone` and `icon`. */
+export function useDeadlineState({ dueAt, state }, timeZone) {
     const { t } = useTranslation();
     const today = useFormat(timeZone).isoDate(new Date());
+    return { ...STATES[state], text: wording(dueAt, today, t) };
+}
 
-    return (
-        <Badge {...STATES[deadline.state]}>
-            {wording(deadline.dueAt, today, t)}
-        </Badge>
-    );
+export function DeadlineBadge({ deadline, timeZone }) {
+    const { text, ...look } = useDeadlineState(deadline, timeZone);
+    return <Badge {...look}>{text}</Badge>;
 }

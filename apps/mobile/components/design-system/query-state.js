@@ -6,10 +6,10 @@ import { EmptyState } from './empty-state';
 import { Spinner } from './spinner';
 import { useFormat } from './use-format';
 
-/** Dates the saved data that shows while the server cannot be reached. */
-export function AsOfBanner({ query }) {
+/** Dates the saved data that shows while the server cannot be reached, in the screen's `timeZone`. */
+export function AsOfBanner({ query, timeZone }) {
     const { t } = useTranslation();
-    const format = useFormat();
+    const format = useFormat(timeZone);
     if (!query.asOf) return null;
 
     return (
@@ -42,13 +42,13 @@ function LoadFailure({ query: { error, isFetching, refetch } }) {
 }
 
 /** The loading, error and offline states of a query. `children(data)` draws the rest. */
-export function QueryState({ query, children }) {
+export function QueryState({ query, timeZone, children }) {
     if (query.data === undefined) {
         return query.error ? <LoadFailure query={query} /> : <Spinner />;
     }
     return (
         <>
-            <AsOfBanner query={query} />
+            <AsOfBanner query={query} timeZone={timeZone} />
             {children(query.data)}
         </>
     );

@@ -1,22 +1,20 @@
 import { View } from 'react-native';
 import { useIsWide } from './theme';
 
-// In a browser, a list with no layout would measure every row as empty and draw them all.
-const COVERED = 'native:hidden web:invisible absolute inset-0';
-
-/** A list with its detail beside it. On a phone the detail covers the list, which keeps its place. */
+/** A list with its detail beside it. A phone has room for one of the two. */
 export function SplitView({ list, detail, placeholder }) {
     const isWide = useIsWide();
-    const narrowList = detail ? COVERED : 'flex-1';
 
     return (
         <View className="bg-page flex-1 flex-row">
-            <View
-                className={`border-line ${isWide ? 'w-[42%] max-w-[450px] border-r' : narrowList}`}
-            >
-                {list}
-            </View>
-            {(isWide || detail) && (
+            {(isWide || !detail) && (
+                <View
+                    className={`border-line ${isWide ? 'w-[42%] min-w-[332px] max-w-[450px] border-r' : 'flex-1'}`}
+                >
+                    {list}
+                </View>
+            )}
+            {(isWide || Boolean(detail)) && (
                 <View className="flex-1">{detail || placeholder}</View>
             )}
         </View>

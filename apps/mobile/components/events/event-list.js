@@ -8,6 +8,8 @@ import {
     Icon,
     ListRow,
     RowCard,
+    joinFacts,
+    joinLines,
     useFormat,
 } from '../design-system';
 import { describeEvent } from './describe-event';
@@ -20,13 +22,11 @@ function EventRow({ event, names, timeZone, onPress }) {
         t,
         format,
     });
-    const when = [
+    const when = joinFacts(
         format.dateTime(event.start),
         lasted,
         event.unverified && t('analysis.unverified.mark'),
-    ]
-        .filter(Boolean)
-        .join(' · ');
+    );
 
     return (
         <ListRow
@@ -37,7 +37,7 @@ function EventRow({ event, names, timeZone, onPress }) {
                 />
             }
             onPress={onPress}
-            subtitle={event[names] ? `${when}\n${event[names]}` : when}
+            subtitle={joinLines(when, event[names])}
             title={title}
             trailing={topSpeed && <Badge tone="soon">{topSpeed}</Badge>}
         />

@@ -8,11 +8,13 @@ import { OwnerFiles } from '../files/owner-files';
 import { RecordState } from '../roster';
 import { DriverActions } from './driver-actions';
 import { DriverStatus } from './driver-status';
+import { OlderInfractions } from './older-infractions';
 
 /** `params` are the address's: `driverId`, the open `sheet`, and the analysis's tab and days. */
 export function DriverDetail({ params, setParams, onBack }) {
     const { t } = useTranslation();
-    const format = useFormat(useView(params).timeZone);
+    const { timeZone } = useView(params);
+    const format = useFormat(timeZone);
     const query = useApiQuery(routes.getDriver, {
         params: { id: params.driverId },
     });
@@ -50,7 +52,19 @@ export function DriverDetail({ params, setParams, onBack }) {
                       })
                     : t('fleet.driver')
             }
-            header={<DriverStatus driver={driver} {...address} />}
+            header={
+                <DriverStatus
+                    driver={driver}
+                    setParams={setParams}
+                    timeZone={timeZone}
+                />
+            }
+            infractionsNotice={
+                <OlderInfractions
+                    oldest={driver.oldestOpenInfraction}
+                    {...address}
+                />
+            }
             onBack={onBack}
             title={fullName}
             {...address}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow, Text } from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
-import { DueBadge, downloadedText, dueText, expiryDeadline } from '../roster';
+import { DueBadge, dueText, expiryDeadline } from '../roster';
 
 /** A fact that calls for attention. It moves to the next line in one piece. */
 function Flag({ tone, text }) {
@@ -20,8 +20,11 @@ export function DriverRow({ record: driver, ...row }) {
 
     const facts = (
         <>
-            {downloadedText(driver.lastCardDownload, { t, format }) ??
-                t('fleet.due.card_download.missing')}
+            {driver.lastCardDownload
+                ? t('fleet.downloaded', {
+                      date: format.date(driver.lastCardDownload),
+                  })
+                : t('fleet.due.card_download.missing')}
             {count > 0 && (
                 <Flag text={t('fleet.openInfractions', { count })} tone="bad" />
             )}

@@ -1,18 +1,17 @@
 import { routes } from '@tachomira/contract';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowCard } from '../design-system';
+import { StatRow } from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
 import {
-    DeadlineRow,
+    DeadlineTile,
     RetiredBanner,
-    downloadedText,
+    StatusTile,
     expiryDeadline,
 } from '../roster';
-import { OlderInfractions } from './older-infractions';
-import { TimeLeftRow } from './time-left';
+import { TimeLeftTile } from './time-left';
 
 /** Where a driver stands today, above their analysis. */
-export function DriverStatus({ driver, params, setParams }) {
+export function DriverStatus({ driver, timeZone, setParams }) {
     const { t } = useTranslation();
     const format = useCompanyFormat();
     const { id, fullName, leftAt, recordedUntil, cardExpiryNotice } = driver;
@@ -29,37 +28,25 @@ export function DriverStatus({ driver, params, setParams }) {
         );
     }
     return (
-        <>
-            <RowCard>
-                <DeadlineRow
-                    deadline={driver.deadlines[0]}
-                    note={downloadedText(driver.lastCardDownload, {
-                        t,
-                        format,
-                    })}
+        <StatRow>
+            <DeadlineTile deadline={driver.deadlines[0]} onPress={showCard} />
+            {cardExpiryNotice && (
+                <DeadlineTile
+                    deadline={expiryDeadline(cardExpiryNotice)}
                     onPress={showCard}
                 />
-                {cardExpiryNotice && (
-                    <DeadlineRow
-                        deadline={expiryDeadline(cardExpiryNotice)}
-                        onPress={showCard}
-                    />
-                )}
-                {recordedUntil && <TimeLeftRow driver={driver} />}
-                {!recordedUntil && !driver.userId && (
-                    <ListRow
-                        icon="user-plus"
-                        onPress={() => setParams({ sheet: 'invite' })}
-                        subtitle={t('fleet.invite.notJoined')}
-                        title={t('fleet.invite.title')}
-                    />
-                )}
-            </RowCard>
-            <OlderInfractions
-                oldest={driver.oldestOpenInfraction}
-                params={params}
-                setParams={setParams}
-            />
-        </>
+            )}
+            {recordedUntil && (
+                <TimeLeftTile driver={driver} timeZone={timeZone} />
+            )}
+            {!recordedUntil && !driver.userId && (
+                <StatusTile
+                    icon="user-plus"
+                    onPress={() => setParams({ sheet: 'invite' })}
+                    text={t('fleet.invite.notJoined')}
+                    title={t('fleet.invite.title')}
+                />
+            )}
+        </StatRow>
     );
 }

@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { useMembership } from '../../lib/session';
-import { viewFromParams } from '../analysis/view-params';
+import { useView } from '../analysis';
 import { Banner, useFormat } from '../design-system';
 import { infractionsSince, usualFrom } from './infraction-range';
 
 /** A driver's count of open infractions has no range, so it may hold some that the analysis leaves out. */
 export function OlderInfractions({ oldest, params, setParams }) {
     const { t } = useTranslation();
-    const { company } = useMembership();
-    const { from, isUtc } = viewFromParams(params);
-    const format = useFormat(isUtc ? 'UTC' : company.timeZone);
-    if (!oldest || format.isoDate(oldest) >= (from ?? usualFrom(format)))
+    const { view, timeZone } = useView(params);
+    const format = useFormat(timeZone);
+    if (!oldest || format.isoDate(oldest) >= (view.from ?? usualFrom(format)))
         return null;
 
     const show = () => setParams(infractionsSince(oldest, format));

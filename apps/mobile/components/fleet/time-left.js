@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../lib/api';
 import { buildOutlook } from '../../lib/own-log';
 import { timelineFromApi } from '../../lib/own-timeline/overlay';
-import { useMembership } from '../../lib/session';
 import { useNow } from '../../lib/use-now';
 import {
     Banner,
-    ListRow,
     QueryState,
     RowCard,
     Sheet,
@@ -17,6 +15,7 @@ import {
 import { LeftTiles } from '../home/left-tiles';
 import { DailyRestRow, WeeklyRestRow } from '../home/rest-rows';
 import { useMoment } from '../home/use-moment';
+import { StatusTile } from '../roster';
 
 /** The figures of the driver's own Home, from the record alone: their own log stays on their phone. */
 function useDriverOutlook(id, timeZone) {
@@ -38,10 +37,9 @@ function useDriverOutlook(id, timeZone) {
     return { ...query, data };
 }
 
-export function TimeLeftRow({ driver }) {
+export function TimeLeftTile({ driver, timeZone }) {
     const { t } = useTranslation();
     const format = useFormat();
-    const { timeZone } = useMembership().company;
     const moment = useMoment(timeZone);
     const query = useDriverOutlook(driver.id, timeZone);
     const [isOpen, setIsOpen] = useState(false);
@@ -78,10 +76,10 @@ export function TimeLeftRow({ driver }) {
 
     return (
         <>
-            <ListRow
+            <StatusTile
                 icon="timer"
                 onPress={() => setIsOpen(true)}
-                subtitle={
+                text={
                     query.data
                         ? summarise(query.data)
                         : t('fleet.timeLeft.about')

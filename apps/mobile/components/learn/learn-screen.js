@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useOpenScreen } from '../../lib/navigation';
 import {
     Badge,
     ListRow,
@@ -9,6 +8,7 @@ import {
     useIsCramped,
     useIsWide,
 } from '../design-system';
+import { useSelection } from '../navigation/use-selection';
 import { Illustration } from './illustrations';
 import { LegalReminder } from './legal-reminder';
 import { LessonView } from './lesson-view';
@@ -66,23 +66,23 @@ function LessonList({ selectedId, onOpen }) {
     );
 }
 
-export default function LearnScreen({ route, navigation }) {
-    const open = useOpenScreen();
-
-    if (!useIsWide()) {
-        return (
-            <LessonList onOpen={(lessonId) => open('Lesson', { lessonId })} />
-        );
-    }
-
-    const lesson = findLesson(route.params?.lesson) ?? LESSONS[0];
-    const select = (id) => navigation.setParams({ lesson: id });
+export default function LearnScreen() {
+    const { id, select, onBack } = useSelection('Lesson', 'lessonId');
+    const first = useIsWide() ? LESSONS[0] : null;
+    const lesson = findLesson(id) ?? first;
 
     return (
         <SplitView
-            list={<LessonList selectedId={lesson.id} onOpen={select} />}
+            list={<LessonList selectedId={lesson?.id} onOpen={select} />}
             detail={
-                <LessonView key={lesson.id} lesson={lesson} onOpen={select} />
+                lesson && (
+                    <LessonView
+                        key={lesson.id}
+                        lesson={lesson}
+                        onBack={onBack}
+                        onOpen={select}
+                    />
+                )
             }
         />
     );

@@ -1,5 +1,5 @@
 import { Platform, Pressable } from 'react-native';
-import { useOpenScreen } from '../../lib/navigation';
+import { sectionOf, useOpenScreen } from '../../lib/navigation';
 
 /** A real link in a browser, so that it can open in a new window, and a tab on a phone. */
 export function TabLink({ name, path, selected, ...props }) {
@@ -7,7 +7,7 @@ export function TabLink({ name, path, selected, ...props }) {
     const semantics = Platform.select({
         web: {
             role: 'link',
-            href: `/${path}`,
+            href: `/${sectionOf(path)}`,
             'aria-current': selected ? 'page' : undefined,
         },
         default: { role: 'tab', 'aria-selected': selected },

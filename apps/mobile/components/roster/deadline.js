@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../lib/session';
-import { DeadlineBadge, ListRow } from '../design-system';
+import { DeadlineBadge, joinLines, useDeadlineState } from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
+import { StatusTile } from './status-tile';
 
 export const DEADLINE_ICONS = {
     card_download: 'id-card',
@@ -22,10 +23,6 @@ export function dueText({ kind, dueAt, daysLeft }, { t, format }) {
 const day90Text = ({ day90 }, { t, format }) =>
     day90 && t('fleet.due.day90', { date: format.date(day90) });
 
-const joinLines = (...lines) => lines.filter(Boolean).join('\n');
-
-export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
-
 /** The due date, and day 90 too when that comes first. */
 export const dueFacts = (deadline, words) =>
     joinLines(dueText(deadline, words), day90Text(deadline, words));
@@ -39,22 +36,20 @@ export function DueBadge({ deadline }) {
     );
 }
 
-export function DeadlineRow({ deadline, note, ...row }) {
+export function DeadlineTile({ deadline, onPress }) {
     const words = { t: useTranslation().t, format: useCompanyFormat() };
+    const { timeZone } = useMembership().company;
+    const { text, ...look } = useDeadlineState(deadline, timeZone);
 
     return (
-        <ListRow
-            icon={DEADLINE_ICONS[deadline.kind]}
-            subtitle={joinLines(note, day90Text(deadline, words))}
+        <StatusTile
+            onPress={onPress}
+            text={joinLines(text, day90Text(deadline, words))}
             title={dueText(deadline, words)}
-            trailing={<DueBadge deadline={deadline} />}
-            {...row}
+            {...look}
         />
     );
 }
-
-export const downloadedText = (at, { t, format }) =>
-    at && t('fleet.downloaded', { date: format.date(at) });
 
 /** A new card takes weeks to come, so its notice is a warning from the first day. */
 export const expiryDeadline = (notice) => ({

@@ -1,9 +1,9 @@
 export { ActionMenu } from './action-menu';
 export { changedFields } from './changed-fields';
 export {
-    DeadlineRow,
+    DEADLINE_ICONS,
+    DeadlineTile,
     DueBadge,
-    downloadedText,
     dueFacts,
     dueText,
     expiryDeadline,
@@ -13,3 +13,4 @@ export { RecordState } from './record-state';
 export { RetireSheet } from './retire-sheet';
 export { RetiredBanner } from './retired-banner';
 export { Roster } from './roster';
+export { StatusTile } from './status-tile';

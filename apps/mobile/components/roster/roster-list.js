@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useMembership } from '../../lib/session';
 import { AsOfBanner, Button, CardList, QueryState } from '../design-system';
 import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
 import { EmptyRoster } from './empty-roster';
@@ -7,6 +8,7 @@ import { ALL } from './use-roster';
 
 export function RosterList({ kind, roster, selectedId, onFilter, onOpen }) {
     const { t } = useTranslation();
+    const { timeZone } = useMembership().company;
     const { area, retiredFilter, Row } = kind;
     const { list, counts, filter, isSearch, isEmpty } = roster;
 
@@ -31,7 +33,9 @@ export function RosterList({ kind, roster, selectedId, onFilter, onOpen }) {
                 />
             )}
             <UploadQueueBanner />
-            {list.items.length > 0 && <AsOfBanner query={list} />}
+            {list.items.length > 0 && (
+                <AsOfBanner query={list} timeZone={timeZone} />
+            )}
             <CardList
                 empty={
                     <QueryState query={list}>

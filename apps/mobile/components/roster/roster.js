@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useOpenScreen } from '../../lib/navigation';
 import { useMembership } from '../../lib/session';
 import {
     Button,
@@ -9,6 +8,7 @@ import {
     useIsWide,
 } from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
+import { useSelection } from '../navigation/use-selection';
 import { RosterList } from './roster-list';
 import { useRoster } from './use-roster';
 
@@ -20,18 +20,16 @@ export function Roster({ kind, footer, route: { params = {} }, navigation }) {
     const { area, icon, screen, idParam, paramsFor, AddSheet, Detail } = kind;
     const { t } = useTranslation();
     const { company } = useMembership();
-    const open = useOpenScreen();
+    const { id: selectedId, select, onBack } = useSelection(screen, idParam);
     const isWide = useIsWide();
     const format = useCompanyFormat();
-    const roster = useRoster(kind.listRoute, params.filter);
-    const selectedId = params[idParam];
-    const deselect = () => navigation.setParams({ [idParam]: undefined });
+    const roster = useRoster(kind.listRoute, params.filter, {
+        enabled: isWide || !selectedId,
+    });
 
     function show({ id }, detailParams) {
         const { tab, from, to } = params;
-        const address = { [idParam]: id, tab, from, to, ...detailParams };
-        if (isWide) navigation.setParams(address);
-        else open(screen, address);
+        select(id, { tab, from, to, ...detailParams });
     }
 
     const list = (
@@ -65,7 +63,7 @@ export function Roster({ kind, footer, route: { params = {} }, navigation }) {
     const detail = selectedId ? (
         <Detail
             key={selectedId}
-            onBack={isWide ? undefined : deselect}
+            onBack={onBack}
             params={params}
             setParams={navigation.setParams}
         />

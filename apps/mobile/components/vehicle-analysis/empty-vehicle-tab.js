@@ -4,7 +4,7 @@ import { EmptyRange } from '../analysis';
 import { Button, EmptyState } from '../design-system';
 
 /** Why a tab has no rows. With no record in the range, "Nothing to explain" would promise too much. */
-export function EmptyVehicleTab({ report, onChange }) {
+export function EmptyVehicleTab({ tab, report, onChange }) {
     const { t } = useTranslation();
     const open = useOpenScreen();
 
@@ -23,6 +23,15 @@ export function EmptyVehicleTab({ report, onChange }) {
     }
     if (report.days.length === 0)
         return <EmptyRange onChange={onChange} report={report} />;
+    if (tab === 'drivers') {
+        return (
+            <EmptyState
+                icon="id-card"
+                title={t('vehicleAnalysis.drivers.none')}
+                tone="neutral"
+            />
+        );
+    }
     return (
         <EmptyState
             icon="circle-check"

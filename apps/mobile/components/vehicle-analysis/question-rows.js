@@ -1,8 +1,15 @@
 import { routes } from '@tachomira/contract';
 import { View } from 'react-native';
 import { errorMessage, useApiMutation } from '../../lib/api';
-import { Badge, Button, ListRow, Text, toast } from '../design-system';
-import { joinLines, useWords } from './use-words';
+import {
+    Badge,
+    Button,
+    ListRow,
+    Text,
+    joinLines,
+    toast,
+} from '../design-system';
+import { useWords } from './use-words';
 import { needsReason } from './vehicle-report';
 
 const ICONS = {
@@ -103,10 +110,10 @@ export function QuestionRow({ question, timeZone, onPress }) {
                     onPress={onPress}
                     subtitle={
                         isCard
-                            ? joinLines([
+                            ? joinLines(
                                   format.range(start, end - 1),
                                   driven(question),
-                              ])
+                              )
                             : format.period(start, end)
                     }
                     title={questionTitle(question)}

@@ -2,10 +2,10 @@ import { routes, VEHICLE_REASONS } from '@tachomira/contract';
 import { HOUR, toIso } from '@tachomira/hours';
 import { Form } from '../../lib/form';
 import { Note, NoteFields } from '../analysis';
-import { FactRow, FormSheet, Rows, Text } from '../design-system';
+import { FactRow, FormSheet, Rows, Text, joinLines } from '../design-system';
 import { RemarkButtons, useRemarkForm } from '../infractions';
 import { Timeline, withMargin } from '../timeline';
-import { joinLines, useWords } from './use-words';
+import { useWords } from './use-words';
 
 /** The cards before and after, whose holders are the first to ask. */
 function Neighbours({ question, report }) {
@@ -14,7 +14,7 @@ function Neighbours({ question, report }) {
     const before = atWheel.findLast(({ end }) => end <= question.start);
     const after = atWheel.find(({ start }) => start >= question.end);
     const describe = (stint, time) =>
-        joinLines([holder(stint), format.dateTime(time)]);
+        joinLines(holder(stint), format.dateTime(time));
 
     return (
         <Rows>

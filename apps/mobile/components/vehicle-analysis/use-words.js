@@ -1,9 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../design-system';
-
-export const joinFacts = (facts) => facts.filter(Boolean).join(' · ');
-
-export const joinLines = (lines) => lines.filter(Boolean).join('\n');
+import { joinFacts, useFormat } from '../design-system';
 
 /** `t` and `format`, with the phrases that a vehicle's screens share. An unknown distance is null. */
 export function useWords(timeZone) {
@@ -12,10 +8,10 @@ export function useWords(timeZone) {
     const distance = (km) =>
         km === null ? null : t('vehicleAnalysis.km', { km: format.number(km) });
     const driven = ({ minutes, km }) =>
-        joinFacts([
+        joinFacts(
             minutes > 0 && format.duration(minutes),
             km > 0 && distance(km),
-        ]);
+        );
     const holder = ({ name, cardNumber }) =>
         name || cardNumber || t('vehicleAnalysis.drivers.unnamed');
 

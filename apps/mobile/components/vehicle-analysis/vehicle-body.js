@@ -1,17 +1,14 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AnalysisRow, UnverifiedBanner } from '../analysis';
-import { CardList, SegmentedControl } from '../design-system';
+import { AnalysisRow, TabbedList, chooseTab } from '../analysis';
+import { CardHolderRow } from './card-holder-row';
 import { EmptyVehicleTab } from './empty-vehicle-tab';
 import { QuestionHeading, QuestionRow, YardMoves } from './question-rows';
 import { QuestionSheet } from './question-sheet';
 import { VehicleDay, VehicleDaySheet } from './vehicle-day';
 import { needsReason, questionItems } from './vehicle-report';
 import { VehicleTotals } from './vehicle-totals';
-import { WhoDrove } from './who-drove';
 
-/** Totals, tabs and rows, in one list so that they scroll together. */
 export function VehicleBody({
     vehicleId,
     query,
@@ -38,6 +35,11 @@ export function VehicleBody({
             items: report.dayItems,
         },
         {
+            value: 'drivers',
+            label: t('vehicleAnalysis.drivers.tab'),
+            items: report.driverItems,
+        },
+        {
             value: 'explain',
             label: t('vehicleAnalysis.toExplain'),
             count: questions.filter(needsReason).length,
@@ -45,17 +47,18 @@ export function VehicleBody({
         },
         ...extraTabs,
     ];
-    const {
-        value: tab,
-        items = [],
-        render,
-    } = tabs.find(({ value }) => value === wantedTab) ?? tabs[0];
-    const { day, question } = items.find(({ key }) => key === openKey) ?? {};
+    const tab = chooseTab(tabs, wantedTab);
+    const { day, question } =
+        tab.items?.find(({ key }) => key === openKey) ?? {};
     const close = () => setOpenKey(null);
 
     function renderItem(item) {
         const { kind, key, group, isOpen } = item;
         switch (kind) {
+            case 'driver':
+                return (
+                    <CardHolderRow driver={item.driver} timeZone={timeZone} />
+                );
             case 'heading':
                 return <QuestionHeading group={group} />;
             case 'fold':
@@ -91,41 +94,22 @@ export function VehicleBody({
 
     return (
         <>
-            <CardList
-                dividers={tab !== 'days'}
+            <TabbedList
                 empty={
-                    render ? (
-                        <View className="gap-2.5">{render()}</View>
-                    ) : (
-                        <EmptyVehicleTab onChange={onChange} report={report} />
-                    )
+                    <EmptyVehicleTab
+                        onChange={onChange}
+                        report={report}
+                        tab={tab.value}
+                    />
                 }
-                getItemType={({ kind }) => kind}
-                header={
-                    <>
-                        {header}
-                        <UnverifiedBanner files={report.unverifiedFiles} />
-                        {report.days.length > 0 && (
-                            <VehicleTotals totals={report.totals} />
-                        )}
-                        <SegmentedControl
-                            label={t('vehicleAnalysis.title')}
-                            onChange={(next) => onChange({ tab: next })}
-                            options={tabs}
-                            value={tab}
-                        />
-                        {tab === 'days' && (
-                            <WhoDrove
-                                drivers={report.drivers}
-                                timeZone={timeZone}
-                            />
-                        )}
-                    </>
-                }
-                items={items}
-                keyOf={({ key }) => key}
+                header={header}
+                label={t('vehicleAnalysis.title')}
+                onChange={onChange}
                 query={query}
                 renderItem={renderItem}
+                tab={tab}
+                tabs={tabs}
+                totals={<VehicleTotals totals={report.totals} />}
             />
             {day && (
                 <VehicleDaySheet

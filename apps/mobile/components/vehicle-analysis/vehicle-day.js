@@ -1,8 +1,8 @@
 import { clipActivities, sumActivities } from '@tachomira/hours';
 import { DaySheet, UnverifiedMark } from '../analysis';
-import { Badge, RowCard, Text } from '../design-system';
+import { Badge, RowCard, Text, joinFacts } from '../design-system';
 import { DayRow, PeriodRow } from '../timeline';
-import { joinFacts, useWords } from './use-words';
+import { useWords } from './use-words';
 import { needsReason } from './vehicle-report';
 
 /** A day's chart, with its distance and who drove. Driving without a card is red. */
@@ -29,7 +29,7 @@ export function VehicleDay({ day, timeZone, onPress }) {
     return (
         <DayRow
             badge={badge}
-            caption={joinFacts([...new Set(day.stints.map(holder))])}
+            caption={joinFacts(...new Set(day.stints.map(holder)))}
             day={day}
             excess={day.excess}
             figure={distance(day.km)}

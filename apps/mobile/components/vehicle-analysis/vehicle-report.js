@@ -40,6 +40,11 @@ export function buildVehicleReport(analysis) {
         questions,
         days,
         dayItems: dayItems({ days, weeks: [] }),
+        driverItems: analysis.drivers.map((driver) => ({
+            kind: 'driver',
+            key: `driver ${driver.cardNumber}`,
+            driver,
+        })),
         totals: {
             ...analysis.totals,
             driving: sumActivities(activities).driving,

@@ -1,10 +1,12 @@
 import { daysBetween } from '@tachomira/hours';
 import { useTranslation } from 'react-i18next';
-import { ListRow, Rows, Text, useFormat } from '../design-system';
+import { FactRow, ListRow, Rows, Text, useFormat } from '../design-system';
+import { useCompanyFormat } from '../files/use-company-format';
 import { DownloadSheet } from '../roster';
 
 export function VehicleDownloadSheet({ vehicle, onClose }) {
     const { t } = useTranslation();
+    const format = useCompanyFormat();
     const [download] = vehicle.deadlines;
 
     return (
@@ -15,6 +17,14 @@ export function VehicleDownloadSheet({ vehicle, onClose }) {
             title={t('vehicles.download.title')}
         >
             <Text tone="muted">{t('vehicles.download.duty')}</Text>
+            {vehicle.lastVuDownload && (
+                <Rows>
+                    <FactRow
+                        label={t('fleet.lastDownload')}
+                        value={format.dateTime(vehicle.lastVuDownload)}
+                    />
+                </Rows>
+            )}
         </DownloadSheet>
     );
 }

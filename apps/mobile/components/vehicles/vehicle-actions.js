@@ -2,6 +2,7 @@ import { routes } from '@tachomira/contract';
 import { useTranslation } from 'react-i18next';
 import { useInspectionAction } from '../exports/use-inspection-action';
 import { ActionMenu, RetireSheet } from '../roster';
+import { DetailsSheet } from './details-sheet';
 import { MissingDaysSheet, VehicleDownloadSheet } from './download-sheets';
 import { CalibrationSheet, EditVehicleSheet } from './vehicle-form';
 
@@ -17,6 +18,11 @@ export function VehicleActions({
     const inspection = useInspectionAction({ vehicleId: id, from, to });
 
     const actions = [
+        {
+            icon: 'info',
+            title: t('vehicles.details'),
+            onPress: opens('details'),
+        },
         { icon: 'pencil', title: t('vehicles.edit'), onPress: opens('edit') },
         !deletedAt && {
             icon: 'wrench',
@@ -35,6 +41,9 @@ export function VehicleActions({
     return (
         <>
             <ActionMenu actions={actions} title={plate} />
+            {sheet === 'details' && (
+                <DetailsSheet onClose={onClose} vehicle={vehicle} />
+            )}
             {sheet === 'edit' && (
                 <EditVehicleSheet onClose={onClose} vehicle={vehicle} />
             )}

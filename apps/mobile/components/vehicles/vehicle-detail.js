@@ -7,7 +7,6 @@ import { OwnerFiles } from '../files/owner-files';
 import { RecordState } from '../roster';
 import { VehicleAnalysisView } from '../vehicle-analysis';
 import { VehicleActions } from './vehicle-actions';
-import { VehicleFacts } from './vehicle-facts';
 import { VehicleStatus } from './vehicle-status';
 
 /** `params` are the address's: `vehicleId`, the open `sheet`, and the analysis's tab and days. */
@@ -33,11 +32,6 @@ export function VehicleDetail({ params, setParams, onBack }) {
             value: 'files',
             label: t('common.tabs.files'),
             render: () => <OwnerFiles vehicleId={id} />,
-        },
-        {
-            value: 'details',
-            label: t('vehicles.details'),
-            render: () => <VehicleFacts vehicle={vehicle} />,
         },
     ];
     const tab = params.tab ?? (recordedUntil ? 'days' : 'files');

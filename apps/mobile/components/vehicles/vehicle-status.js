@@ -1,14 +1,14 @@
 import { routes } from '@tachomira/contract';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowCard } from '../design-system';
+import { StatRow } from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
-import { DeadlineRow, RetiredBanner, downloadedText } from '../roster';
+import { DeadlineTile, RetiredBanner, StatusTile } from '../roster';
 
 /** Both deadlines and the days that no file holds, each leading to its remedy. */
 export function VehicleStatus({ vehicle, setParams }) {
     const { t } = useTranslation();
     const format = useCompanyFormat();
-    const { id, plate, deletedAt, lastCalibration, missingDays } = vehicle;
+    const { id, plate, deletedAt, missingDays } = vehicle;
     const [download, calibration] = vehicle.deadlines;
     const opens = (sheet) => () => setParams({ sheet });
 
@@ -25,31 +25,21 @@ export function VehicleStatus({ vehicle, setParams }) {
         );
     }
     return (
-        <RowCard>
-            <DeadlineRow
-                deadline={download}
-                note={downloadedText(vehicle.lastVuDownload, { t, format })}
-                onPress={opens('download')}
-            />
-            <DeadlineRow
+        <StatRow>
+            <DeadlineTile deadline={download} onPress={opens('download')} />
+            <DeadlineTile
                 deadline={calibration}
-                note={
-                    lastCalibration &&
-                    t('vehicles.calibrated', {
-                        date: format.date(lastCalibration),
-                    })
-                }
                 onPress={opens('calibration')}
             />
             {missingDays > 0 && (
-                <ListRow
+                <StatusTile
                     icon="circle-dashed"
                     onPress={opens('missing')}
-                    subtitle={t('vehicles.missing.between')}
+                    text={t('vehicles.missing.between')}
                     title={t('vehicles.missing.count', { count: missingDays })}
                     tone="soon"
                 />
             )}
-        </RowCard>
+        </StatRow>
     );
 }

@@ -2,7 +2,7 @@ import { describeRange } from '@tachomira/contract';
 import { findInfractions } from '@tachomira/hours';
 import { parseTimeline } from '../../../../../dev/timelines/index.js';
 import { presetRanges, rangeProblem } from '../ranges';
-import { TAB_ITEMS, buildReport } from '../report';
+import { buildReport, dayItems } from '../report';
 
 function reportOf(timeline, start, range) {
     const activities = parseTimeline(timeline, start);
@@ -39,7 +39,7 @@ test('a gap that the range cuts still shows as unknown', () => {
 });
 
 test("each week's subtotal follows its days", () => {
-    const items = TAB_ITEMS.days(
+    const items = dayItems(
         reportOf('D1:00 R47:00 D2:00', '2026-03-07T08:00:00Z', MARCH),
     );
 
@@ -54,7 +54,7 @@ test("each week's subtotal follows its days", () => {
 });
 
 test('weeks with no record fold into one row', () => {
-    const items = TAB_ITEMS.days(
+    const items = dayItems(
         reportOf('D1:00 U359:00 D2:00', '2026-03-08T08:00:00Z', MARCH),
     );
 
