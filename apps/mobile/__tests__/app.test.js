@@ -34,6 +34,7 @@ jest.mock('expo-notifications', () => ({
     getAllScheduledNotificationsAsync: async () => [],
     scheduleNotificationAsync: jest.fn(),
     cancelAllScheduledNotificationsAsync: jest.fn(),
+    dismissAllNotificationsAsync: jest.fn(),
 }));
 
 const createdAt = '2027-01-01T00:00:00Z';

@@ -7,4 +7,4 @@ export {
     refreshQueries,
     refreshStaleSession,
 } from './query-client';
-export { downloadFile, sha256, uploadFile } from './transfer';
+export { downloadFile, uploadFile } from './transfer';

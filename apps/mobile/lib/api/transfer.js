@@ -1,19 +1,16 @@
 import { toHex } from '@exodus/bytes/hex.js';
 import { routes } from '@tachomira/contract';
-import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { saveFile } from '../save-file';
 import { useSession } from '../session/store';
 import { TIMEOUT_MS, callApi } from './client';
 import { withFilePart } from './file-part';
+import { sha256 } from './sha256';
 
 /** A fleet's archive takes far longer than an ordinary call may. */
 const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
 
 /** A large vehicle file gets the time that a weak signal needs, or it would never arrive. */
 const SLOWEST_BYTES_PER_MS = 20;
-
-export const sha256 = async (bytes) =>
-    toHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)));
 
 /** Sends `{ name, bytes }` once. Screens use the upload queue, which calls this until it succeeds. */
 export async function uploadFile(
@@ -25,7 +22,7 @@ export async function uploadFile(
     const headers = {
         // On Android, a form cannot be sent under the type that axios would give it.
         'Content-Type': 'multipart/form-data',
-        'X-File-Sha256': await sha256(file.bytes),
+        'X-File-Sha256': toHex(await sha256(file.bytes)),
     };
 
     return withFilePart(file, (part) => {

@@ -74,5 +74,9 @@ export const replaceNotifications = (group, notifications) =>
         }
     });
 
+/** Those already on show go too: they name drivers, and the next user may share this phone. */
 export const clearNotifications = () =>
-    inTurn(() => Notifications.cancelAllScheduledNotificationsAsync());
+    inTurn(async () => {
+        await Notifications.cancelAllScheduledNotificationsAsync();
+        await Notifications.dismissAllNotificationsAsync();
+    });

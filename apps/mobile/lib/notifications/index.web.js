@@ -11,12 +11,15 @@ function permission() {
     return answer === 'default' ? 'undetermined' : answer;
 }
 
-function show(group, { title, body }) {
+async function show(group, { title, body }) {
+    // With one tag, several open tabs show one notification.
+    const options = { body, tag: `${group}/${title}` };
     try {
-        // With one tag, several open tabs show one notification.
-        new Notification(title, { body, tag: `${group}/${title}` });
+        new Notification(title, options);
     } catch {
         // Browsers on phones allow notifications only from a service worker.
+        const worker = await navigator.serviceWorker.ready;
+        await worker.showNotification(title, options);
     }
 }
 

@@ -28,7 +28,6 @@ function selectMembership({ user, memberships, companyId }) {
         memberships,
         membership,
         company: membership?.company ?? null,
-        role: membership?.role ?? null,
         isManager: membership?.role === 'manager',
         driverId: membership?.driverId ?? null,
     };

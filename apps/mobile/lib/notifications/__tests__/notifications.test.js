@@ -10,6 +10,7 @@ jest.mock('expo-notifications', () => ({
         mockScheduled.set(request.identifier, request),
     cancelScheduledNotificationAsync: async (identifier) =>
         mockScheduled.delete(identifier),
+    dismissAllNotificationsAsync: jest.fn(),
     cancelAllScheduledNotificationsAsync: async () => mockScheduled.clear(),
 }));
 

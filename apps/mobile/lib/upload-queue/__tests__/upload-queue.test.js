@@ -248,9 +248,17 @@ test('a picked card goes on to each other company that its holder drives for, an
     }));
     await sendFile(picked('their card'));
     await pass();
+    expect(companiesReached()).toEqual(['10', '20']);
+    expect(uploadFile.mock.lastCall[0]).toEqual(picked('their card'));
+
+    const file = { ...FILE, driverId: 'own at 10' };
+    uploadFile
+        .mockClear()
+        .mockRejectedValueOnce(refusal(409, 'already_uploaded', { file }));
+    await sendFile(picked('their card, after a lost reply'));
+    await pass();
     stop();
 
     expect(companiesReached()).toEqual(['10', '20']);
-    expect(uploadFile.mock.lastCall[0]).toEqual(picked('their card'));
     expect(queued()).toEqual([]);
 });
