@@ -10,7 +10,7 @@ import { loadPackedDays } from './timeline.js';
 
 const applyRules = onThreads(new URL('rules-worker.js', import.meta.url), {
     threads: 1,
-    scratchMb: 12,
+    scratchMb: 24,
 });
 
 const FIGURES = [
