@@ -1,17 +1,15 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import {
     QueryState,
     Screen,
     Spinner,
     useFormat,
     useIsCramped,
+    useIsRoomy,
 } from '../design-system';
 import { RangePicker } from './range-picker';
 import { useView } from './use-view';
 import { paramsFromView } from './view-params';
-
-/** In a narrower window, a header beside a list has room for only one button. */
-const TWO_BUTTONS_FROM = 1200;
 
 /**
  * The screen around any analysis: its title, its dates and the states of its `query`.
@@ -35,8 +33,8 @@ export function AnalysisFrame({
     const onChange = (changes) =>
         setParams(paramsFromView({ ...view, ...changes }));
 
-    const { width } = useWindowDimensions();
-    const isHeaderFull = useIsCramped() || (action && width < TWO_BUTTONS_FROM);
+    const fitsTwoButtons = useIsRoomy();
+    const isHeaderFull = useIsCramped() || (action && !fitsTwoButtons);
     const isPickerInBody = Boolean(isHeaderFull && query.data);
     const picker = from && (
         <RangePicker

@@ -8,13 +8,13 @@ import {
     SegmentedControl,
     Sheet,
     Text,
+    inOnePiece,
     useFormat,
 } from '../design-system';
 import { presetRanges, rangeProblem } from './ranges';
 
 /** A range that needs two lines breaks at its dash. */
-const keepDatesWhole = (range) =>
-    range.replaceAll(' ', '\u00a0').replace('–\u00a0', '– ');
+const keepDatesWhole = (range) => inOnePiece(range).replace('–\u00a0', '– ');
 
 function ZoneSwitch({ isUtc, onChange }) {
     const { t } = useTranslation();

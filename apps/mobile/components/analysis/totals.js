@@ -5,7 +5,7 @@ import {
     StatTile,
     useFormat,
     useIsCramped,
-    useIsWide,
+    useIsRoomy,
 } from '../design-system';
 
 const TYPES = ['driving', 'work', 'available', 'rest'];
@@ -15,13 +15,14 @@ const LONG_FIGURE = 1000 * HOUR;
 export function Totals({ totals }) {
     const { t } = useTranslation();
     const format = useFormat();
-    const isWide = useIsWide();
-    const showsAll = useIsCramped() || isWide;
+    const isRoomy = useIsRoomy();
+    const showsAll = useIsCramped() || isRoomy;
     const types = TYPES.filter(
         (type) => showsAll || type !== 'available' || totals.available > 0,
     );
-    const isLong = !isWide && types.some((type) => totals[type] >= LONG_FIGURE);
-    const isCompact = isLong || (!isWide && types.length > 3);
+    const isLong =
+        !isRoomy && types.some((type) => totals[type] >= LONG_FIGURE);
+    const isCompact = isLong || (!isRoomy && types.length > 3);
 
     return (
         <StatRow>

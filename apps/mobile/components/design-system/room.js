@@ -1,6 +1,7 @@
 import { PixelRatio, useWindowDimensions } from 'react-native';
 
 const CRAMPED_BELOW = 360;
+const ROOMY_FROM = 1200;
 
 /**
  * The style of a block of text in a row that wraps. It asks for `width` at the usual text size,
@@ -16,4 +17,9 @@ export const roomFor = (width) => ({
 export function useIsCramped() {
     const { width, fontScale } = useWindowDimensions();
     return width / fontScale < CRAMPED_BELOW;
+}
+
+/** True where a detail is clearly wider than a phone, even beside its list. */
+export function useIsRoomy() {
+    return useWindowDimensions().width >= ROOMY_FROM;
 }

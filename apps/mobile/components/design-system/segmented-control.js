@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useState } from 'react';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -7,6 +8,30 @@ const KINDS = {
     tabs: { group: 'tablist', item: 'tab', state: 'aria-selected' },
     choice: { group: 'radiogroup', item: 'radio', state: 'aria-checked' },
 };
+
+const textOf = ({ label, count }) => (count ? `${label} ${count}` : label);
+
+/** Once a segment has moved to a second line, the two lines share the segments evenly. */
+function useEvenLines(options) {
+    const { width, fontScale } = useWindowDimensions();
+    const [wrapped, setWrapped] = useState(null);
+    const situation = [width, fontScale, ...options.map(textOf)].join();
+    const inALine = Math.ceil(options.length / 2);
+    // Just too wide for one more on the line, which leaves room for a long label.
+    const share = `${Math.floor(100 / (inALine + 1)) + 1}%`;
+
+    return {
+        style:
+            wrapped === situation
+                ? Platform.select({
+                      web: { flexBasis: share },
+                      default: { minWidth: share },
+                  })
+                : undefined,
+        onLayout: ({ nativeEvent: { layout } }) =>
+            layout.y > 0 && setWrapped(situation),
+    };
+}
 
 /** Segments that do not fit on one line, as in German or with large text, take a second. */
 export function SegmentedControl({
@@ -17,6 +42,7 @@ export function SegmentedControl({
     kind = 'tabs',
     iconsAbove = false,
 }) {
+    const evenLines = useEvenLines(options);
     const roles = KINDS[kind];
     const layout = iconsAbove
         ? 'gap-0.5 rounded-[20px] px-1 py-1.5'
@@ -38,6 +64,7 @@ export function SegmentedControl({
                         key={option.value}
                         onPress={() => onChange(option.value)}
                         role={roles.item}
+                        {...evenLines}
                         {...{ [roles.state]: isChosen }}
                     >
                         <View
@@ -51,9 +78,7 @@ export function SegmentedControl({
                                 />
                             )}
                             <Text className="shrink" tone={ink} variant="label">
-                                {option.count
-                                    ? `${option.label} ${option.count}`
-                                    : option.label}
+                                {textOf(option)}
                             </Text>
                         </View>
                     </Touchable>

@@ -1,17 +1,35 @@
+import { createContext, useContext, useEffect, useState } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { SheetHeader } from './sheet-header';
 import { useIsOnScreen } from './use-is-on-screen';
+
+/** Lets a sheet tell the one that it opened from to step out of a screen reader's way. */
+const CoverOuterSheet = createContext(null);
 
 /**
  * A dialog, at the bottom of a narrow window and in the middle of a wide one. Modal keeps the
  * focus inside, closes on Escape and returns the focus to where it was.
  */
 export function Sheet({ open, onClose, footer, children, ...header }) {
-    const isOnScreen = useIsOnScreen();
-    if (!open || !isOnScreen) return null;
+    const isShown = useIsOnScreen() && open;
+    const coverOuter = useContext(CoverOuterSheet);
+    const [isCovered, setIsCovered] = useState(false);
+
+    useEffect(() => {
+        if (!isShown || !coverOuter) return;
+        coverOuter(true);
+        return () => coverOuter(false);
+    }, [isShown, coverOuter]);
+
+    if (!isShown) return null;
 
     return (
-        <Modal aria-label={header.title} onRequestClose={onClose} transparent>
+        <Modal
+            aria-hidden={isCovered}
+            aria-label={header.title}
+            onRequestClose={onClose}
+            transparent
+        >
             <View className="flex-1 items-center justify-end sm:justify-center">
                 <View
                     className="border-line bg-card motion-safe:animate-rise z-10 max-h-[92%] w-full rounded-t-xl pb-4 pt-4 !outline-none sm:max-w-[520px] sm:rounded-xl sm:border"
@@ -19,7 +37,11 @@ export function Sheet({ open, onClose, footer, children, ...header }) {
                 >
                     <SheetHeader {...header} onClose={onClose} />
                     <ScrollView className="!-outline-offset-2" tabIndex={0}>
-                        <View className="gap-3 px-[18px] py-1">{children}</View>
+                        <View className="gap-3 px-[18px] py-1">
+                            <CoverOuterSheet value={setIsCovered}>
+                                {children}
+                            </CoverOuterSheet>
+                        </View>
                     </ScrollView>
                     {footer ? (
                         <View className="gap-2 px-[18px] pb-1 pt-3">

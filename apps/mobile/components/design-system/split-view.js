@@ -9,7 +9,7 @@ export function SplitView({ list, detail, placeholder }) {
         <View className="bg-page flex-1 flex-row">
             {(isWide || !detail) && (
                 <View
-                    className={`border-line ${isWide ? 'w-[42%] min-w-[332px] max-w-[450px] border-r' : 'flex-1'}`}
+                    className={`border-line ${isWide ? 'w-[42%] min-w-[390px] max-w-[450px] border-r' : 'flex-1'}`}
                 >
                     {list}
                 </View>

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, ListRow, Text } from '../design-system';
+import { Badge, ListRow, Text, inOnePiece } from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
 import { DueBadge, dueText, expiryDeadline } from '../roster';
 
-/** A fact that calls for attention. It moves to the next line in one piece. */
+/** A fact that calls for attention. */
 function Flag({ tone, text }) {
     return (
         <>
-            {' · '}
-            <Text tone={tone}>{text.replaceAll(' ', '\u00a0')}</Text>
+            {'\u00a0· '}
+            <Text tone={tone}>{inOnePiece(text)}</Text>
         </>
     );
 }

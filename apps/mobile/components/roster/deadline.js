@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../lib/session';
-import { DeadlineBadge, joinLines, useDeadlineState } from '../design-system';
+import {
+    DeadlineBadge,
+    inOnePiece,
+    joinLines,
+    useDeadlineState,
+} from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
 import { StatusTile } from './status-tile';
 
@@ -16,7 +21,7 @@ export function dueText({ kind, dueAt, daysLeft }, { t, format }) {
     if (!dueAt) return t(`fleet.due.${kind}.missing`);
     const hasExpired = kind === 'card_expiry' && daysLeft < 0;
     return t(`fleet.due.${kind}.${hasExpired ? 'past' : 'on'}`, {
-        date: format.date(dueAt),
+        date: inOnePiece(format.date(dueAt)),
     });
 }
 

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../lib/session';
 import { AsOfBanner, Button, CardList, QueryState } from '../design-system';
@@ -11,6 +12,15 @@ export function RosterList({ kind, roster, selectedId, onFilter, onOpen }) {
     const { timeZone } = useMembership().company;
     const { area, retiredFilter, Row } = kind;
     const { list, counts, filter, isSearch, isEmpty } = roster;
+
+    const rows = useRef(null);
+
+    // A link can choose a row that lies far down the list.
+    function revealSelected() {
+        const index = list.items.findIndex(({ id }) => id === selectedId);
+        if (index > 0)
+            rows.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    }
 
     const retiredButton = filter === ALL && counts[retiredFilter] > 0 && (
         <Button
@@ -50,7 +60,9 @@ export function RosterList({ kind, roster, selectedId, onFilter, onOpen }) {
                 items={list.items}
                 // Another filter or search starts from the top.
                 key={`${filter} ${isSearch}`}
+                onLoad={revealSelected}
                 query={list}
+                ref={rows}
                 renderItem={(record) => (
                     <Row
                         onPress={() => onOpen(record)}

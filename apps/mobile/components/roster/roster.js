@@ -3,14 +3,31 @@ import { useMembership } from '../../lib/session';
 import {
     Button,
     EmptyState,
+    IconButton,
     Screen,
     SplitView,
+    useIsCramped,
     useIsWide,
 } from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
 import { useSelection } from '../navigation/use-selection';
 import { RosterList } from './roster-list';
 import { useRoster } from './use-roster';
+
+function AddButton({ label, onPress }) {
+    return useIsCramped() ? (
+        <IconButton
+            icon="plus"
+            label={label}
+            onPress={onPress}
+            variant="primary"
+        />
+    ) : (
+        <Button icon="plus" onPress={onPress} size="sm">
+            {label}
+        </Button>
+    );
+}
 
 /**
  * The Fleet and Vehicles tabs: a list, with the chosen record beside it where there is room.
@@ -35,13 +52,10 @@ export function Roster({ kind, footer, route: { params = {} }, navigation }) {
     const list = (
         <Screen
             action={
-                <Button
-                    icon="plus"
+                <AddButton
+                    label={t(`${area}.add`)}
                     onPress={() => navigation.setParams({ sheet: 'add' })}
-                    size="sm"
-                >
-                    {t(`${area}.add`)}
-                </Button>
+                />
             }
             eyebrow={company.name}
             footer={footer}

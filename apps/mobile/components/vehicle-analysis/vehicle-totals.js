@@ -1,9 +1,9 @@
-import { StatRow, StatTile, useIsWide } from '../design-system';
+import { StatRow, StatTile, useIsRoomy } from '../design-system';
 import { useWords } from './use-words';
 
 export function VehicleTotals({ totals: { km, driving, withoutCard } }) {
     const { t, format, distance } = useWords();
-    const compact = !useIsWide();
+    const compact = !useIsRoomy();
 
     return (
         <StatRow>
