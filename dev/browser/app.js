@@ -10,6 +10,14 @@ const PATIENCE_MS = 45_000;
 /** Chromium logs each refused or offline request, however well the app handles it. */
 const BROWSER_NOISE = /^Failed to load resource/;
 
+/** Other tabs and covered screens stay in the page, so a flow finds only what a user can see. */
+function ignoreHidden(page) {
+    for (const finder of ['getByText', 'getByLabel']) {
+        const find = page[finder].bind(page);
+        page[finder] = (...query) => find(...query).filter({ visible: true });
+    }
+}
+
 /** The dev app in Chromium, on a real server with a database of its own. */
 export async function startApp(serverOptions) {
     const [server, browser] = await Promise.all([
@@ -38,6 +46,7 @@ export async function startApp(serverOptions) {
             serviceWorkers: 'block',
             ...device,
         });
+        ignoreHidden(page);
         page.setDefaultTimeout(PATIENCE_MS);
         page.on('pageerror', (error) => errors.push(error.stack));
         page.on('console', (message) => {
