@@ -13,6 +13,8 @@ import { http } from '../lib/api/client';
 import { queryClient } from '../lib/api/query-client';
 import { createCardReader } from '../lib/card-reader/create-card-reader';
 import { timelineToApi } from '../lib/own-timeline/overlay';
+import { signOut } from '../lib/session';
+import { fleetReplies } from './fleet-replies';
 
 jest.mock('../lib/config', () => ({
     SERVER_URL: 'https://tachomira.test',
@@ -205,4 +207,33 @@ test('on a phone, a driver goes through Home, the roadside check, a lesson, Anal
     await press('button', 'Read card');
     await press('button', 'Start');
     await see('No reader detected');
+}, 120_000);
+
+test('on a phone, a manager goes from Home to a driver, a vehicle and an inspection', async () => {
+    await signOut();
+    Object.assign(REPLIES, fleetReplies(deadline), {
+        '/me': { user, memberships: [membership] },
+    });
+    await signIn();
+    await press('button', /1 open infraction/);
+    await see(/4:45 of 4:30/);
+    await press('button', 'Actions: B');
+    await press('button', 'Edit driver');
+    await see('International goods transport');
+    await press('button', 'Close');
+    await press('button', 'Back');
+
+    await press('tab', 'Vehicles');
+    await press('button', /1234 ABC/);
+    await press('tab', 'Drivers');
+    await see('No card was inserted on these days');
+    await press('button', /^Calibration due/);
+    await see('Record a calibration');
+    await press('button', 'Close');
+    await press('button', 'Back');
+
+    await press('tab', 'Fleet');
+    await see(/Card never downloaded/);
+    await press('button', 'Prepare for an inspection');
+    await see('Card files');
 }, 120_000);

@@ -1,4 +1,4 @@
-import { getStateFromPath } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { TABS, isTab, sectionOf } from '../lib/navigation';
 import { SCREENS } from './screens';
 
@@ -33,7 +33,12 @@ function stateOverItsTab(address) {
     };
 }
 
+/** A tab whose row is no longer chosen would be left with a slash at its end. */
+const tidyPath = (state, config) =>
+    getPathFromState(state, config).replace(/^(\/\w+)\/(?=\?|$)/, '$1');
+
 export const linking = {
+    getPathFromState: tidyPath,
     getStateFromPath: stateOverItsTab,
     prefixes: ['tachomira://'],
     config: configWith(pushed),

@@ -26,7 +26,7 @@ export function dueText({ kind, dueAt, daysLeft }, { t, format }) {
 }
 
 const day90Text = ({ day90 }, { t, format }) =>
-    day90 && t('fleet.due.day90', { date: format.date(day90) });
+    day90 && t('fleet.due.day90', { date: inOnePiece(format.date(day90)) });
 
 /** The due date, and day 90 too when that comes first. */
 export const dueFacts = (deadline, words) =>
