@@ -6,7 +6,12 @@ import { test } from 'node:test';
 import { routes } from '@tachomira/contract';
 import { DAY, toMinutes } from '@tachomira/hours';
 import { zipSync } from 'fflate';
-import { assertAccessible, dropFiles, setUpApp } from '../dev/browser/index.js';
+import {
+    assertAccessible,
+    dropFiles,
+    pickFiles,
+    setUpApp,
+} from '../dev/browser/index.js';
 import { signUpManager } from '../dev/testing/index.js';
 import { parseTimeline } from '../dev/timelines/index.js';
 import { writeCardFile, writeVehicleFile } from '../dev/writer/index.js';
@@ -146,6 +151,27 @@ test('an archive becomes a fleet', async (t) => {
             await dropFiles(page, [folder]);
 
             await expectSummary({ 'Already there': 31, Added: 0, Failed: 1 });
+        },
+    );
+
+    await t.test(
+        'Stop lets the files under way arrive, and sends no more',
+        async () => {
+            let release;
+            const held = new Promise((resolve) => (release = resolve));
+            await page.route('/api/files', (route) =>
+                held.then(() => route.continue()),
+            );
+            const files = Object.values(archive).map((bytes, index) => ({
+                name: `${index}.ddd`,
+                bytes,
+            }));
+            await pickFiles(page, button('Choose files'), files);
+            await button('Stop').click();
+            release();
+
+            await page.getByText('26 files were not sent').waitFor();
+            await expectSummary({ 'Already there': 4 });
         },
     );
 

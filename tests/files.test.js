@@ -53,6 +53,33 @@ test('a manager looks after the files', async (t) => {
         },
     );
 
+    await t.test(
+        'a file moves to a driver with another card only after a question, and back by its number',
+        async () => {
+            const { id } = await manager.call(routes.createDriver, {
+                body: { fullName: 'Colleague', cardNumber: 'OTHER00000000000' },
+            });
+            const owner = async () =>
+                (await manager.call(routes.listFiles)).items[0].driverName;
+            await button('Choose a driver').click();
+            await button(/^Colleague/).click();
+            await page.getByText('Assign to Colleague?').waitFor();
+            await assertAccessible(page);
+            assert.equal(await owner(), 'TEST HOLDER');
+
+            await button('Assign').click();
+            await page
+                .getByRole('heading', { name: 'Colleague', exact: true })
+                .waitFor();
+            assert.equal(await owner(), 'Colleague');
+
+            await button('Choose a driver').click();
+            await button(/^Go by the card number/).click();
+            await page.getByRole('heading', { name: 'TEST HOLDER' }).waitFor();
+            await manager.call(routes.markDriverLeft, { params: { id } });
+        },
+    );
+
     await t.test('the original is saved unchanged', async () => {
         await page.getByText('Genuine and unchanged').waitFor();
         const [saved] = await Promise.all([

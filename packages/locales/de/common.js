@@ -17,6 +17,7 @@ export default {
     delete: 'Löschen',
     done: 'Fertig',
     retry: 'Erneut versuchen',
+    showMore: 'Mehr anzeigen',
     copyValue: 'Kopieren: {{label}}',
     copied: 'Kopiert',
     search: 'Suchen',

@@ -2,7 +2,6 @@ export default {
     title: 'Dateien',
     file: 'Datei',
     readCard: 'Karte lesen',
-    showMore: 'Mehr anzeigen',
     noDays: 'Keine Tage aufgezeichnet',
     kind: { card: 'Fahrerkarte', vehicle: 'Fahrtenschreiber' },
     source: {
@@ -99,6 +98,10 @@ export default {
             choose: 'Fahrer wählen',
             search: 'Name oder Kartennummer',
             none: 'Das Unternehmen hat noch keine Fahrer.',
+            mismatch:
+                'Diese Kartennummer ist bei diesem Fahrer nicht hinterlegt. Die Zeiten und Verstöße der Datei zählen dann für ihn.',
+            match: 'Nach Kartennummer zuordnen',
+            matchHint: 'Legt den Fahrer an, wenn niemand diese Karte hat',
         },
         vehicle: {
             title: 'Keinem Fahrzeug zugeordnet',
@@ -106,8 +109,16 @@ export default {
             choose: 'Fahrzeug wählen',
             search: 'Kennzeichen oder FIN',
             none: 'Das Unternehmen hat noch keine Fahrzeuge.',
+            mismatch:
+                'Bei diesem Fahrzeug ist eine andere FIN hinterlegt. Die Datei zählt dann für seine Fristen. Ist die FIN vertippt, korrigieren Sie sie unter Fahrzeuge, damit spätere Dateien von selbst zugeordnet werden.',
+            match: 'Nach FIN zuordnen',
+            matchHint: 'Legt das Fahrzeug an, wenn keines diese FIN hat',
         },
         text: 'Die Datei zählt erst für Zeiten und Fristen, wenn die Fuhrparkleitung sie zuordnet.',
+        question: '{{name}} zuordnen?',
+        inFile: 'In der Datei',
+        chosen: 'Ihre Auswahl',
+        action: 'Zuordnen',
         done: 'Zugeordnet: {{name}}',
     },
     assignAll: {
@@ -152,7 +163,7 @@ export default {
         dropTitle: 'Dateien hier ablegen',
         pickText: 'Eine Datei, viele auf einmal oder ein ganzes ZIP-Archiv.',
         choose: 'Dateien wählen',
-        fileTypes: 'Fahrtenschreiberdateien',
+        fileTypes: 'Fahrtenschreiber\u00addateien',
         fileLimits: '{{extensions}}, je bis zu {{size}}',
         zip: 'ZIP-Archive',
         zipLimits:
@@ -204,6 +215,9 @@ export default {
             duplicate: 'Schon da',
             unassigned: 'Zuzuordnen',
             refused: 'Fehler',
+            untrusted_one: '{{count}} neue Datei hat keine gültige Signatur.',
+            untrusted_other:
+                '{{count}} neue Dateien haben keine gültige Signatur.',
             skipped_one: '{{count}} andere Datei wurde übersprungen.',
             skipped_other: '{{count}} andere Dateien wurden übersprungen.',
             unsent_one:

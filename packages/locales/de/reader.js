@@ -129,7 +129,6 @@ export default {
         refused_other: '{{count}} Dateien wurden abgelehnt.',
         since: 'Wartet seit {{time}}',
         forCompany: 'Für {{name}}',
-        showMore: 'Mehr anzeigen',
         sendNow: 'Jetzt senden',
         resend: 'Erneut senden: {{name}}',
         discard: 'Verwerfen',

@@ -2,7 +2,6 @@ export default {
     groups: { account: 'Konto', company: 'Unternehmen' },
     version: 'Tachomira {{version}}',
     offline: 'Offline. Änderungen sind möglich, sobald Sie wieder online sind.',
-    showMore: 'Mehr anzeigen',
     roles: {
         manager: 'Fuhrparkleitung',
         driver: 'Fahrer',
@@ -32,7 +31,7 @@ export default {
         kinds: {
             card_download: 'Karten-Download',
             vu_download: 'Fahrzeug-Download',
-            calibration: 'Kalibrierung des Fahrtenschreibers',
+            calibration: 'Kalibrierung',
         },
         intervals: {
             card_download: 'Alle 28 Tage fällig',

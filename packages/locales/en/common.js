@@ -17,6 +17,7 @@ export default {
     delete: 'Delete',
     done: 'Done',
     retry: 'Try again',
+    showMore: 'Show more',
     copyValue: 'Copy: {{label}}',
     copied: 'Copied',
     search: 'Search',

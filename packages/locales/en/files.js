@@ -2,7 +2,6 @@ export default {
     title: 'Files',
     file: 'File',
     readCard: 'Read card',
-    showMore: 'Show more',
     noDays: 'No days recorded',
     kind: { card: 'Driver card', vehicle: 'Vehicle tachograph' },
     source: {
@@ -99,6 +98,10 @@ export default {
             choose: 'Choose a driver',
             search: 'Name or card number',
             none: 'The company has no drivers yet.',
+            mismatch:
+                'This card number is not the one on record for this driver. The file’s hours and infractions will count as theirs.',
+            match: 'Go by the card number',
+            matchHint: 'Adds the driver if nobody has this card',
         },
         vehicle: {
             title: 'Not assigned to a vehicle',
@@ -106,8 +109,16 @@ export default {
             choose: 'Choose a vehicle',
             search: 'Plate or VIN',
             none: 'The company has no vehicles yet.',
+            mismatch:
+                'This vehicle has another VIN on record. The file will count towards its deadlines. If its VIN was mistyped, correct it under Vehicles, so that later files match by themselves.',
+            match: 'Go by the VIN',
+            matchHint: 'Adds the vehicle if none has this VIN',
         },
         text: 'The file counts towards no hours or deadlines until a manager assigns it.',
+        question: 'Assign to {{name}}?',
+        inFile: 'In the file',
+        chosen: 'Your choice',
+        action: 'Assign',
         done: 'Assigned to {{name}}',
     },
     assignAll: {
@@ -198,6 +209,8 @@ export default {
             duplicate: 'Already there',
             unassigned: 'Unassigned',
             refused: 'Failed',
+            untrusted_one: '{{count}} added file has no valid signature.',
+            untrusted_other: '{{count}} added files have no valid signature.',
             skipped_one: '{{count}} other file was skipped.',
             skipped_other: '{{count}} other files were skipped.',
             unsent_one:

@@ -127,7 +127,6 @@ export default {
         refused_other: '{{count}} files were refused.',
         since: 'Queued since {{time}}',
         forCompany: 'For {{name}}',
-        showMore: 'Show more',
         sendNow: 'Send now',
         resend: 'Send again: {{name}}',
         discard: 'Discard',

@@ -2,7 +2,6 @@ export default {
     groups: { account: 'Account', company: 'Company' },
     version: 'Tachomira {{version}}',
     offline: 'Offline. You can change settings once you reconnect.',
-    showMore: 'Show more',
     roles: { manager: 'Manager', driver: 'Driver', both: 'Manager and driver' },
     profile: {
         title: 'Profile',

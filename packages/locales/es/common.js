@@ -17,6 +17,7 @@ export default {
     delete: 'Eliminar',
     done: 'Hecho',
     retry: 'Reintentar',
+    showMore: 'Ver más',
     copyValue: 'Copiar: {{label}}',
     copied: 'Copiado',
     search: 'Buscar',

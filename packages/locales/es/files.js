@@ -2,7 +2,6 @@ export default {
     title: 'Archivos',
     file: 'Archivo',
     readCard: 'Leer tarjeta',
-    showMore: 'Ver más',
     noDays: 'Sin días registrados',
     kind: { card: 'Tarjeta de conductor', vehicle: 'Tacógrafo del vehículo' },
     source: {
@@ -99,6 +98,10 @@ export default {
             choose: 'Elegir un conductor',
             search: 'Nombre o número de tarjeta',
             none: 'La empresa aún no tiene conductores.',
+            mismatch:
+                'Este número de tarjeta no es el que consta para este conductor. Las horas e infracciones del archivo contarán como suyas.',
+            match: 'Según el número de tarjeta',
+            matchHint: 'Añade al conductor si nadie tiene esta tarjeta',
         },
         vehicle: {
             title: 'Sin vehículo asignado',
@@ -106,8 +109,16 @@ export default {
             choose: 'Elegir un vehículo',
             search: 'Matrícula o bastidor',
             none: 'La empresa aún no tiene vehículos.',
+            mismatch:
+                'Este vehículo tiene registrado otro bastidor. El archivo contará para sus plazos. Si el bastidor está mal escrito, conviene corregirlo en Vehículos para que los próximos archivos se asignen solos.',
+            match: 'Según el bastidor',
+            matchHint: 'Añade el vehículo si ninguno tiene este bastidor',
         },
         text: 'El archivo no cuenta para las horas ni los plazos hasta que un gestor lo asigne.',
+        question: '¿Asignar a {{name}}?',
+        inFile: 'En el archivo',
+        chosen: 'Selección',
+        action: 'Asignar',
         done: 'Asignado a {{name}}',
     },
     assignAll: {
@@ -203,6 +214,9 @@ export default {
             duplicate: 'Ya estaban',
             unassigned: 'Sin asignar',
             refused: 'Con error',
+            untrusted_one: '{{count}} archivo añadido no tiene firma válida.',
+            untrusted_other:
+                '{{count}} archivos añadidos no tienen firma válida.',
             skipped_one: 'Se ha omitido {{count}} archivo de otro tipo.',
             skipped_other: 'Se han omitido {{count}} archivos de otro tipo.',
             unsent_one:

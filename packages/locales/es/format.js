@@ -2,8 +2,8 @@ export default {
     minutes: '{{minutes}} min',
     hours: '{{hours}} h',
     hoursAndMinutes: '{{hours}} h {{minutes}} min',
-    kilobytes: '{{size}} kB',
-    megabytes: '{{size}} MB',
+    kilobytes: '{{size}}\u00a0kB',
+    megabytes: '{{size}}\u00a0MB',
     zone: 'Hora de {{city}}',
     cities: {
         Athens: 'Atenas',

@@ -128,7 +128,6 @@ export default {
         refused_other: '{{count}} archivos rechazados.',
         since: 'En cola desde el {{time}}',
         forCompany: 'Para {{name}}',
-        showMore: 'Ver más',
         sendNow: 'Enviar ahora',
         resend: 'Reenviar: {{name}}',
         discard: 'Descartar',

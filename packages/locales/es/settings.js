@@ -2,7 +2,6 @@ export default {
     groups: { account: 'Cuenta', company: 'Empresa' },
     version: 'Tachomira {{version}}',
     offline: 'Sin conexión. Podrás cambiar los ajustes cuando la recuperes.',
-    showMore: 'Ver más',
     roles: {
         manager: 'Gestor',
         driver: 'Conductor',

@@ -17,6 +17,7 @@ export default {
     delete: 'Supprimer',
     done: 'Terminé',
     retry: 'Réessayer',
+    showMore: 'Voir plus',
     copyValue: 'Copier\u00a0: {{label}}',
     copied: 'Copié',
     search: 'Rechercher',

@@ -2,7 +2,6 @@ export default {
     title: 'Fichiers',
     file: 'Fichier',
     readCard: 'Lire la carte',
-    showMore: 'Voir plus',
     noDays: 'Aucun jour enregistré',
     kind: { card: 'Carte de conducteur', vehicle: 'Tachygraphe du véhicule' },
     source: {
@@ -99,6 +98,10 @@ export default {
             choose: 'Choisir un conducteur',
             search: 'Nom ou numéro de carte',
             none: 'L’entreprise n’a pas encore de conducteurs.',
+            mismatch:
+                'Ce numéro de carte n’est pas celui enregistré pour ce conducteur. Les heures et les infractions du fichier lui seront comptées.',
+            match: 'Selon le numéro de carte',
+            matchHint: 'Crée le conducteur si personne n’a cette carte',
         },
         vehicle: {
             title: 'Non attribué à un véhicule',
@@ -106,8 +109,16 @@ export default {
             choose: 'Choisir un véhicule',
             search: 'Immatriculation ou VIN',
             none: 'L’entreprise n’a pas encore de véhicules.',
+            mismatch:
+                'Un autre VIN est enregistré pour ce véhicule. Le fichier comptera pour ses échéances. Si son VIN est mal saisi, corrigez-le dans Véhicules pour que les prochains fichiers soient attribués automatiquement.',
+            match: 'Selon le VIN',
+            matchHint: 'Crée le véhicule si aucun n’a ce VIN',
         },
         text: 'Le fichier ne compte ni pour les heures ni pour les échéances tant qu’un gestionnaire ne l’a pas attribué.',
+        question: 'Attribuer à {{name}} ?',
+        inFile: 'Dans le fichier',
+        chosen: 'Votre choix',
+        action: 'Attribuer',
         done: 'Attribué à {{name}}',
     },
     assignAll: {
@@ -204,6 +215,10 @@ export default {
             duplicate: 'Déjà là',
             unassigned: 'Non attribués',
             refused: 'Échecs',
+            untrusted_one:
+                '{{count}} fichier ajouté n’a pas de signature valide.',
+            untrusted_other:
+                '{{count}} fichiers ajoutés n’ont pas de signature valide.',
             skipped_one: '{{count}} autre fichier a été ignoré.',
             skipped_other: '{{count}} autres fichiers ont été ignorés.',
             unsent_one:

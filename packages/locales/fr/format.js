@@ -2,8 +2,8 @@ export default {
     minutes: '{{minutes}} min',
     hours: '{{hours}} h',
     hoursAndMinutes: '{{hours}} h {{minutes}} min',
-    kilobytes: '{{size}} ko',
-    megabytes: '{{size}} Mo',
+    kilobytes: '{{size}}\u00a0ko',
+    megabytes: '{{size}}\u00a0Mo',
     zone: 'Fuseau {{city}}',
     cities: {
         Athens: 'Athènes',

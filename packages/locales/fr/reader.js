@@ -130,7 +130,6 @@ export default {
         refused_other: '{{count}} fichiers ont été refusés.',
         since: 'En attente depuis le {{time}}',
         forCompany: 'Pour {{name}}',
-        showMore: 'Voir plus',
         sendNow: 'Envoyer',
         resend: 'Renvoyer\u00a0: {{name}}',
         discard: 'Supprimer',

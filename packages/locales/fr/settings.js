@@ -3,7 +3,6 @@ export default {
     version: 'Tachomira {{version}}',
     offline:
         'Hors ligne. Vous pourrez modifier les réglages au retour de la connexion.',
-    showMore: 'Voir plus',
     roles: {
         manager: 'Gestionnaire',
         driver: 'Conducteur',

@@ -17,6 +17,7 @@ export default {
     delete: 'Usuń',
     done: 'Gotowe',
     retry: 'Spróbuj ponownie',
+    showMore: 'Pokaż więcej',
     copyValue: 'Kopiuj: {{label}}',
     copied: 'Skopiowano',
     search: 'Szukaj',

@@ -2,7 +2,6 @@ export default {
     title: 'Pliki',
     file: 'Plik',
     readCard: 'Odczyt karty',
-    showMore: 'Pokaż więcej',
     noDays: 'Brak zapisanych dni',
     kind: { card: 'Karta kierowcy', vehicle: 'Tachograf pojazdu' },
     source: {
@@ -98,6 +97,10 @@ export default {
             choose: 'Wybierz kierowcę',
             search: 'Nazwisko lub numer karty',
             none: 'Firma nie ma jeszcze kierowców.',
+            mismatch:
+                'Ten numer karty nie jest zapisany u tego kierowcy. Godziny i naruszenia z pliku będą liczone jako jego.',
+            match: 'Według numeru karty',
+            matchHint: 'Dodaje kierowcę, jeśli nikt nie ma tej karty',
         },
         vehicle: {
             title: 'Nieprzypisany do pojazdu',
@@ -105,8 +108,16 @@ export default {
             choose: 'Wybierz pojazd',
             search: 'Nr rejestracyjny lub VIN',
             none: 'Firma nie ma jeszcze pojazdów.',
+            mismatch:
+                'Ten pojazd ma zapisany inny VIN. Plik będzie liczony do jego terminów. Jeśli VIN wpisano błędnie, popraw go w zakładce Pojazdy, aby kolejne pliki przypisywały się same.',
+            match: 'Według numeru VIN',
+            matchHint: 'Dodaje pojazd, jeśli żaden nie ma tego numeru VIN',
         },
         text: 'Plik nie wpływa na godziny ani terminy, dopóki menedżer go nie przypisze.',
+        question: 'Przypisać do: {{name}}?',
+        inFile: 'W pliku',
+        chosen: 'Twój wybór',
+        action: 'Przypisz',
         done: 'Przypisano: {{name}}',
     },
     assignAll: {
@@ -212,6 +223,10 @@ export default {
             duplicate: 'Już były',
             unassigned: 'Nieprzypisane',
             refused: 'Z błędem',
+            untrusted_one: '{{count}} dodany plik nie ma ważnego podpisu.',
+            untrusted_few: '{{count}} dodane pliki nie mają ważnego podpisu.',
+            untrusted_many: '{{count}} dodanych plików nie ma ważnego podpisu.',
+            untrusted_other: '{{count}} dodanego pliku nie ma ważnego podpisu.',
             skipped_one: 'Pominięto {{count}} inny plik.',
             skipped_few: 'Pominięto {{count}} inne pliki.',
             skipped_many: 'Pominięto {{count}} innych plików.',

@@ -142,7 +142,6 @@ export default {
         refused_other: 'Nie przyjęto {{count}} pliku.',
         since: 'W kolejce od {{time}}',
         forCompany: 'Dla firmy {{name}}',
-        showMore: 'Pokaż więcej',
         sendNow: 'Prześlij teraz',
         resend: 'Prześlij ponownie: {{name}}',
         discard: 'Odrzuć',

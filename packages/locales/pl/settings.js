@@ -2,7 +2,6 @@ export default {
     groups: { account: 'Konto', company: 'Firma' },
     version: 'Tachomira {{version}}',
     offline: 'Brak sieci. Ustawienia zmienisz po odzyskaniu połączenia.',
-    showMore: 'Pokaż więcej',
     roles: {
         manager: 'Menedżer',
         driver: 'Kierowca',

@@ -44,11 +44,7 @@ export function AssignAll({ count, onDone }) {
             {assignment.error && (
                 <Banner tone="bad">{errorMessage(assignment.error, t)}</Banner>
             )}
-            <Button
-                icon="user-plus"
-                loading={assignment.isPending}
-                onPress={assignment.mutate}
-            >
+            <Button loading={assignment.isPending} onPress={assignment.mutate}>
                 {t('files.assignAll.action')}
             </Button>
         </Card>

@@ -9,20 +9,23 @@ import {
     ButtonRow,
     Card,
     IconButton,
+    ListRow,
+    RowCard,
     Sheet,
     Text,
     toast,
 } from '../design-system';
-import { isUnassigned, subjectOf } from './describe-file';
+import { iconOf, isUnassigned, subjectOf } from './describe-file';
 import { OwnerPicker } from './owner-picker';
 
 /** `choose` opens `sheet`, in which the file's driver or vehicle is picked. */
-function useAssignment({ id, kind }) {
+function useAssignment(file) {
+    const { id, kind } = file;
     const { t } = useTranslation();
     const [isChoosing, setIsChoosing] = useState(false);
     const { mutate, isPending } = useApiMutation(routes.assignFile, {
-        onSuccess: (file) =>
-            toast(t('files.assign.done', { name: subjectOf(file) })),
+        onSuccess: (assigned) =>
+            toast(t('files.assign.done', { name: subjectOf(assigned) })),
         onError: (error) => toast(errorMessage(error, t), { tone: 'bad' }),
     });
 
@@ -31,9 +34,11 @@ function useAssignment({ id, kind }) {
         mutate({ params: { id }, body });
     }
 
+    const create = () => assign({ create: true });
+
     return {
         isPending,
-        create: () => assign({ create: true }),
+        create,
         choose: () => setIsChoosing(true),
         sheet: (
             <Sheet
@@ -41,7 +46,17 @@ function useAssignment({ id, kind }) {
                 onClose={() => setIsChoosing(false)}
                 title={t(`files.assign.${kind}.choose`)}
             >
-                <OwnerPicker kind={kind} onChoose={assign} />
+                {!isUnassigned(file) && (
+                    <RowCard>
+                        <ListRow
+                            icon={iconOf(file)}
+                            title={t(`files.assign.${kind}.match`)}
+                            subtitle={t(`files.assign.${kind}.matchHint`)}
+                            onPress={create}
+                        />
+                    </RowCard>
+                )}
+                <OwnerPicker file={file} onChoose={assign} />
             </Sheet>
         ),
     };

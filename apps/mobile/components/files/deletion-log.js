@@ -7,6 +7,7 @@ import {
     ListRow,
     QueryState,
     Text,
+    joinLines,
 } from '../design-system';
 import { iconOf, periodOf } from './describe-file';
 import { useCompanyFormat } from './use-company-format';
@@ -15,7 +16,7 @@ function DeletionRow({ deletion }) {
     const { t } = useTranslation();
     const format = useCompanyFormat();
     const { subjectName, fileName, deleterName, infractionsRemoved } = deletion;
-    const lines = [
+    const details = joinLines(
         subjectName && fileName,
         periodOf(deletion, format),
         t(
@@ -27,7 +28,7 @@ function DeletionRow({ deletion }) {
                 time: format.dateTime(deletion.deletedAt),
             },
         ),
-    ];
+    );
 
     return (
         <ListRow
@@ -35,7 +36,7 @@ function DeletionRow({ deletion }) {
             title={subjectName || fileName}
             subtitle={
                 <>
-                    {lines.filter(Boolean).join('\n')}
+                    {details}
                     {infractionsRemoved > 0 && (
                         <Text variant="caption" tone="bad">
                             {'\n'}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUploads } from '../../lib/upload-queue';
 import {
@@ -13,10 +13,10 @@ import { useBulkPhase } from '../upload/bulk-runs';
 import { UploadQueueList } from '../upload-queue/upload-queue-list';
 import { AssignAll } from './assign-all';
 import { FileRow } from './file-row';
-import { toFileQuery } from './filters';
+import { isFiltered } from './filters';
 import { NoFiles } from './no-files';
 import { TidyUp } from './tidy-up';
-import { useFiles, useUnassignedCount } from './use-files';
+import { useUnassignedCount } from './use-files';
 
 function NoMatches({ onClear }) {
     const { t } = useTranslation();
@@ -34,15 +34,24 @@ function NoMatches({ onClear }) {
     );
 }
 
-export function FileList({ filters, selectedId, onOpen, onClearFilters }) {
-    const files = useFiles(toFileQuery(filters));
+export function FileList({
+    files,
+    filters,
+    selectedId,
+    onOpen,
+    onClearFilters,
+}) {
     const bulkPhase = useBulkPhase();
     // A bulk upload's files pass through the queue too fast to be listed.
     const hasQueue = useUploads(() => bulkPhase !== 'sending').length > 0;
     const unassigned = useUnassignedCount();
     const [offersTidyUp, setOffersTidyUp] = useState(false);
-    const isFiltered = Object.values(filters).some(Boolean);
     const hasRows = files.items.length > 0;
+    const list = useRef(null);
+
+    useEffect(() => {
+        list.current?.scrollToOffset({ offset: 0, animated: false });
+    }, [filters.filter, filters.kind, filters.source]);
 
     // The queue shows even when the server's list cannot be loaded.
     const header = (bulkPhase ||
@@ -64,6 +73,7 @@ export function FileList({ filters, selectedId, onOpen, onClearFilters }) {
         <>
             {hasRows && <AsOfBanner query={files} />}
             <CardList
+                ref={list}
                 query={files}
                 items={files.items}
                 header={header}
@@ -80,7 +90,7 @@ export function FileList({ filters, selectedId, onOpen, onClearFilters }) {
                 empty={
                     <QueryState query={files}>
                         {() =>
-                            isFiltered ? (
+                            isFiltered(filters) ? (
                                 <NoMatches onClear={onClearFilters} />
                             ) : (
                                 <NoFiles />

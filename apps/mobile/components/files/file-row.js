@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, ListRow, Text } from '../design-system';
+import { Badge, ListRow, Text, joinFacts } from '../design-system';
 import { iconOf, periodOf, statusOf, subjectOf } from './describe-file';
 import { useCompanyFormat } from './use-company-format';
 
@@ -20,7 +20,10 @@ export function FileRow({ file, ownerIsKnown = false, ...row }) {
     const format = useCompanyFormat();
     const status = statusOf(file);
     const period = periodOf(file, format);
-    const arrival = `${t(`files.source.${file.source}`)} · ${format.date(file.uploadedAt)}`;
+    const arrival = joinFacts(
+        t(`files.source.${file.source}`),
+        format.date(file.uploadedAt),
+    );
 
     return (
         <ListRow

@@ -7,26 +7,55 @@ import {
     IconButton,
     Screen,
     SplitView,
+    useIsCramped,
     useIsWide,
 } from '../design-system';
+import { useSelection } from '../navigation/use-selection';
 import { DeletionLog } from './deletion-log';
 import { FileList } from './file-list';
 import { FileView } from './file-view';
 import { FilterBar } from './filter-bar';
-import { filterChoices, readFilters } from './filters';
+import { filterChoices, isFiltered, readFilters, toFileQuery } from './filters';
+import { useFiles } from './use-files';
+
+function UploadButton({ onPress }) {
+    const { t } = useTranslation();
+    const label = t('files.upload.title');
+
+    return useIsCramped() ? (
+        <IconButton
+            icon="upload"
+            variant="primary"
+            label={label}
+            onPress={onPress}
+        />
+    ) : (
+        <Button icon="upload" size="sm" onPress={onPress}>
+            {label}
+        </Button>
+    );
+}
 
 export default function FilesScreen({ route, navigation }) {
     const { t } = useTranslation();
     const { company, isManager } = useMembership();
     const open = useOpenScreen();
-    const isWide = useIsWide();
+    const {
+        id: selectedId,
+        select,
+        forget,
+        onBack,
+    } = useSelection('File', 'fileId');
 
     const choices = filterChoices(isManager);
     const filters = readFilters(route.params, choices);
     const showsDeletions = filters.filter === 'deleted';
-    const selectedId = route.params?.file;
-    const select = (file) => navigation.setParams({ file });
-    const deselect = () => select(undefined);
+    const showsList = useIsWide() || !selectedId;
+    const files = useFiles(toFileQuery(filters), showsList && !showsDeletions);
+    const isEmpty =
+        !isFiltered(filters) &&
+        !files.isPlaceholderData &&
+        files.firstPage?.items.length === 0;
 
     const list = (
         <Screen
@@ -40,13 +69,7 @@ export default function FilesScreen({ route, navigation }) {
                         label={t('files.readCard')}
                         onPress={() => open('ReadCard')}
                     />
-                    <Button
-                        icon="upload"
-                        size="sm"
-                        onPress={() => open('Upload')}
-                    >
-                        {t('files.upload.title')}
-                    </Button>
+                    <UploadButton onPress={() => open('Upload')} />
                 </>
             }
         >
@@ -59,11 +82,10 @@ export default function FilesScreen({ route, navigation }) {
                 <DeletionLog />
             ) : (
                 <FileList
+                    files={files}
                     filters={filters}
                     selectedId={selectedId}
-                    onOpen={
-                        isWide ? select : (fileId) => open('File', { fileId })
-                    }
+                    onOpen={select}
                     onClearFilters={() =>
                         navigation.setParams(readFilters({}, choices))
                     }
@@ -71,6 +93,8 @@ export default function FilesScreen({ route, navigation }) {
             )}
         </Screen>
     );
+
+    if (isEmpty && !selectedId) return list;
 
     return (
         <SplitView
@@ -80,8 +104,8 @@ export default function FilesScreen({ route, navigation }) {
                     <FileView
                         key={selectedId}
                         fileId={selectedId}
-                        onBack={isWide ? undefined : deselect}
-                        onDeleted={deselect}
+                        onBack={onBack}
+                        onDeleted={forget}
                     />
                 ) : null
             }

@@ -22,6 +22,8 @@ export const readFilters = (params, choices) =>
         ]),
     );
 
+export const isFiltered = (filters) => Object.values(filters).some(Boolean);
+
 export const toFileQuery = ({ filter, kind, source }) => ({
     ...STATUS_QUERIES[filter],
     kind,

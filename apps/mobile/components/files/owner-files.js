@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useOpenScreen } from '../../lib/navigation';
-import { Button, QueryState, RowCard } from '../design-system';
+import { QueryState, RowCard, ShowMore } from '../design-system';
 import { FileRow } from './file-row';
 import { NoFiles } from './no-files';
 import { useFiles } from './use-files';
@@ -8,7 +7,6 @@ import { useFiles } from './use-files';
 const PAGE_SIZE = 20;
 
 function FileHistory({ owner }) {
-    const { t } = useTranslation();
     const open = useOpenScreen();
     const files = useFiles({ ...owner, limit: PAGE_SIZE });
 
@@ -27,15 +25,7 @@ function FileHistory({ owner }) {
                     />
                 ))}
             </RowCard>
-            {files.hasNextPage && (
-                <Button
-                    variant="secondary"
-                    loading={files.isFetchingNextPage}
-                    onPress={files.loadMore}
-                >
-                    {t('files.showMore')}
-                </Button>
-            )}
+            <ShowMore list={files} />
         </>
     );
 

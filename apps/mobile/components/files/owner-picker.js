@@ -1,70 +1,106 @@
 import { routes } from '@tachomira/contract';
+import { isSameCard } from '@tachomira/tachograph';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useApiList } from '../../lib/api';
-import { ListRow, QueryState, Rows, SearchField, Text } from '../design-system';
+import {
+    ConfirmSheet,
+    FactRow,
+    Icon,
+    ListRow,
+    RowCard,
+    Rows,
+    SearchableList,
+    joinLines,
+} from '../design-system';
 
 const OWNERS = {
     card: {
         route: routes.listDrivers,
         field: 'driverId',
-        describe: ({ fullName, cardNumber }) => ({
-            title: fullName,
+        describe: ({ fullName, holderName, cardNumber }) => ({
+            title: fullName ?? holderName,
             subtitle: cardNumber,
         }),
+        isNamedIn: isSameCard,
     },
     vehicle: {
         route: routes.listVehicles,
         field: 'vehicleId',
         describe: ({ plate, vin }) => ({ title: plate, subtitle: vin }),
+        isNamedIn: (vehicle, file) => vehicle.vin === file.vin,
     },
 };
 
-/** Finds the driver or vehicle for a file. `onChoose` gets `{ driverId }` or `{ vehicleId }`. */
-export function OwnerPicker({ kind, onChoose }) {
+/** A slip of the finger must not put one person's hours on another's record. */
+function MismatchSheet({ file, owner, ...sheet }) {
     const { t } = useTranslation();
-    const [search, setSearch] = useState('');
-    const { route, field, describe } = OWNERS[kind];
-    const owners = useApiList(route, { query: { q: search } });
+    const { describe } = OWNERS[file.kind];
+    const sides = { inFile: describe(file), chosen: describe(owner) };
+
+    return (
+        <ConfirmSheet
+            open
+            title={t('files.assign.question', { name: sides.chosen.title })}
+            message={t(`files.assign.${file.kind}.mismatch`)}
+            confirmLabel={t('files.assign.action')}
+            destructive={false}
+            {...sheet}
+        >
+            <RowCard>
+                {Object.entries(sides).map(([side, { title, subtitle }]) => (
+                    <FactRow
+                        key={side}
+                        label={t(`files.assign.${side}`)}
+                        value={joinLines(title, subtitle)}
+                    />
+                ))}
+            </RowCard>
+        </ConfirmSheet>
+    );
+}
+
+/** Finds the driver or vehicle for a file. `onChoose` gets `{ driverId }` or `{ vehicleId }`. */
+export function OwnerPicker({ file, onChoose }) {
+    const { t } = useTranslation();
+    const [doubted, setDoubted] = useState(null);
+    const { route, field, describe, isNamedIn } = OWNERS[file.kind];
+    const choose = ({ id }) => onChoose({ [field]: id });
+
+    function renderRow(owner) {
+        const isCurrent = owner.id === file[field];
+        const isExpected = isCurrent || isNamedIn(owner, file);
+
+        return (
+            <ListRow
+                key={owner.id}
+                {...describe(owner)}
+                aria-current={isCurrent}
+                trailing={
+                    isCurrent && <Icon color="brand" name="circle-check" />
+                }
+                onPress={() => (isExpected ? choose(owner) : setDoubted(owner))}
+            />
+        );
+    }
 
     return (
         <>
-            <SearchField
-                value={search}
-                onChangeText={setSearch}
-                placeholder={t(`files.assign.${kind}.search`)}
-            />
-            <QueryState query={owners}>
-                {() => (
-                    <>
-                        <Rows>
-                            {owners.items.map((owner) => (
-                                <ListRow
-                                    key={owner.id}
-                                    {...describe(owner)}
-                                    onPress={() =>
-                                        onChoose({ [field]: owner.id })
-                                    }
-                                />
-                            ))}
-                        </Rows>
-                        {owners.items.length === 0 && (
-                            <Text tone="muted">
-                                {t(
-                                    search
-                                        ? 'common.noMatches'
-                                        : `files.assign.${kind}.none`,
-                                )}
-                            </Text>
-                        )}
-                        {owners.hasNextPage && (
-                            <Text variant="caption">
-                                {t('common.searchForMore')}
-                            </Text>
-                        )}
-                    </>
-                )}
-            </QueryState>
+            <SearchableList
+                route={route}
+                query={{ sort: 'name' }}
+                placeholder={t(`files.assign.${file.kind}.search`)}
+                emptyText={t(`files.assign.${file.kind}.none`)}
+            >
+                {(owners) => <Rows>{owners.map(renderRow)}</Rows>}
+            </SearchableList>
+            {doubted && (
+                <MismatchSheet
+                    file={file}
+                    owner={doubted}
+                    onConfirm={() => choose(doubted)}
+                    onClose={() => setDoubted(null)}
+                />
+            )}
         </>
     );
 }

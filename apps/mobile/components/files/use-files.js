@@ -10,19 +10,19 @@ const POLL_MS = 8000;
 const pollInterval = ({ state }) => POLL_MS * (state.data?.pages?.length ?? 1);
 
 /** Files also come from other phones and remote sources, so what is on show is read again. */
-function usePolling() {
+function usePolling(isWanted) {
     const isFocused = useIsFocused();
     const isUploading = useBulkPhase() === 'sending';
 
     return {
         refetchInterval: isFocused && pollInterval,
         // Redrawing a hidden list would only slow a bulk upload down.
-        enabled: isFocused || !isUploading,
+        enabled: isWanted && (isFocused || !isUploading),
     };
 }
 
-export function useFiles(query) {
-    const files = useApiList(routes.listFiles, { query }, usePolling());
+export function useFiles(query, isShown = true) {
+    const files = useApiList(routes.listFiles, { query }, usePolling(isShown));
 
     /** A row holds the whole record, so its detail can open at once, and offline. */
     const prepareDetail = (file) =>
@@ -52,11 +52,10 @@ export const useFile = (id) =>
 /** How many files wait for this user to assign them. */
 export function useUnassignedCount() {
     const { isManager } = useMembership();
-    const polling = usePolling();
     const { data } = useApiQuery(
         routes.getAttention,
         {},
-        { ...polling, enabled: isManager && polling.enabled },
+        usePolling(isManager),
     );
 
     return (

@@ -3,7 +3,13 @@ import { routes } from '@tachomira/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiList, useApiMutation } from '../../lib/api';
-import { Button, EmptyState, QueryState, RowCard } from '../design-system';
+import {
+    Button,
+    EmptyState,
+    QueryState,
+    RowCard,
+    ShowMore,
+} from '../design-system';
 import { Note } from '../settings/parts';
 import { NameSheet } from './name-sheet';
 import { NewSource } from './new-source';
@@ -60,15 +66,7 @@ export function RemoteSection() {
                     />
                 ))}
             </RowCard>
-            {sources.hasNextPage && (
-                <Button
-                    variant="ghost"
-                    loading={sources.isFetchingNextPage}
-                    onPress={sources.loadMore}
-                >
-                    {t('settings.showMore')}
-                </Button>
-            )}
+            <ShowMore list={sources} />
             <Note>{t('remote.note')}</Note>
             {addButton('wide:self-start')}
         </>

@@ -2,24 +2,25 @@ import { routes } from '@tachomira/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../lib/api';
-import { ConfirmSheet, OptionList, Text } from '../design-system';
-import { SearchableList } from './searchable-list';
+import {
+    ConfirmSheet,
+    OptionList,
+    SearchableList,
+    Text,
+} from '../design-system';
 
 /** The company may already hold the manager's own card, so they can take over that driver. */
 export function AlsoDriveSheet({ onClose }) {
     const { t } = useTranslation();
-    const [driverId, setDriverId] = useState(undefined);
+    const [driverId, setDriverId] = useState('');
     const start = useApiMutation(routes.startDriving);
 
     function renderChoices(drivers) {
-        const unclaimed = drivers
-            .filter(({ userId }) => !userId)
-            .map(({ id, fullName, cardNumber }) => ({
-                value: id,
-                label: fullName,
-                description: cardNumber,
-            }));
-        if (!unclaimed.length) return null;
+        const unclaimed = drivers.map(({ id, fullName, cardNumber }) => ({
+            value: id,
+            label: fullName,
+            description: cardNumber,
+        }));
 
         return (
             <>
@@ -30,8 +31,8 @@ export function AlsoDriveSheet({ onClose }) {
                         { value: '', label: t('settings.alsoDrive.newDriver') },
                         ...unclaimed,
                     ]}
-                    value={driverId ?? ''}
-                    onChange={(id) => setDriverId(id || undefined)}
+                    value={driverId}
+                    onChange={setDriverId}
                 />
             </>
         );
@@ -44,10 +45,16 @@ export function AlsoDriveSheet({ onClose }) {
             message={t('settings.alsoDrive.message')}
             confirmLabel={t('settings.alsoDrive.confirm')}
             destructive={false}
-            onConfirm={() => start.mutateAsync({ body: { driverId } })}
+            onConfirm={() =>
+                start.mutateAsync({ body: { driverId: driverId || undefined } })
+            }
             onClose={onClose}
         >
-            <SearchableList route={routes.listDrivers} query={{ sort: 'name' }}>
+            <SearchableList
+                route={routes.listDrivers}
+                query={{ sort: 'name' }}
+                isWanted={({ userId }) => !userId}
+            >
                 {renderChoices}
             </SearchableList>
         </ConfirmSheet>

@@ -2,9 +2,15 @@ import { routes } from '@tachomira/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../lib/session';
-import { Button, Card, OptionList, Sheet, Text } from '../design-system';
+import {
+    Button,
+    Card,
+    OptionList,
+    SearchableList,
+    Sheet,
+    Text,
+} from '../design-system';
 import { DeleteAccountSheet } from './delete-account-sheet';
-import { SearchableList } from './searchable-list';
 
 const WAY_ICONS = { handOver: 'users', erase: 'trash-2', leave: 'log-out' };
 
@@ -12,13 +18,7 @@ function HeirSheet({ membership, heir, onChoose, onClose }) {
     const { t } = useTranslation();
     const title = t('settings.deleteAccount.chooseHeir');
 
-    function renderMembers(members) {
-        const others = members.filter(({ id }) => id !== membership.id);
-        if (!others.length)
-            return (
-                <Text tone="muted">{t('settings.deleteAccount.noHeir')}</Text>
-            );
-
+    function renderMembers(others) {
         return (
             <OptionList
                 label={title}
@@ -40,6 +40,8 @@ function HeirSheet({ membership, heir, onChoose, onClose }) {
             <SearchableList
                 route={routes.listMembers}
                 companyId={membership.companyId}
+                isWanted={({ id }) => id !== membership.id}
+                emptyText={t('settings.deleteAccount.noHeir')}
             >
                 {renderMembers}
             </SearchableList>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { errorMessage, useApiList, useApiMutation } from '../../lib/api';
-import { useCanOpen, useOpenScreen } from '../../lib/navigation';
+import { useOpenScreen } from '../../lib/navigation';
 import {
     Banner,
     Button,
@@ -12,40 +12,39 @@ import {
     CopyValue,
     IconButton,
     QueryState,
+    SearchableList,
     Text,
     useFormat,
 } from '../design-system';
 import { Note } from './parts';
-import { SearchableList } from './searchable-list';
 
 function DriverInvites() {
     const { t } = useTranslation();
     const open = useOpenScreen();
-    const canOpen = useCanOpen();
 
     const renderCodes = (drivers) =>
-        drivers
-            .filter(({ inviteCode }) => inviteCode)
-            .map(({ id, fullName, inviteCode }) => (
-                <CopyValue key={id} label={fullName} value={inviteCode} />
-            ));
+        drivers.map(({ id, fullName, inviteCode }) => (
+            <CopyValue key={id} label={fullName} value={inviteCode} />
+        ));
 
     return (
         <Card title={t('settings.invites.drivers')}>
             <Text tone="muted">{t('settings.invites.driversNote')}</Text>
-            <SearchableList route={routes.listDrivers} query={{ sort: 'name' }}>
+            <SearchableList
+                route={routes.listDrivers}
+                query={{ sort: 'name' }}
+                isWanted={({ inviteCode }) => inviteCode}
+            >
                 {renderCodes}
             </SearchableList>
-            {canOpen('Fleet') && (
-                <Button
-                    variant="secondary"
-                    icon="users"
-                    className="wide:self-start"
-                    onPress={() => open('Fleet')}
-                >
-                    {t('settings.invites.openFleet')}
-                </Button>
-            )}
+            <Button
+                variant="secondary"
+                icon="users"
+                className="wide:self-start"
+                onPress={() => open('Fleet')}
+            >
+                {t('settings.invites.openFleet')}{' '}
+            </Button>
         </Card>
     );
 }

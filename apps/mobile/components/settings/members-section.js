@@ -11,11 +11,11 @@ import {
     ListRow,
     OptionList,
     RowCard,
+    SearchableList,
     Text,
 } from '../design-system';
 import { Note } from './parts';
 import { roleName } from './role-name';
-import { SearchableList } from './searchable-list';
 
 const ROLES = ['manager', 'driver'];
 
@@ -87,11 +87,17 @@ export function MembersSection() {
                     ? t('settings.members.you', { name: member.displayName })
                     : member.displayName
             }
-            subtitle={member.email}
             trailing={
-                <Badge tone={member.role === 'manager' ? 'brand' : 'neutral'}>
-                    {roleName(member, t)}
-                </Badge>
+                <>
+                    <Badge
+                        tone={member.role === 'manager' ? 'brand' : 'neutral'}
+                    >
+                        {roleName(member, t)}
+                    </Badge>
+                    <Text variant="caption" className="w-full">
+                        {member.email}
+                    </Text>
+                </>
             }
             chevron
             onPress={() => setOpen(member)}

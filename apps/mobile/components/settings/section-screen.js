@@ -17,10 +17,11 @@ export function SectionView({ id, onBack }) {
             ? membership.company.name
             : membership.user.displayName;
 
-    useEffect(
-        () => navigation.setOptions({ title: t(title) }),
-        [navigation, t, title],
-    );
+    useEffect(() => {
+        navigation.setOptions({ title: t(title) });
+        return () =>
+            navigation.setOptions({ title: t('common.tabs.settings') });
+    }, [navigation, t, title]);
 
     return (
         <Screen key={title} eyebrow={owner} title={t(title)} onBack={onBack}>
@@ -32,8 +33,4 @@ export function SectionView({ id, onBack }) {
             <Content />
         </Screen>
     );
-}
-
-export default function SectionScreen({ route, navigation }) {
-    return <SectionView id={route.params.section} onBack={navigation.goBack} />;
 }

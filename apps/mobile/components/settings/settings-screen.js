@@ -11,20 +11,18 @@ import {
     Text,
     useIsWide,
 } from '../design-system';
+import { useSelection } from '../navigation/use-selection';
 import { SectionView } from './section-screen';
 import { findSection, sectionsFor } from './sections';
 
-export default function SettingsScreen({ route, navigation }) {
+export default function SettingsScreen() {
     const { t, i18n } = useTranslation();
     const membership = useMembership();
     const isWide = useIsWide();
     const [isSigningOut, setIsSigningOut] = useState(false);
-    const openId = isWide && findSection(membership, route.params?.section).id;
-
-    const open = (section) =>
-        isWide
-            ? navigation.setParams({ section })
-            : navigation.navigate('SettingsSection', { section });
+    const selection = useSelection('SettingsSection', 'section');
+    const openId =
+        (isWide || selection.id) && findSection(membership, selection.id).id;
 
     const rows = (group) =>
         sectionsFor(membership)
@@ -44,7 +42,7 @@ export default function SettingsScreen({ route, navigation }) {
                               })
                     }
                     selected={id === openId}
-                    onPress={() => open(id)}
+                    onPress={() => selection.select(id)}
                 />
             ));
 
@@ -86,7 +84,9 @@ export default function SettingsScreen({ route, navigation }) {
     return (
         <SplitView
             list={list}
-            detail={isWide ? <SectionView id={openId} /> : null}
+            detail={
+                openId && <SectionView id={openId} onBack={selection.onBack} />
+            }
         />
     );
 }

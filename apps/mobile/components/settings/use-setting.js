@@ -7,6 +7,7 @@ import { toast } from '../design-system';
 /** For switches and pickers: the record shows a change at once, and takes it back if saving fails. */
 function useSetting(route, record) {
     const { t } = useTranslation();
+    const { company } = useMembership();
     const change = useApiMutation(route, {
         // Changes in one scope are sent in the order they were made.
         scope: { id: route.path },
@@ -15,7 +16,8 @@ function useSetting(route, record) {
 
     return [
         change.isPending ? { ...record, ...change.variables.body } : record,
-        (body) => change.mutate({ body }),
+        // A change that waits its turn must not follow the user into another company.
+        (body) => change.mutate({ body, companyId: company.id }),
     ];
 }
 

@@ -34,7 +34,7 @@ export function UploadQueueList() {
 
     const actions = [
         uploads.length > rowCount && {
-            label: t('reader.queue.showMore'),
+            label: t('common.showMore'),
             onPress: () => setRowCount(rowCount + MORE_ROWS),
         },
         isOnline &&

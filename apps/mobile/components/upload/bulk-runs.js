@@ -2,8 +2,8 @@ import { create } from 'zustand';
 import { useSession } from '../../lib/session';
 
 /**
- * Uploads of many files by company, each `{ phase, total, done, stop, outcomes }`. They live
- * outside the screen, so they carry on while the user looks at something else.
+ * Uploads of many files by company, each `{ phase, total, done, stop, isStopping, outcomes }`.
+ * They live outside the screen, so they carry on while the user looks at something else.
  */
 const useRuns = create(() => ({}));
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCanOpen, useOpenScreen } from '../../lib/navigation';
+import { useOpenScreen } from '../../lib/navigation';
 import { useMembership } from '../../lib/session';
 import { Banner, Button, StatRow, StatTile, useFormat } from '../design-system';
 import { AssignAll } from '../files/assign-all';
@@ -36,16 +36,16 @@ function TilePair({ counts }) {
     );
 }
 
-function Headline({ unsent, skipped, waiting, hasFailures }) {
+function Headline({ unsent, skipped, waiting, untrusted, hasFailures }) {
     const { t } = useTranslation();
-    const notes = Object.entries({ unsent, waiting, skipped })
+    const notes = Object.entries({ unsent, waiting, untrusted, skipped })
         .filter(([, count]) => count > 0)
         .map(([name, count]) => t(`files.upload.summary.${name}`, { count }));
     const isComplete = unsent + waiting === 0;
 
     return (
         <Banner
-            tone={isComplete && !hasFailures ? 'ok' : 'soon'}
+            tone={isComplete && !hasFailures && untrusted === 0 ? 'ok' : 'soon'}
             title={t(
                 `files.upload.summary.${isComplete ? 'finished' : 'stopped'}`,
             )}
@@ -60,7 +60,7 @@ export function BulkSummary() {
     const { total = 0, outcomes = [] } = useBulkRun() ?? {};
     const open = useOpenScreen();
     const { isManager } = useMembership();
-    const next = useCanOpen()('Fleet') ? 'Fleet' : 'Files';
+    const next = isManager ? 'Fleet' : 'Files';
     const toAssign = useUnassignedCount();
     const [isAssigned, setIsAssigned] = useState(false);
 
@@ -71,7 +71,11 @@ export function BulkSummary() {
     const skipped = having('skipped').length;
     const unassigned = isAssigned
         ? 0
-        : added.filter(({ file }) => isUnassigned(file)).length;
+        : new Set(
+              outcomes
+                  .filter(({ file }) => file && isUnassigned(file))
+                  .map(({ file }) => file.id),
+          ).size;
 
     if (skipped === total) return <UploadOutcome outcome={NOTHING_FOUND} />;
     if (total === 1 && refused.length === 1)
@@ -82,6 +86,10 @@ export function BulkSummary() {
             <Headline
                 unsent={total - outcomes.length}
                 waiting={having('waiting').length}
+                untrusted={
+                    added.filter(({ file }) => file.signature !== 'valid')
+                        .length
+                }
                 skipped={skipped}
                 hasFailures={refused.length > 0}
             />

@@ -3,6 +3,7 @@ import { sendFiles } from '../../lib/upload-queue';
 import { addRun } from './bulk-runs';
 import { isUnrelated, loadFile } from './load-file';
 import { openArchives } from './open-archives';
+import { stayOpen } from './stay-open';
 
 /** A repeat of a file that could not be read is no success. */
 const judge = (outcome) =>
@@ -15,8 +16,12 @@ export async function startBulkUpload(companyId, chosen) {
     const stopper = new AbortController();
     const update = addRun(companyId, {
         total: chosen.length,
-        stop: () => stopper.abort(),
+        stop() {
+            stopper.abort();
+            update({ isStopping: true });
+        },
     });
+    const release = stayOpen(`upload/${companyId}`);
     const outcomes = [];
 
     function report({ name }, outcome) {
@@ -44,7 +49,7 @@ export async function startBulkUpload(companyId, chosen) {
     await sendFiles(filesToSend(), {
         onOutcome: report,
         signal: stopper.signal,
-    });
+    }).finally(release);
     await refreshQueries();
     update({ outcomes, phase: 'finished' });
 }

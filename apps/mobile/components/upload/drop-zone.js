@@ -6,12 +6,15 @@ import {
     RowCard,
     Touchable,
     useFormat,
+    useIsWide,
 } from '../design-system';
 import { EXTENSIONS, describeZipLimits } from './limits';
 
 export function DropZone({ canDrop, isOver, onPress }) {
     const { t } = useTranslation();
     const format = useFormat();
+    // A phone with a stylus reports a fine pointer too.
+    const isAtDesk = useIsWide() && canDrop;
     const look = isOver
         ? 'border-brand bg-brand/10'
         : 'border-brand/40 bg-card hover:border-brand';
@@ -25,7 +28,7 @@ export function DropZone({ canDrop, isOver, onPress }) {
                 <EmptyState
                     icon="upload"
                     title={t(
-                        canDrop
+                        isAtDesk || isOver
                             ? 'files.upload.dropTitle'
                             : 'files.upload.pickTitle',
                     )}

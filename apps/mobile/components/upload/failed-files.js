@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOpenScreen } from '../../lib/navigation';
 import { Button, Icon, ListRow, RowCard } from '../design-system';
 import { useRefusalText } from './use-refusal-text';
 
@@ -7,6 +8,7 @@ const PAGE_SIZE = 20;
 
 export function FailedFiles({ outcomes }) {
     const { t } = useTranslation();
+    const open = useOpenScreen();
     const refusalText = useRefusalText();
     const [shown, setShown] = useState(PAGE_SIZE);
     if (outcomes.length === 0) return null;
@@ -14,12 +16,15 @@ export function FailedFiles({ outcomes }) {
     return (
         <>
             <RowCard title={t('files.upload.summary.failures')}>
-                {outcomes.slice(0, shown).map(({ name, code }, index) => (
+                {outcomes.slice(0, shown).map(({ name, code, file }, index) => (
                     <ListRow
                         key={index}
                         leading={<Icon name="circle-alert" color="bad" />}
                         title={name}
                         subtitle={refusalText(code)}
+                        onPress={
+                            file && (() => open('File', { fileId: file.id }))
+                        }
                     />
                 ))}
             </RowCard>
@@ -28,7 +33,7 @@ export function FailedFiles({ outcomes }) {
                     variant="secondary"
                     onPress={() => setShown(shown + PAGE_SIZE)}
                 >
-                    {t('files.showMore')}
+                    {t('common.showMore')}
                 </Button>
             )}
         </>

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMembership, useSession } from '../../lib/session';
+import { useMembership } from '../../lib/session';
 import { Button, Screen } from '../design-system';
 import { Recipients } from '../upload-queue/recipients';
 import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
@@ -26,10 +26,10 @@ function Stage({ file, bulkPhase, idle }) {
 
 export default function UploadScreen({ navigation }) {
     const { t } = useTranslation();
-    const companyId = useSession((session) => session.companyId);
-    const { driverId } = useMembership();
+    const { companyId, driverId } = useMembership().membership;
     const bulkPhase = useBulkPhase();
     const stop = useBulkRun((run) => run?.stop);
+    const isStopping = useBulkRun((run) => run?.isStopping);
     const { file, ...single } = useSingleUpload();
     const isSendingMany = bulkPhase === 'sending';
     const isBusy = isSendingMany || Boolean(file?.isSending);
@@ -52,7 +52,12 @@ export default function UploadScreen({ navigation }) {
     const drop = useFileDrop(take);
 
     const action = isSendingMany ? (
-        <Button size="lg" variant="secondary" onPress={stop}>
+        <Button
+            size="lg"
+            variant="secondary"
+            loading={isStopping}
+            onPress={stop}
+        >
             {t('files.upload.stop')}
         </Button>
     ) : (
