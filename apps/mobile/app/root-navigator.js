@@ -3,8 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useColorScheme } from 'react-native';
-import { useColors } from '../components/design-system';
+import { useColors, useIsDark } from '../components/design-system';
 import { refreshStaleSession } from '../lib/api';
 import { ScreensContext, TABS, isTab } from '../lib/navigation';
 import { useMembership } from '../lib/session';
@@ -24,7 +23,7 @@ const documentTitle = {
 
 function useNavigationTheme() {
     const { page, card } = useColors();
-    const dark = useColorScheme() === 'dark';
+    const dark = useIsDark();
     return useMemo(
         () => ({
             ...DefaultTheme,

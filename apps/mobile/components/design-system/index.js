@@ -35,7 +35,7 @@ export { SplitView } from './split-view';
 export { StatRow, StatTile } from './stat-tile';
 export { Text } from './text';
 export { TextField } from './text-field';
-export { TONES, useColors, useIsWide } from './theme';
+export { TONES, useColors, useIsDark, useIsWide } from './theme';
 export { toast } from './toast';
 export { Touchable } from './touchable';
 export { useFormat } from './use-format';

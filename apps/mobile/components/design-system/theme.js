@@ -1,5 +1,6 @@
 import { COLORS, WIDE_SCREEN } from '@tachomira/theme';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
 
 /** A tone's ink, its tint and the icon that says the same without colour. */
 export const TONES = {
@@ -35,9 +36,18 @@ export const TONES = {
     },
 };
 
+// useColorScheme asks the browser at every render, and so can miss a change of theme.
+const useScheme = create((set) => {
+    Appearance.addChangeListener(({ colorScheme }) => set({ colorScheme }));
+    return { colorScheme: Appearance.getColorScheme() };
+});
+
+export const useIsDark = () =>
+    useScheme(({ colorScheme }) => colorScheme === 'dark');
+
 /** The current theme's colours, for what a class cannot reach: SVG, icons and navigators. */
 export function useColors() {
-    return useColorScheme() === 'dark' ? COLORS.dark : COLORS.light;
+    return useIsDark() ? COLORS.dark : COLORS.light;
 }
 
 export function useIsWide() {
