@@ -97,7 +97,8 @@ export async function analyseFile(context, caller, file, query) {
     const driver = await findOwner(context, file, record);
     const options = ruleOptions(company, driver);
     // The rules judge a person, and a vehicle's slot holds one after another.
-    const findings = record.cardNumber
+    const isOnePerson = Boolean(record.cardNumber);
+    const findings = isOnePerson
         ? findInfractions(record.activities, options)
         : [];
 
@@ -121,6 +122,7 @@ export async function analyseFile(context, caller, file, query) {
     const isEmpty = activities.length === 0;
     return {
         ...described,
+        weeks: isOnePerson ? described.weeks : [],
         driverId: driver?.id ?? null,
         name: driver?.fullName ?? record.holderName ?? file.plate,
         options,

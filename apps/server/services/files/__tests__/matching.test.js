@@ -299,6 +299,17 @@ test('a VIN or card number matches however it was typed', async () => {
     );
 });
 
+test("a vehicle's driver slot is not held to one person's limits", async () => {
+    const { manager } = await withDriver(CARD);
+    const { body: file } = await manager.upload(vehicleFile(TWO_DRIVERS));
+    const weeksOf = async (query) =>
+        (await manager.call(routes.getFileAnalysis, byId(file, { query })))
+            .weeks;
+
+    assert.deepEqual(await weeksOf({}), []);
+    assert.equal((await weeksOf({ cardNumber: OTHER_CARD }))[0].driving, 180);
+});
+
 test("a download that stopped halfway fails if it is the driver's, and is refused if not", async () => {
     const { manager, driver } = await withDriver(CARD);
     const sendHalf = (cardNumber) =>
