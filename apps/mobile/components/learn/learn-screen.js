@@ -9,6 +9,7 @@ import {
     useIsWide,
 } from '../design-system';
 import { useSelection } from '../navigation/use-selection';
+import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
 import { Illustration } from './illustrations';
 import { LegalReminder } from './legal-reminder';
 import { LessonView } from './lesson-view';
@@ -35,6 +36,7 @@ function LessonList({ selectedId, onOpen }) {
                 </Badge>
             }
         >
+            <UploadQueueBanner />
             <LegalReminder />
             <RowCard>
                 {LESSONS.map(({ id }) => (

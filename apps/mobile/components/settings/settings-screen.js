@@ -12,6 +12,7 @@ import {
     useIsWide,
 } from '../design-system';
 import { useSelection } from '../navigation/use-selection';
+import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
 import { SectionView } from './section-screen';
 import { findSection, sectionsFor } from './sections';
 
@@ -51,6 +52,7 @@ export default function SettingsScreen() {
             eyebrow={membership.company.name}
             title={t('common.tabs.settings')}
         >
+            <UploadQueueBanner />
             <RowCard title={t('settings.groups.account')}>
                 {rows('account')}
             </RowCard>
