@@ -15,6 +15,13 @@ const PATTERNS = {
     digits: { day: '2-digit', month: '2-digit' },
 };
 
+/** What Intl and the texts get wrong in a date or a zone: "1er mai", "d’Oslo", "3 maja". */
+const SPELLING = {
+    fr: (text) =>
+        text.replace(/\b1 /, '1er ').replace(/ de (?=[AEIOU])/, ' d’'),
+    pl: (text) => text.replace(/ maj\b/, ' maja'),
+};
+
 const formatters = new Map();
 
 /** Making a formatter costs far more than using one, so each is made once. */
@@ -41,11 +48,12 @@ const toDate = (value) =>
  */
 export function createFormat({ language, timeZone = 'UTC', t, now }) {
     const locale = LOCALES[language] ?? language;
+    const spell = SPELLING[language] ?? ((text) => text);
 
     function write(value, pattern, withYear = false, inLocale = locale) {
         const zone = isCalendarDate(value) ? 'UTC' : timeZone;
-        return formatter(inLocale, zone, pattern, withYear).format(
-            toDate(value),
+        return spell(
+            formatter(inLocale, zone, pattern, withYear).format(toDate(value)),
         );
     }
 
@@ -126,7 +134,7 @@ export function createFormat({ language, timeZone = 'UTC', t, now }) {
             const city = t(`format.cities.${place}`, {
                 defaultValue: place.replaceAll('_', ' '),
             });
-            return t('format.zone', { city });
+            return spell(t('format.zone', { city }));
         },
 
         country: (code) =>

@@ -192,7 +192,7 @@ test('on a phone, a driver goes through Home, the roadside check, a lesson, Anal
 
     await press('button', 'Roadside check');
     await press('button', /Break taken too late/);
-    await see('Availability is not a break');
+    await see('Availability is not counted as a break');
     await press('button', 'About breaks');
     await see('Next lesson');
     await press('button', 'Back');

@@ -34,6 +34,23 @@ test('every language puts the day first and counts 24 hours', () => {
     }
 });
 
+test('French says "1er" and elides, and Polish declines the month', () => {
+    const french = formatIn('Europe/Athens', 'fr');
+    assert.equal(french.longDay('2026-05-01'), 'vendredi 1er mai');
+    assert.equal(
+        french.dateTime('2021-05-01T08:01:00Z'),
+        '1er mai 2021, 11:01',
+    );
+    assert.equal(french.range('2026-05-01', '2026-05-21'), '1er mai – 21 mai');
+    assert.equal(french.isoDate('2026-01-01'), '2026-01-01');
+    assert.equal(french.zoneName(), 'Heure d’Athènes');
+    assert.equal(french.zoneName('Europe/Paris'), 'Heure de Paris');
+
+    const polish = formatIn('UTC', 'pl');
+    assert.equal(polish.longDay('2026-05-01'), 'piątek, 1 maja');
+    assert.equal(polish.fullDate('2026-05-03'), '3 maja 2026');
+});
+
 test('the year shows only when it is not this one', () => {
     assert.equal(madrid.range('2026-03-14', '2026-04-10'), '14 Mar – 10 Apr');
     assert.equal(

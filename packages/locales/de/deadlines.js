@@ -1,16 +1,14 @@
 // A date may end in a full stop ("8. Apr."), so no German sentence ends with one.
 export default {
     card_download: {
-        missing:
-            'Karten-Download überfällig: Die Karte wurde noch nie ausgelesen.',
+        missing: 'Karten-Download überfällig: Es liegt noch keiner vor.',
         overdue: 'Karten-Download überfällig. Er war am {{date}} fällig.',
         today: 'Karten-Download heute fällig.',
         ahead_one: 'Karten-Download morgen fällig ({{date}}).',
         ahead_other: 'Karten-Download in {{count}} Tagen fällig ({{date}}).',
     },
     vu_download: {
-        missing:
-            'Fahrzeug-Download überfällig: Der Fahrtenschreiber wurde noch nie ausgelesen.',
+        missing: 'Fahrzeug-Download überfällig: Es liegt noch keiner vor.',
         overdue: 'Fahrzeug-Download überfällig. Er war am {{date}} fällig.',
         today: 'Fahrzeug-Download heute fällig.',
         ahead_one: 'Fahrzeug-Download morgen fällig ({{date}}).',
@@ -23,5 +21,5 @@ export default {
         ahead_one: 'Kalibrierung morgen fällig ({{date}}).',
         ahead_other: 'Kalibrierung in {{count}} Tagen fällig ({{date}}).',
     },
-    day90: 'Gesetzlich erlaubt sind 90 Tage, und der {{date}} ist Tag 90.',
+    day90: 'Gesetzlich erlaubt sind 90 Tage, also bis zum {{date}} einschließlich.',
 };

@@ -9,11 +9,11 @@ export default {
     types: {
         power_cut: {
             title: 'Stromversorgung unterbrochen',
-            text: 'Der Fahrtenschreiber hatte keinen Strom und konnte nichts aufzeichnen. Ursache kann eine leere oder abgeklemmte Batterie sein, aber auch eine gezogene Sicherung. Fragen Sie nach dem Grund und bewahren Sie Reparaturrechnungen auf.',
+            text: 'Der Fahrtenschreiber oder sein Bewegungssensor hatte keinen Strom, daher können Fahrten fehlen. Ursache kann eine leere oder abgeklemmte Batterie sein, aber auch eine gezogene Sicherung. Fragen Sie nach dem Grund und bewahren Sie Reparaturrechnungen auf.',
         },
         motion_conflict: {
             title: 'Datenkonflikt Fahrzeugbewegung',
-            text: 'Der Bewegungssensor und eine zweite Quelle meldeten unterschiedliche Bewegungen des Fahrzeugs. Ursache kann eine Fähre oder das Abschleppen sein, aber auch ein Magnet am Sensor. Fragen Sie nach dem Grund und lassen Sie den Sensor prüfen, wenn es wieder vorkommt.',
+            text: 'Der Bewegungssensor und eine zweite Quelle meldeten unterschiedliche Bewegungen des Fahrzeugs. Ursache kann das Abschleppen oder eine Überfahrt ohne die Einstellung „Fähre/Zug“ sein, aber auch ein Magnet am Sensor. Fragen Sie nach dem Grund und lassen Sie den Sensor prüfen, wenn es wieder vorkommt.',
         },
         motion_data_error: {
             title: 'Kein Signal vom Bewegungssensor',
@@ -37,7 +37,7 @@ export default {
         },
         driving_without_card: {
             title: 'Lenken ohne geeignete Karte',
-            text: 'Das Fahrzeug wurde ohne gültige Fahrerkarte im Fahrersteckplatz bewegt.',
+            text: 'Das Fahrzeug wurde ohne gültige Fahrerkarte im Steckplatz des Fahrers bewegt, oder im anderen steckte eine Karte, mit der nicht gefahren werden darf.',
         },
         insertion_while_driving: {
             title: 'Karte während der Fahrt gesteckt',
@@ -45,7 +45,7 @@ export default {
         },
         invalid_card: {
             title: 'Ungültige Karte gesteckt',
-            text: 'Der Fahrtenschreiber hat eine abgelaufene, noch nicht gültige oder defekte Karte abgelehnt. Prüfen Sie die Gültigkeit der Karte und reinigen Sie den Chip.',
+            text: 'Der Fahrtenschreiber hat eine abgelaufene, noch nicht gültige, ersetzte oder defekte Karte abgelehnt. Prüfen Sie die Gültigkeit der Karte und reinigen Sie den Chip.',
         },
         card_conflict: {
             title: 'Kartenkonflikt',
@@ -65,11 +65,11 @@ export default {
         },
         no_position: {
             title: 'Keine Satellitenposition',
-            text: 'Der Fahrtenschreiber hatte über Stunden der Fahrt keine Position. Prüfen Sie, ob etwas das Gerät oder seine Antenne verdeckt.',
+            text: 'Der Fahrtenschreiber hatte während mehr als drei Stunden Lenkzeit keine Position. Prüfen Sie, ob etwas das Gerät oder seine Antenne verdeckt.',
         },
         gnss_error: {
             title: 'Satellitenempfänger antwortete nicht',
-            text: 'Der Fahrtenschreiber konnte seinen Satellitenempfänger während der Fahrt nicht erreichen. Lassen Sie die Verbindung in einer Werkstatt prüfen.',
+            text: 'Der Fahrtenschreiber konnte seinen Satellitenempfänger während der Fahrt über 20 Minuten lang nicht erreichen. Lassen Sie die Verbindung in einer Werkstatt prüfen.',
         },
         radio_error: {
             title: 'Modul zur Fernabfrage antwortete nicht',
@@ -77,11 +77,11 @@ export default {
         },
         unit_fault: {
             title: 'Störung des Fahrtenschreibers',
-            text: 'Ein Teil des Fahrtenschreibers ist ausgefallen. Hält die Störung an, muss eine zugelassene Werkstatt ihn reparieren. Was nicht mehr aufgezeichnet wird, notiert der Fahrer von Hand.',
+            text: 'Ein Teil des Fahrtenschreibers ist ausgefallen. Ein defektes Gerät muss eine zugelassene Werkstatt so bald wie möglich reparieren, und zwar unterwegs, wenn das Fahrzeug nicht binnen einer Woche zurück sein kann. Bis dahin notiert der Fahrer von Hand, was nicht aufgezeichnet wird.',
         },
         card_fault: {
             title: 'Kartenstörung',
-            text: 'Eine Karte ist im Betrieb ausgefallen. Kommt das wieder vor, muss der Fahrer innerhalb von 7 Tagen eine neue beantragen und in der Zwischenzeit Ausdrucke erstellen.',
+            text: 'Eine Karte ist im Betrieb ausgefallen. Ist die Karte selbst defekt, muss der Fahrer innerhalb von 7 Tagen eine neue beantragen und in der Zwischenzeit Ausdrucke erstellen.',
         },
         other: {
             title: 'Ereignis ohne genormte Bedeutung',
@@ -100,7 +100,7 @@ export default {
         x34: 'Störung beim Download',
         x35: 'Störung des Bewegungssensors',
     },
-    speed: '{{speed}} km/h',
+    speed: '{{speed}}\u00a0km/h',
     seconds: '{{seconds}}\u00a0s',
     notEnded: 'Kein Ende aufgezeichnet',
     facts: {

@@ -5,13 +5,17 @@ export default {
     progress: '{{done}} von {{total}} erledigt',
     done: 'Erledigt',
     next: 'Nächste Lektion',
-    source: 'Verordnung {{regulation}}, Art. {{articles}}',
+    sources: {
+        regulation: 'Verordnung {{act}}, Art. {{parts}}',
+        directive: 'Richtlinie {{act}}, Art. {{parts}}',
+        annex: 'Verordnung {{act}}, Anhang IC, {{parts}}',
+    },
     reminder: {
         title: 'Rechtzeitig auslesen und analysieren',
         cardPeriod: 'Alle 28 Tage',
         vehiclePeriod: 'Alle 3 Monate',
         penalty:
-            'Wer eine der Fristen versäumt, muss mit einer hohen Strafe rechnen. Die 3 Monate dürfen 90 Tage nicht überschreiten.',
+            'Wer eine der Fristen versäumt, muss mit einem hohen Bußgeld rechnen. Beim Fahrzeug sind höchstens 90 Tage erlaubt.',
     },
     verdicts: { lawful: 'Zulässig', infraction: 'Verstoß', gap: 'Lücke' },
     quiz: {
@@ -20,12 +24,12 @@ export default {
         wrong: 'Nicht ganz. Versuchen Sie eine andere Antwort.',
     },
     about: {
-        card: 'Zur Fahrerkarte',
-        'driving-limits': 'Zu Lenkzeiten',
-        breaks: 'Zu Pausen',
-        rest: 'Zu Ruhezeiten',
-        'manual-entries': 'Zu Nachträgen',
-        'ferry-and-crew': 'Zur Fahrt zu zweit',
+        card: 'Lektion: Fahrerkarte',
+        'driving-limits': 'Lektion: Lenkzeit',
+        breaks: 'Lektion: Pausen',
+        rest: 'Lektion: Ruhezeit',
+        'manual-entries': 'Lektion: Nachträge',
+        'ferry-and-crew': 'Lektion: Fahrt zu zweit',
     },
     lessons: {
         'driving-limits': {
@@ -35,7 +39,7 @@ export default {
             sections: {
                 scope: {
                     title: 'Für wen sie gelten',
-                    text: 'Für Fahrzeuge zur Güterbeförderung über 3,5 t und Fahrzeuge für mehr als neun Personen einschließlich Fahrer. Im grenzüberschreitenden Güterverkehr und bei Kabotage auch für Transporter über 2,5 t. Einige Branchen sind ausgenommen.',
+                    text: 'Für Fahrzeuge im Güterverkehr mit einer zulässigen Höchstmasse über 3,5 t, samt Anhänger. Bei Fahrten über die Grenze und bei Kabotage liegt die Schwelle bei 2,5 t. Außerdem für Fahrzeuge für mehr als neun Personen samt Fahrer. Einige Branchen sind ausgenommen, und nationale Regeln können strenger sein.',
                 },
                 day: {
                     title: 'Neun Stunden am Tag',
@@ -47,7 +51,7 @@ export default {
                 },
                 work: {
                     title: 'Die Arbeitszeit hat eigene Grenzen',
-                    text: 'Nach der Richtlinie 2002/15 dürfen Lenkzeit und andere Arbeiten zusammen 60 Stunden pro Woche nicht überschreiten, bei Nachtarbeit auch nicht 10 Stunden innerhalb von 24. Die nationalen Regeln unterscheiden sich.',
+                    text: 'Lenkzeit und andere Arbeiten dürfen zusammen höchstens 60 Stunden pro Woche ergeben, im Schnitt von vier Monaten höchstens 48. Bei Nachtarbeit sind 10 von 24 Stunden erlaubt. Die nationalen Regeln unterscheiden sich.',
                 },
             },
             questions: {
@@ -62,21 +66,20 @@ export default {
         },
         breaks: {
             title: 'Pausen',
-            summary:
-                'Wann die Fahrtunterbrechung fällig ist und wie Sie sie aufteilen',
+            summary: 'Wann sie fällig sind und wie Sie sie aufteilen',
             figures: { driving: 'Lenkzeit', whole: 'Pause' },
             sections: {
                 whole: {
                     title: '45 Minuten anhalten',
-                    text: 'Legen Sie spätestens nach 4 h 30 min Lenkzeit eine Fahrtunterbrechung von 45 Minuten ein oder beginnen Sie eine Ruhezeit. Dabei ist keinerlei Arbeit erlaubt. Danach beginnt die Zählung neu.',
+                    text: 'Legen Sie spätestens nach 4 h 30 min Lenkzeit 45 Minuten Pause ein oder beginnen Sie eine Ruhezeit. In dieser Fahrtunterbrechung, wie die Verordnung sie nennt, ist keinerlei Arbeit erlaubt. Danach beginnt die Zählung neu.',
                 },
                 split: {
                     title: 'Oder erst 15 Minuten, dann 30',
-                    text: 'Sie dürfen die Fahrtunterbrechung in zwei Teilen nehmen, aber nur in dieser Reihenfolge. Im Personengelegenheitsverkehr sind zwei beliebige Teile von je mindestens 15 Minuten erlaubt, die zusammen 45 ergeben.',
+                    text: 'Sie dürfen die Pause teilen, aber nur in dieser Reihenfolge. Der zweite Teil ist spätestens nach insgesamt 4 h 30 min Lenkzeit fällig. Im Gelegenheitsverkehr mit Bussen genügen zwei Teile von je mindestens 15 Minuten, die zusammen 45 ergeben.',
                 },
                 work: {
                     title: 'Auch Arbeit braucht Pausen',
-                    text: 'Nach der Richtlinie 2002/15 dürfen Sie nicht länger als 6 Stunden ohne Ruhepause arbeiten. Bei über 6 Stunden Arbeit am Tag sind 30 Minuten Ruhepause nötig, bei über 9 Stunden 45. Jede muss mindestens 15 Minuten dauern.',
+                    text: 'Sie dürfen nicht länger als 6 Stunden ohne Ruhepause arbeiten, und Lenken zählt als Arbeit. Bei 6 bis 9 Stunden Arbeit am Tag sind 30 Minuten Ruhepause nötig, darüber 45. Jeder Teil muss mindestens 15 Minuten dauern.',
                 },
             },
             questions: {
@@ -96,11 +99,11 @@ export default {
             sections: {
                 daily: {
                     title: 'Elf von 24 Stunden',
-                    text: 'Die 24 Stunden beginnen mit dem Ende Ihrer letzten Ruhezeit, und nur Ruhezeit innerhalb dieses Zeitraums zählt. Zwischen zwei wöchentlichen Ruhezeiten dürfen Sie sie dreimal auf 9 Stunden reduzieren. Oder Sie teilen sie in erst 3 und dann 9 Stunden auf.',
+                    text: 'Die 24 Stunden beginnen mit dem Ende Ihrer letzten täglichen oder wöchentlichen Ruhezeit. Nur was in diesem Zeitraum liegt, zählt. Die regelmäßige tägliche Ruhezeit dürfen Sie in erst 3 und dann 9 Stunden teilen. Zwischen zwei wöchentlichen Ruhezeiten ist dreimal eine reduzierte von 9 Stunden erlaubt.',
                 },
                 weekly: {
-                    title: 'Wöchentliche Ruhezeit nach spätestens sechs Tagen',
-                    text: 'Beginnen Sie 45 Stunden Ruhezeit spätestens sechs 24-Stunden-Zeiträume nach dem Ende der letzten wöchentlichen Ruhezeit. Diese 45 Stunden dürfen Sie nicht im Fahrzeug verbringen. Wenn Sie eine Unterkunft brauchen, zahlt Ihr Arbeitgeber.',
+                    title: 'Wöchentliche Ruhezeit binnen sechs Tagen',
+                    text: 'Beginnen Sie sie spätestens sechsmal 24 Stunden nach dem Ende der letzten. Eine regelmäßige wöchentliche Ruhezeit dauert mindestens 45 Stunden und darf nicht im Fahrzeug verbracht werden. Wenn Sie eine Unterkunft brauchen, zahlt Ihr Arbeitgeber.',
                 },
                 reduced: {
                     title: 'Eine Reduzierung ausgleichen',
@@ -132,6 +135,10 @@ export default {
                     title: 'Eine Karte, und nur die eigene',
                     text: 'Stecken Sie die Karte, wenn Sie das Fahrzeug übernehmen, und lassen Sie sie bis zum Ende des Arbeitstags im Gerät. Benutzen Sie nie eine fremde, defekte oder abgelaufene Karte.',
                 },
+                country: {
+                    title: 'Das Land eingeben',
+                    text: 'Geben Sie es zu Beginn und am Ende des Arbeitstags ein oder bestätigen Sie es. Halten Sie nach einer Grenze am nächstmöglichen Halteplatz und geben Sie das neue Land ein. Ein intelligenter Fahrtenschreiber der Version 2 erfasst den Grenzübertritt selbst.',
+                },
                 download: {
                     title: 'Alle 28 Tage auslesen',
                     text: 'Eine volle Karte überschreibt ihre ältesten Tage. Das Auslesen erstellt eine Kopie und löscht nichts. Das Unternehmen muss die Dateien mindestens 12 Monate aufbewahren.',
@@ -142,7 +149,11 @@ export default {
                 },
                 lost: {
                     title: 'Verloren, gestohlen oder defekt',
-                    text: 'Melden Sie es und beantragen Sie innerhalb von 7 Tagen eine neue Karte. Sie dürfen 15 Tage ohne Karte fahren, länger nur für die Rückkehr zum Standort. Erstellen und unterschreiben Sie zu Beginn und am Ende jeder Fahrt einen Ausdruck.',
+                    text: 'Melden Sie Verlust oder Diebstahl der Behörde und geben Sie eine defekte Karte zurück. Beantragen Sie binnen 7 Kalendertagen eine neue.',
+                },
+                without: {
+                    title: 'Bis die neue Karte da ist',
+                    text: 'Mit einem Nachweis über Verlust, Diebstahl oder Defekt dürfen Sie 15 Kalendertage fahren, länger nur für die Rückkehr zum Standort. Erstellen Sie zu Beginn und am Ende jeder Fahrt einen Ausdruck. Ergänzen Sie Ihren Namen, die Nummer von Karte oder Führerschein und fehlende Zeiten, und unterschreiben Sie. Für eine abgelaufene Karte gilt das nicht.',
                 },
             },
             questions: {
@@ -169,7 +180,7 @@ export default {
                 },
                 available: {
                     title: 'Bereitschaftszeit',
-                    text: 'Wartezeit, deren Dauer Sie vorher kennen, oder Zeit auf dem Beifahrersitz. Wenn Sie allein fahren, zählt Tachomira sie nie als Fahrtunterbrechung.',
+                    text: 'Wartezeit, deren Dauer Sie vorher kennen, oder Zeit neben dem Fahrer während der Fahrt. Warten auf unbestimmte Zeit ist Arbeit. Wenn Sie allein fahren, zählt Tachomira Bereitschaft nie als Pause.',
                 },
                 rest: {
                     title: 'Pause oder Ruhezeit',
@@ -200,7 +211,7 @@ export default {
                 },
                 missed: {
                     title: 'Wenn Sie es versäumt haben',
-                    text: 'Später lässt sich der Nachtrag nicht mehr auf die Karte schreiben. Erstellen Sie einen Ausdruck, notieren Sie darauf, was Sie wann getan haben, unterschreiben Sie ihn und führen Sie ihn 56 Tage mit.',
+                    text: 'Später lässt sich der Nachtrag nicht mehr auf die Karte schreiben, und bei einer Kontrolle kann das als Verstoß gelten. Um die Zeit zu belegen, erstellen Sie vor der Fahrt einen Ausdruck, notieren darauf, was Sie wann getan haben, und unterschreiben ihn. Führen Sie ihn 56 Tage mit.',
                 },
             },
             questions: {
@@ -219,11 +230,11 @@ export default {
             sections: {
                 ferry: {
                     title: 'Auf der Fähre oder im Zug',
-                    text: 'Eine tägliche Ruhezeit von 11 Stunden oder eine reduzierte wöchentliche Ruhezeit dürfen Sie zweimal unterbrechen, für insgesamt eine Stunde. Sie brauchen eine Schlafkabine, eine Schlafkoje oder einen Liegeplatz. Stellen Sie zusätzlich zur Ruhezeit „Fähre/Zug“ ein. Um eine regelmäßige wöchentliche Ruhezeit zu unterbrechen, brauchen Sie eine Schlafkabine und eine geplante Reisedauer von mindestens 8 Stunden.',
+                    text: 'Eine regelmäßige tägliche oder eine reduzierte wöchentliche Ruhezeit dürfen Sie zweimal für insgesamt eine Stunde unterbrechen, eine reduzierte tägliche nie. Sie brauchen eine Schlafkabine, eine Schlafkoje oder einen Liegeplatz. Stellen Sie zusätzlich zur Ruhezeit „Fähre/Zug“ ein. Um eine regelmäßige wöchentliche Ruhezeit zu unterbrechen, brauchen Sie eine Schlafkabine und eine geplante Reisedauer von mindestens 8 Stunden.',
                 },
                 crew: {
                     title: 'Im Mehrfahrerbetrieb',
-                    text: 'Beide brauchen innerhalb von 30 Stunden 9 Stunden Ruhezeit bei stehendem Fahrzeug. Nach der ersten Stunde müssen beide während der gesamten Lenkzeit an Bord sein. Ihre Fahrtunterbrechung dürfen Sie einlegen, während die andere Person fährt, sofern Sie ihr nicht helfen.',
+                    text: 'Beide brauchen innerhalb von 30 Stunden 9 Stunden Ruhezeit bei stehendem Fahrzeug. Nach der ersten Stunde müssen beide während der gesamten Lenkzeit an Bord sein. Eine Pause von 45 Minuten dürfen Sie einlegen, während die andere Person fährt, sofern Sie ihr nicht helfen. Stecken Sie bei jedem Fahrerwechsel die Karten um.',
                 },
             },
             questions: {
@@ -245,8 +256,8 @@ export default {
                     text: 'Ihre Fahrerkarte und alle handschriftlichen Aufzeichnungen, Ausdrucke und Schaublätter für heute und die vorherigen 56 Tage. Nehmen Sie Ersatzpapier für den Drucker mit.',
                 },
                 explain: {
-                    title: 'Wenn Sie eine Grenze überschreiten mussten',
-                    text: 'Wenn es die Verkehrssicherheit zulässt, dürfen Sie so weit abweichen, wie es bis zu einem sicheren Halteplatz nötig ist. Vermerken Sie den Grund gleich bei der Ankunft auf einem Ausdruck. Die Aufzeichnung zeigt trotzdem einen Verstoß, und das Kontrollpersonal bewertet Ihren Vermerk.',
+                    title: 'Wenn Sie einen Grenzwert überschreiten mussten',
+                    text: 'Wenn es die Verkehrssicherheit zulässt, dürfen Sie bis zu einem geeigneten Halteplatz weiterfahren, aber nur, soweit es die Sicherheit von Personen, Fahrzeug oder Ladung erfordert. Vermerken Sie den Grund gleich bei der Ankunft auf einem Ausdruck. Die Aufzeichnung zeigt trotzdem einen Verstoß, und Ihr Vermerk wird bei der Kontrolle bewertet.',
                 },
                 app: {
                     title: 'Erst selbst prüfen',
@@ -267,8 +278,7 @@ export default {
     examples: {
         extendedDay: '10 Stunden Lenkzeit, zum ersten Mal in dieser Woche.',
         thirdExtension: 'Der gleiche Tag, zum dritten Mal in dieser Woche.',
-        wholeBreak:
-            '4 h 30 min Lenkzeit, 45 Minuten Fahrtunterbrechung, dann Weiterfahrt.',
+        wholeBreak: '4 h 30 min Lenkzeit, 45 Minuten Pause, dann Weiterfahrt.',
         splitBreak: 'Erst 15 Minuten, dann 30. Die Zählung beginnt neu.',
         splitReversed: 'Erst 30 Minuten, dann 15. Die Zählung läuft weiter.',
         fullRest: 'Arbeit von 06:00 bis 19:00 Uhr, dann 11 Stunden Ruhezeit.',
@@ -276,16 +286,16 @@ export default {
             'Arbeit von 06:00 bis 22:00 Uhr. Die Ruhezeit dauert 11 Stunden, aber nur 8 liegen innerhalb der 24.',
         stopOnRest: 'Ein Halt von 45 Minuten, eingestellt ist Ruhe.',
         stopOnWork:
-            'Bleibt „andere Arbeiten“ eingestellt, ist derselbe Halt keine Fahrtunterbrechung.',
+            'Bleibt „andere Arbeiten“ eingestellt, ist derselbe Halt keine Pause.',
         nightUnknown:
             'Die Karte war über Nacht entnommen, und nichts wurde nachgetragen.',
         nightEntered:
             'Dieselbe Nacht, am nächsten Morgen als Ruhezeit nachgetragen.',
         ferryRest:
-            '11 Stunden Ruhezeit in drei Teilen, mit 20 Minuten für die Auffahrt und 20 für die Abfahrt.',
+            '11 Stunden Ruhezeit in drei Teilen, dazwischen je 20 Minuten, um an und von Bord zu fahren.',
         crewDay:
             'Die Einsätze einer Person in einer Schicht von 18 Stunden, dann 9 Stunden Ruhezeit.',
         blockedRoad:
-            'Die Straße war blockiert, und die Fahrtunterbrechung kam 20 Minuten zu spät.',
+            'Die Straße war blockiert, und die Pause kam 20 Minuten zu spät.',
     },
 };

@@ -1,13 +1,13 @@
 export default {
     reset: {
-        subject: 'Ihr Tachomira-Code zum Zurücksetzen',
+        subject: 'Tachomira: Ihr Code für ein neues Passwort',
         intro: 'Geben Sie diesen Code ein, um ein neues Passwort zu wählen:',
         validity:
-            'Er gilt einmalig und {{minutes}} Minuten lang. Falls Sie ihn nicht angefordert haben, ignorieren Sie diese E-Mail. Es ändert sich dann nichts.',
+            'Er ist {{minutes}} Minuten gültig und nur einmal verwendbar. Falls Sie ihn nicht angefordert haben, ignorieren Sie diese E-Mail. Es ändert sich dann nichts.',
     },
     digest: {
-        subject_one: 'Eine Fahrtenschreiber-Frist ist zu beachten',
-        subject_other: '{{count}} Fahrtenschreiber-Fristen sind zu beachten',
+        subject_one: 'Erinnerung an eine Fahrtenschreiber-Frist',
+        subject_other: 'Erinnerung an {{count}} Fahrtenschreiber-Fristen',
         greeting: 'Guten Tag, {{name}}!',
         line: '- {{name}}: {{text}}',
         open: 'Tachomira öffnen: {{url}}',

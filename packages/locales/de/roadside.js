@@ -1,6 +1,6 @@
 export default {
     title: 'Straßenkontrolle',
-    cardRead: 'Karte gelesen {{time}}',
+    cardRead: 'Karte gelesen: {{time}}',
     cardReadToday: 'Heute gelesen, {{time}}',
     language: 'Sprache für die Kontrolle',
     recent: 'Heute und die vorherigen 28 Tage',
@@ -16,7 +16,7 @@ export default {
     causes: {
         stale: {
             title: 'Keine Aufzeichnung seit {{time}}',
-            advice: 'Lesen Sie die Karte aus, um die Aufzeichnung zu aktualisieren.',
+            advice: 'Lesen Sie die Karte aus, um die Aufzeichnung zu aktualisieren. Bis zum Ende des Arbeitstags muss sie im Gerät bleiben.',
         },
         unverified: {
             title: 'Daten aus einer nicht verifizierten Datei',

@@ -1,7 +1,7 @@
 export default {
     continuous_driving: {
         title: 'Fahrt zu spät unterbrochen',
-        short: 'Unterbrechung',
+        short: 'Pause',
         you: 'Sie sind <b>{{measured}}</b> ohne volle Fahrtunterbrechung gefahren. Erlaubt sind {{limit}}.',
         driver: 'Die Lenkzeit ohne volle Fahrtunterbrechung betrug <b>{{measured}}</b>. Erlaubt sind {{limit}}.',
     },
@@ -106,7 +106,7 @@ export default {
         duty: 'Im Dienst',
     },
     reasons: {
-        available_not_break: 'Bereitschaft ist keine Pause',
+        available_not_break: 'Bereitschaft wird nicht als Pause gezählt',
         available_not_rest: 'Bereitschaft ist keine Ruhezeit',
         work_not_break: 'Arbeit ist keine Pause',
         out_of_scope: 'Fahrten mit „OUT“ zählen als Arbeit',
@@ -116,7 +116,7 @@ export default {
             'Erster Teil einer Fahrtunterbrechung, ohne 30 min danach',
         second_part_too_short: 'Der zweite Teil muss 30 min dauern',
         rest_too_short_to_end_day: 'Zu kurz, um den Lenktag zu beenden',
-        ferry_movement: 'Auf- oder Abfahrt bei Fähre oder Zug',
+        ferry_movement: 'Fahrt an oder von Bord (Fähre, Zug)',
         outside_window: 'Zu spät: Der Tageszeitraum war abgelaufen',
         not_longest_rest: 'Nur die längste ununterbrochene Ruhezeit zählt',
         interrupts_rest: 'Hat die Ruhezeit unterbrochen',
@@ -136,12 +136,12 @@ export default {
         crew_window:
             'Im Mehrfahrerbetrieb muss die tägliche Ruhezeit innerhalb von 30 Stunden liegen.',
         ferry_bunk_assumed:
-            'Es wird angenommen, dass es auf der Fähre oder im Zug eine Schlafkoje oder Schlafkabine gab.',
+            'Angenommen wird eine Schlafkoje auf der Fähre oder im Zug, bei einer regelmäßigen wöchentlichen Ruhezeit eine Schlafkabine.',
         ferry_not_joined:
-            'Eine Ruhezeit auf der Fähre oder im Zug darf zweimal für insgesamt eine Stunde unterbrochen werden, und nur, wenn sie eine regelmäßige Ruhezeit ist.',
+            'Eine tägliche Ruhezeit auf der Fähre oder im Zug darf zweimal für insgesamt eine Stunde unterbrochen werden, aber nur, wenn es eine regelmäßige ist.',
         gaps_assumed_rest:
             'Das gilt auch, wenn die gesamte nicht aufgezeichnete Zeit Ruhezeit war.',
         international_goods:
-            'Im grenzüberschreitenden Güterverkehr ist das erlaubt, wenn die reduzierten Ruhezeiten im Ausland begannen. Die Fuhrparkleitung kann das in den Fahrerdaten einschalten.',
+            'Im grenzüberschreitenden Güterverkehr ist das erlaubt, wenn die reduzierten Ruhezeiten weder im Land des Arbeitgebers noch im Wohnsitzland des Fahrers begannen. Die Fuhrparkleitung kann das in den Fahrerdaten einschalten.',
     },
 };

@@ -1,14 +1,13 @@
 export default {
     card_download: {
-        missing: 'Card download overdue: the card has never been downloaded.',
+        missing: 'Card download overdue: no download is on record.',
         overdue: 'Card download overdue. It was due on {{date}}.',
         today: 'Card download due today.',
         ahead_one: 'Card download due tomorrow, {{date}}.',
         ahead_other: 'Card download due in {{count}} days, on {{date}}.',
     },
     vu_download: {
-        missing:
-            'Vehicle download overdue: the tachograph has never been downloaded.',
+        missing: 'Vehicle download overdue: no download is on record.',
         overdue: 'Vehicle download overdue. It was due on {{date}}.',
         today: 'Vehicle download due today.',
         ahead_one: 'Vehicle download due tomorrow, {{date}}.',

@@ -9,11 +9,11 @@ export default {
     types: {
         power_cut: {
             title: 'Power cut',
-            text: 'The tachograph had no power, so it could record nothing. A flat or disconnected battery does this, and so does pulling its fuse. Ask why, and keep any repair invoice.',
+            text: 'The tachograph or its motion sensor lost power, so driving may have gone unrecorded. A flat or disconnected battery does this, and so does a pulled fuse. Ask why, and keep any repair invoice.',
         },
         motion_conflict: {
             title: 'Motion signals disagreed',
-            text: 'The motion sensor and a second source disagreed about the vehicle’s movement. A ferry or a tow can cause this, and so can a magnet on the sensor. Ask why, and have the sensor checked if it repeats.',
+            text: 'The motion sensor and a second source disagreed about the vehicle’s movement. A tow or a crossing without the ferry/train sign can cause this, and so can a magnet on the sensor. Ask why, and have the sensor checked if it repeats.',
         },
         motion_data_error: {
             title: 'Motion sensor signal lost',
@@ -37,7 +37,7 @@ export default {
         },
         driving_without_card: {
             title: 'Moved without a proper card',
-            text: 'The vehicle moved with no valid driver card in the driver’s slot.',
+            text: 'The vehicle moved with no valid driver card in the driver’s slot, or with a card in the other slot that does not allow driving.',
         },
         insertion_while_driving: {
             title: 'Card inserted while moving',
@@ -45,7 +45,7 @@ export default {
         },
         invalid_card: {
             title: 'Invalid card inserted',
-            text: 'The tachograph refused a card that was expired, not yet valid or faulty. Check the card’s dates, and clean its chip.',
+            text: 'The tachograph refused a card that was expired, not yet valid, replaced or faulty. Check the card’s dates, and clean its chip.',
         },
         card_conflict: {
             title: 'Two cards in conflict',
@@ -57,7 +57,7 @@ export default {
         },
         time_overlap: {
             title: 'Clocks of two tachographs differ',
-            text: 'The card went in at a time before it last came out. One of the two tachographs has the wrong time, which a workshop can set.',
+            text: 'By the clock, the card went in before it last came out. One of the two tachographs has the wrong time, which a workshop can set.',
         },
         time_conflict: {
             title: 'Tachograph clock is off',
@@ -65,11 +65,11 @@ export default {
         },
         no_position: {
             title: 'No satellite position',
-            text: 'The tachograph had no position for hours of driving. Check that nothing covers it or its aerial.',
+            text: 'The tachograph had no position for over three hours of driving. Check that nothing covers it or its aerial.',
         },
         gnss_error: {
             title: 'Satellite receiver did not answer',
-            text: 'The tachograph could not reach its satellite receiver while the vehicle moved. Have a workshop check the connection.',
+            text: 'The tachograph could not reach its satellite receiver for over 20 minutes of driving. Have a workshop check the connection.',
         },
         radio_error: {
             title: 'Roadside radio did not answer',
@@ -77,11 +77,11 @@ export default {
         },
         unit_fault: {
             title: 'Tachograph fault',
-            text: 'Part of the tachograph failed. If the fault lasts, an approved workshop must repair it, and the driver writes down whatever is no longer recorded.',
+            text: 'Part of the tachograph failed. An approved workshop must repair a faulty one as soon as possible, and on the way if the vehicle cannot be back within a week. Until then, the driver writes down whatever is not recorded.',
         },
         card_fault: {
             title: 'Card fault',
-            text: 'A card failed while in use. If that repeats, the driver must apply for a new one within 7 days, and make printouts meanwhile.',
+            text: 'A card failed while in use. If the card itself is faulty, the driver must apply for a new one within 7 days, and make printouts meanwhile.',
         },
         other: {
             title: 'Event with no standard meaning',
@@ -101,7 +101,7 @@ export default {
         x34: 'Download fault',
         x35: 'Motion sensor fault',
     },
-    speed: '{{speed}} km/h',
+    speed: '{{speed}}\u00a0km/h',
     seconds: '{{seconds}}\u00a0s',
     notEnded: 'No end recorded',
     facts: {

@@ -5,13 +5,17 @@ export default {
     progress: '{{done}} of {{total}} done',
     done: 'Done',
     next: 'Next lesson',
-    source: 'Regulation {{regulation}}, Art. {{articles}}',
+    sources: {
+        regulation: 'Regulation {{act}}, Art. {{parts}}',
+        directive: 'Directive {{act}}, Art. {{parts}}',
+        annex: 'Regulation {{act}}, Annex IC, {{parts}}',
+    },
     reminder: {
         title: 'Download and analyse on time',
         cardPeriod: 'Every 28 days',
         vehiclePeriod: 'Every 3 months',
         penalty:
-            'Missing either deadline brings a serious penalty. The 3 months may not pass 90 days.',
+            'Missing either deadline brings a serious penalty. For a vehicle, the law allows 90 days at most.',
     },
     verdicts: {
         lawful: 'Within the rules',
@@ -39,7 +43,7 @@ export default {
             sections: {
                 scope: {
                     title: 'Who they cover',
-                    text: 'Goods vehicles over 3.5 t, and vehicles for more than nine people including the driver. On international goods trips and cabotage, vans over 2.5 t count too. Some trades are exempt.',
+                    text: 'Goods vehicles with a maximum permissible mass over 3.5 t, trailer included. On international trips and cabotage, that drops to 2.5 t. They also cover vehicles for more than nine people, driver included. Some trades are exempt, and national rules can go further.',
                 },
                 day: {
                     title: 'Nine hours a day',
@@ -51,7 +55,7 @@ export default {
                 },
                 work: {
                     title: 'Working time has its own limits',
-                    text: 'Under Directive 2002/15, driving plus other work may not pass 60 hours in a week, or 10 hours in 24 if you work at night. National rules vary.',
+                    text: 'Driving plus other work may not exceed 60 hours in any week, or 48 a week on average over four months. If you work at night, the limit is 10 hours in 24. National rules vary.',
                 },
             },
             questions: {
@@ -60,7 +64,7 @@ export default {
                     a: '56 hours',
                     b: '45 hours',
                     c: '34 hours',
-                    why: 'Two weeks in a row may hold 90 hours, and 56 are used.',
+                    why: 'Two weeks in a row allow 90 hours, and you have used 56.',
                 },
             },
         },
@@ -75,11 +79,11 @@ export default {
                 },
                 split: {
                     title: 'Or 15 minutes, then 30',
-                    text: 'You may split the break in two, in that order only. Drivers on occasional passenger services may use any two parts of 15 minutes or more that total 45.',
+                    text: 'You may split the break in two, in that order only. The second part is due after 4 h 30 min of driving in all. On occasional passenger services, any two parts of 15 minutes or more that total 45 will do.',
                 },
                 work: {
                     title: 'Work needs breaks too',
-                    text: 'Under Directive 2002/15, you may not work over 6 hours without a break. A day with over 6 hours of work needs 30 minutes of breaks, and one with over 9 hours needs 45. Each must last 15 minutes or more.',
+                    text: 'You may not work more than 6 hours without a break, and driving counts as work. A day with 6 to 9 hours of work needs 30 minutes of breaks, and a longer one needs 45. Each must last 15 minutes or more.',
                 },
             },
             questions: {
@@ -88,7 +92,7 @@ export default {
                     a: '20 minutes',
                     b: '30 minutes',
                     c: '45 minutes',
-                    why: 'On goods work the second part is at least 30 minutes, even after a longer first part.',
+                    why: 'In goods transport the second part is at least 30 minutes, even after a longer first part.',
                 },
             },
         },
@@ -99,15 +103,15 @@ export default {
             sections: {
                 daily: {
                     title: 'Eleven hours in every 24',
-                    text: 'The 24 hours start when your last rest ends, and only rest inside them counts. You may cut it to 9 hours three times between weekly rests, or split it into 3 hours and then 9.',
+                    text: 'The 24 hours start when your last daily or weekly rest ends, and only rest inside them counts. You may split a regular daily rest into 3 hours and then 9. Three times between weekly rests, you may take a reduced one of 9 hours.',
                 },
                 weekly: {
                     title: 'A weekly rest within six days',
-                    text: 'Start 45 hours of rest no later than six 24-hour periods after the last weekly rest ended. You may not spend those 45 hours in the vehicle. If you need a room, your employer pays.',
+                    text: 'Start it no later than six 24-hour periods after the last one ended. A regular weekly rest lasts 45 hours or more, and you may not spend it in the vehicle. If you need a room, your employer pays.',
                 },
                 reduced: {
-                    title: 'Pay back a short one',
-                    text: 'Any two weeks in a row need two weekly rests, and one may be cut to 24 hours. Add the missing hours, in one piece, to a rest of 9 hours or more by the end of the third week after.',
+                    title: 'Make up for a reduced one',
+                    text: 'Any two weeks in a row need two weekly rests, and one may be reduced to 24 hours. Add the missing hours, in one piece, to a rest of 9 hours or more by the end of the third week after.',
                 },
             },
             questions: {
@@ -119,7 +123,7 @@ export default {
                     why: 'All 11 hours must fit in before 06:00 the next day.',
                 },
                 owed: {
-                    text: 'You cut your weekly rest to 30 hours. What do you owe?',
+                    text: 'You reduce your weekly rest to 30 hours. What do you owe?',
                     a: 'Nothing',
                     b: '15 hours, in parts if I like',
                     c: '15 hours in one piece',
@@ -135,6 +139,10 @@ export default {
                     title: 'One card, and only yours',
                     text: 'Insert it when you take over the vehicle and leave it in until your working day ends. Never use someone else’s card, or one that is faulty or has expired.',
                 },
+                country: {
+                    title: 'Enter the country',
+                    text: 'Enter or confirm it when your working day starts and ends. After a border, stop at the nearest possible place and enter the new country. A version 2 smart tachograph records the crossing by itself.',
+                },
                 download: {
                     title: 'Download it every 28 days',
                     text: 'A full card writes over its oldest days. Downloading makes a copy and erases nothing. The company must keep the files for at least 12 months.',
@@ -145,7 +153,11 @@ export default {
                 },
                 lost: {
                     title: 'Lost, stolen or faulty',
-                    text: 'Report it and apply for a new one within 7 days. You may drive without it for 15 days, or longer only to return to base. Make and sign a printout at the start and end of each journey.',
+                    text: 'Report a loss or theft to the authorities, and hand a faulty card in. Apply for a new one within 7 calendar days.',
+                },
+                without: {
+                    title: 'Until the new one comes',
+                    text: 'With proof of the loss, theft or fault, you may drive for 15 calendar days, or longer only to return to base. Make a printout at the start and end of each journey. Add your name, your card or licence number and any times it lacks, and sign it. This does not cover an expired card.',
                 },
             },
             questions: {
@@ -164,7 +176,7 @@ export default {
             sections: {
                 driving: {
                     title: 'Driving',
-                    text: 'Recorded by itself when the vehicle moves. You set the other three, so check the display at every stop.',
+                    text: 'Recorded automatically when the vehicle moves. You set the other three, so check the display at every stop.',
                 },
                 work: {
                     title: 'Other work',
@@ -172,7 +184,7 @@ export default {
                 },
                 available: {
                     title: 'Availability',
-                    text: 'Waiting whose length you know beforehand, or sitting beside the driver. When you drive alone, Tachomira never counts it as a break.',
+                    text: 'Waiting whose length you know beforehand, or sitting beside the driver while the vehicle moves. A wait of unknown length is work. When you drive alone, Tachomira never counts availability as a break.',
                 },
                 rest: {
                     title: 'Break or rest',
@@ -181,11 +193,11 @@ export default {
             },
             questions: {
                 loading: {
-                    text: 'You watch over the loading of your trailer. Which mode is right?',
+                    text: 'You supervise the loading of your trailer. Which mode is right?',
                     a: 'Other work',
                     b: 'Availability',
                     c: 'Break or rest',
-                    why: 'Supervising a load is work, even if you lift nothing.',
+                    why: 'Supervising is work, even if you lift nothing.',
                 },
             },
         },
@@ -203,7 +215,7 @@ export default {
                 },
                 missed: {
                     title: 'If you missed it',
-                    text: 'You cannot add the entry to the card later. Make a printout, write on it what you did and when, sign it, and carry it for 56 days.',
+                    text: 'You cannot add the entry to the card later, and an officer may count that as an infraction. To account for the time, make a printout before you drive, write on it what you did and when, and sign it. Carry it for 56 days.',
                 },
             },
             questions: {
@@ -222,11 +234,11 @@ export default {
             sections: {
                 ferry: {
                     title: 'On a ferry or train',
-                    text: 'You may interrupt an 11-hour daily rest or a reduced weekly rest twice, for one hour in all. You need a cabin, bunk or couchette. Set the ferry/train sign as well as rest. To interrupt a regular weekly rest, you need a cabin and a crossing scheduled for 8 hours or more.',
+                    text: 'You may interrupt a regular daily rest or a reduced weekly rest twice, for one hour in all, but never a reduced daily rest. You need a sleeper cabin, bunk or couchette. Set the ferry/train sign as well as rest. To interrupt a regular weekly rest, you need a sleeper cabin and a journey scheduled for 8 hours or more.',
                 },
                 crew: {
                     title: 'With two drivers',
-                    text: 'Each of you needs 9 hours of rest within 30 hours, with the vehicle standing still. Both must be on board for all driving after the first hour. You may take your break while the other drives, if you do not help.',
+                    text: 'Each of you needs 9 hours of rest within 30 hours, with the vehicle standing still. Both must be on board for all driving after the first hour. You may take a 45-minute break while the other drives, if you do not help. Swap the cards’ slots whenever you swap seats.',
                 },
             },
             questions: {
@@ -249,11 +261,11 @@ export default {
                 },
                 explain: {
                     title: 'If you had to go over a limit',
-                    text: 'If road safety allows, you may go over just far enough to reach a safe place to stop. Write the reason on a printout as soon as you arrive. The record still shows an infraction, and the officer weighs your note.',
+                    text: 'If road safety allows, you may go over to reach a suitable stopping place, but only as far as the safety of people, vehicle or load requires. Write the reason on a printout as soon as you arrive. The record still shows an infraction, and the officer weighs your note.',
                 },
                 app: {
                     title: 'Check yourself first',
-                    text: 'Roadside check on Home shows your infractions and gaps, with no connection and in the officer’s language. It does not replace your card or printouts.',
+                    text: 'Roadside check on Home shows your infractions and gaps, even offline, and in the officer’s language. It does not replace your card or printouts.',
                 },
             },
             questions: {
@@ -278,7 +290,7 @@ export default {
         lateRest:
             'Work from 06:00 to 22:00. The rest lasts 11 hours, but only 8 fall inside the 24.',
         stopOnRest: 'A 45-minute stop with the mode set to rest.',
-        stopOnWork: 'The same stop left on other work is no break.',
+        stopOnWork: 'The same stop, left on other work, is not a break.',
         nightUnknown: 'The card was out overnight, and nothing was entered.',
         nightEntered: 'The same night, entered as rest the next morning.',
         ferryRest:

@@ -3,7 +3,7 @@ export default {
         subject: 'Your Tachomira reset code',
         intro: 'To choose a new password, enter this code:',
         validity:
-            'It works once, within {{minutes}} minutes. If you did not ask for it, ignore this mail and nothing will change.',
+            'It works once, within {{minutes}} minutes. If you did not ask for it, ignore this e-mail and nothing will change.',
     },
     digest: {
         subject_one: 'A tachograph deadline needs attention',

@@ -16,7 +16,7 @@ export default {
     causes: {
         stale: {
             title: 'Nothing recorded since {{time}}',
-            advice: 'Read the card to bring the record up to date.',
+            advice: 'Read the card to bring the record up to date. It must stay in the tachograph until the working day ends.',
         },
         unverified: {
             title: 'Data from a file that is not verified',
@@ -29,7 +29,7 @@ export default {
         },
         unconfirmed: {
             title: 'A gap may hide an infraction',
-            advice: 'Have a printout or an attestation ready that shows what the time was.',
+            advice: 'Have a printout or an attestation ready that accounts for that time.',
         },
     },
     days: {

@@ -19,7 +19,7 @@ export default {
         driver: 'The driver drove <b>{{measured}}</b> in one week. The limit is {{limit}}.',
     },
     fortnightly_driving: {
-        title: 'Two weeks’ driving too long',
+        title: 'Two-week driving too long',
         short: 'Two-week driving',
         you: 'You drove <b>{{measured}}</b> in two weeks running. The limit is {{limit}}.',
         driver: 'The driver drove <b>{{measured}}</b> in two weeks running. The limit is {{limit}}.',
@@ -51,8 +51,8 @@ export default {
     weekly_rest_two_weeks: {
         title: 'Weekly rest missing in two weeks',
         short: 'Two-week rest',
-        you: 'In these two weeks you needed one more weekly rest of {{limit}}. The nearest to it lasted <b>{{measured}}</b>.',
-        driver: 'In these two weeks the driver needed one more weekly rest of {{limit}}. The nearest to it lasted <b>{{measured}}</b>.',
+        you: 'In these two weeks you needed one more weekly rest of {{limit}}. The rest that came closest lasted <b>{{measured}}</b>.',
+        driver: 'In these two weeks the driver needed one more weekly rest of {{limit}}. The rest that came closest lasted <b>{{measured}}</b>.',
     },
     weekly_rest_compensation: {
         title: 'Reduced weekly rest not compensated',
@@ -107,7 +107,7 @@ export default {
         duty: 'On duty',
     },
     reasons: {
-        available_not_break: 'Availability is not a break',
+        available_not_break: 'Availability is not counted as a break',
         available_not_rest: 'Availability is not rest',
         work_not_break: 'Work is not a break',
         out_of_scope: 'Out-of-scope driving counts as work',
@@ -134,12 +134,13 @@ export default {
             'All three reduced daily rests since the last weekly rest were already used.',
         crew_window:
             'With two drivers, the daily rest must fit within 30 hours.',
-        ferry_bunk_assumed: 'A bunk or cabin on the ferry or train is assumed.',
+        ferry_bunk_assumed:
+            'A bunk on the ferry or train is assumed, or a sleeper cabin for a regular weekly rest.',
         ferry_not_joined:
-            'A rest on a ferry or train may be interrupted twice, for one hour in all, and only if it is a regular rest.',
+            'A daily rest on a ferry or train may be interrupted twice, for one hour in all, and only if it is a regular one.',
         gaps_assumed_rest:
             'This holds even if all the unrecorded time was rest.',
         international_goods:
-            'This is allowed in international goods transport if the reduced rests began abroad. A manager can switch that on in the driver’s details.',
+            'This is allowed in international goods transport if the reduced rests began outside both the employer’s country and the driver’s country of residence. A manager can switch that on in the driver’s details.',
     },
 };

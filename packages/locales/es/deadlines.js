@@ -1,6 +1,6 @@
 export default {
     card_download: {
-        missing: 'Descarga de la tarjeta vencida: nunca se ha descargado.',
+        missing: 'Descarga de la tarjeta vencida: no consta ninguna descarga.',
         overdue: 'La descarga de la tarjeta venció el {{date}}.',
         today: 'La descarga de la tarjeta vence hoy.',
         ahead_one: 'La descarga de la tarjeta vence mañana, {{date}}.',
@@ -8,8 +8,7 @@ export default {
             'La descarga de la tarjeta vence en {{count}} días, el {{date}}.',
     },
     vu_download: {
-        missing:
-            'Descarga del vehículo vencida: el tacógrafo nunca se ha descargado.',
+        missing: 'Descarga del vehículo vencida: no consta ninguna descarga.',
         overdue: 'La descarga del vehículo venció el {{date}}.',
         today: 'La descarga del vehículo vence hoy.',
         ahead_one: 'La descarga del vehículo vence mañana, {{date}}.',

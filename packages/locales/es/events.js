@@ -9,11 +9,11 @@ export default {
     types: {
         power_cut: {
             title: 'Corte de corriente',
-            text: 'El tacógrafo se quedó sin corriente y no pudo registrar nada. Ocurre con la batería agotada o desconectada, y también al quitar su fusible. Pregunta el motivo y guarda la factura si hubo reparación.',
+            text: 'El tacógrafo o su sensor de movimiento se quedó sin corriente, así que puede haber conducción sin registrar. Ocurre con la batería agotada o desconectada, y también al quitar un fusible. Pregunta el motivo y guarda la factura si hubo reparación.',
         },
         motion_conflict: {
             title: 'Conflicto de movimiento',
-            text: 'El sensor de movimiento y una segunda fuente no coincidieron sobre el movimiento del vehículo. Puede deberse a un transbordador o una grúa, y también a un imán en el sensor. Pregunta el motivo y haz revisar el sensor si se repite.',
+            text: 'El sensor de movimiento y una segunda fuente no coincidieron sobre el movimiento del vehículo. Puede deberse a una grúa o a una travesía sin el símbolo de transbordador/tren, y también a un imán en el sensor. Pregunta el motivo y haz revisar el sensor si se repite.',
         },
         motion_data_error: {
             title: 'Sin señal del sensor de movimiento',
@@ -37,7 +37,7 @@ export default {
         },
         driving_without_card: {
             title: 'Conducción sin tarjeta adecuada',
-            text: 'El vehículo se movió sin una tarjeta de conductor válida en la ranura del conductor.',
+            text: 'El vehículo se movió sin una tarjeta de conductor válida en la ranura del conductor, o con una tarjeta en la otra ranura que no permite conducir.',
         },
         insertion_while_driving: {
             title: 'Tarjeta insertada en marcha',
@@ -45,7 +45,7 @@ export default {
         },
         invalid_card: {
             title: 'Inserción de una tarjeta no válida',
-            text: 'El tacógrafo rechazó una tarjeta caducada, aún no válida o defectuosa. Comprueba sus fechas y limpia el chip.',
+            text: 'El tacógrafo rechazó una tarjeta caducada, aún no válida, sustituida o defectuosa. Comprueba sus fechas y limpia el chip.',
         },
         card_conflict: {
             title: 'Conflicto de tarjetas',
@@ -65,23 +65,23 @@ export default {
         },
         no_position: {
             title: 'Sin posición por satélite',
-            text: 'El tacógrafo estuvo sin posición durante horas de conducción. Comprueba que nada tapa el aparato ni su antena.',
+            text: 'El tacógrafo estuvo sin posición durante más de tres horas de conducción. Comprueba que nada tapa el aparato ni su antena.',
         },
         gnss_error: {
             title: 'El receptor de satélite no respondió',
-            text: 'El tacógrafo no pudo comunicarse con su receptor de satélite con el vehículo en marcha. Pide a un taller que revise la conexión.',
+            text: 'El tacógrafo no pudo comunicarse con su receptor de satélite durante más de 20 minutos de marcha. Pide a un taller que revise la conexión.',
         },
         radio_error: {
-            title: 'La radio de control no respondió',
-            text: 'El tacógrafo no pudo comunicarse con la pequeña radio con la que los agentes controlan a distancia los vehículos en marcha. Pide a un taller que revise la conexión.',
+            title: 'El módulo de control remoto no respondió',
+            text: 'El tacógrafo no pudo comunicarse con el módulo de radio con el que los agentes controlan a distancia los vehículos en marcha. Pide a un taller que revise la conexión.',
         },
         unit_fault: {
             title: 'Fallo del tacógrafo',
-            text: 'Falló una parte del tacógrafo. Si el fallo persiste, debe repararlo un taller autorizado, y el conductor anota lo que haya dejado de registrarse.',
+            text: 'Falló una parte del tacógrafo. Si está averiado, un taller autorizado debe repararlo cuanto antes, y en ruta si el vehículo no puede volver en una semana. Hasta entonces, el conductor anota lo que no se registre.',
         },
         card_fault: {
             title: 'Fallo de la tarjeta',
-            text: 'Una tarjeta falló mientras se usaba. Si se repite, el conductor debe solicitar otra en un plazo de 7 días y hacer impresiones mientras tanto.',
+            text: 'Una tarjeta falló mientras se usaba. Si el defecto es de la tarjeta, el conductor debe solicitar otra en un plazo de 7 días y hacer impresiones mientras tanto.',
         },
         other: {
             title: 'Incidente sin significado estándar',
@@ -100,7 +100,7 @@ export default {
         x34: 'Fallo de descarga',
         x35: 'Fallo del sensor de movimiento',
     },
-    speed: '{{speed}} km/h',
+    speed: '{{speed}}\u00a0km/h',
     seconds: '{{seconds}}\u00a0s',
     notEnded: 'Sin final registrado',
     facts: {

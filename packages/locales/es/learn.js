@@ -5,13 +5,17 @@ export default {
     progress: '{{done}} de {{total}} hechas',
     done: 'Hecha',
     next: 'Siguiente lección',
-    source: 'Reglamento {{regulation}}, art. {{articles}}',
+    sources: {
+        regulation: 'Reglamento {{act}}, art. {{parts}}',
+        directive: 'Directiva {{act}}, art. {{parts}}',
+        annex: 'Reglamento {{act}}, anexo IC, {{parts}}',
+    },
     reminder: {
         title: 'Descarga y analiza a tiempo',
         cardPeriod: 'Cada 28 días',
         vehiclePeriod: 'Cada 3 meses',
         penalty:
-            'Incumplir cualquiera de los dos plazos conlleva una sanción grave. Los 3 meses no pueden superar los 90 días.',
+            'Incumplir cualquiera de los dos plazos conlleva una sanción grave. Para el vehículo, la ley permite 90 días como máximo.',
     },
     verdicts: {
         lawful: 'Cumple las normas',
@@ -43,7 +47,7 @@ export default {
             sections: {
                 scope: {
                     title: 'A quién se aplican',
-                    text: 'A los vehículos de mercancías de más de 3,5 t y a los destinados a más de nueve personas, incluido el conductor. En el transporte internacional de mercancías y el cabotaje, también a las furgonetas de más de 2,5 t. Algunas actividades están exentas.',
+                    text: 'A los vehículos de mercancías con una masa máxima autorizada de más de 3,5 t, remolque incluido. En el transporte internacional y el cabotaje, el umbral baja a 2,5 t. También a los vehículos para más de nueve personas, incluido el conductor. Algunas actividades están exentas, y las normas nacionales pueden ir más lejos.',
                 },
                 day: {
                     title: 'Nueve horas al día',
@@ -51,11 +55,11 @@ export default {
                 },
                 week: {
                     title: 'Las semanas van de dos en dos',
-                    text: 'La semana va de las 00:00 del lunes a las 24:00 del domingo. Conduce como máximo 56 horas en una y 90 en dos semanas seguidas, sean cuales sean.',
+                    text: 'La semana va de las 00:00 del lunes a las 24:00 del domingo. Conduce como máximo 56 horas en una semana y 90 en dos consecutivas.',
                 },
                 work: {
                     title: 'El tiempo de trabajo tiene sus límites',
-                    text: 'Según la Directiva 2002/15, la conducción y los otros trabajos no pueden sumar más de 60 horas en una semana, ni más de 10 horas en 24 si trabajas de noche. Las normas nacionales varían.',
+                    text: 'La conducción y los otros trabajos no pueden sumar más de 60 horas en una semana, ni más de 48 semanales de media en cuatro meses. Si trabajas de noche, el límite es de 10 horas en 24. Las normas nacionales varían.',
                 },
             },
             questions: {
@@ -79,11 +83,11 @@ export default {
                 },
                 split: {
                     title: 'O 15 minutos y luego 30',
-                    text: 'Puedes dividir la pausa en dos, solo en ese orden. En los servicios discrecionales de viajeros valen dos partes cualesquiera de al menos 15 minutos que sumen 45.',
+                    text: 'Puedes dividir la pausa en dos, solo en ese orden. La segunda parte toca, como tarde, al sumar 4 h 30 min de conducción. En los servicios discrecionales de viajeros valen dos partes cualesquiera de al menos 15 minutos que sumen 45.',
                 },
                 work: {
                     title: 'El trabajo también exige pausas',
-                    text: 'Según la Directiva 2002/15, no puedes trabajar más de 6 horas sin pausa. Una jornada de más de 6 horas de trabajo exige 30 minutos de pausas, y una de más de 9 horas, 45. Cada pausa debe durar al menos 15 minutos.',
+                    text: 'No puedes trabajar más de 6 horas sin pausa, y conducir cuenta como trabajo. Una jornada de 6 a 9 horas de trabajo exige 30 minutos de pausas, y una más larga, 45. Cada pausa debe durar al menos 15 minutos.',
                 },
             },
             questions: {
@@ -103,11 +107,11 @@ export default {
             sections: {
                 daily: {
                     title: 'Once horas de cada 24',
-                    text: 'Las 24 horas empiezan al terminar tu último descanso, y solo cuenta lo que descanses dentro de ellas. Puedes reducir el período de descanso diario a 9 horas tres veces entre dos descansos semanales, o dividirlo en 3 horas y luego 9.',
+                    text: 'Las 24 horas empiezan al terminar tu último descanso diario o semanal, y solo cuenta lo que descanses dentro de ellas. Puedes dividir el período de descanso diario normal en 3 horas y luego 9. Entre dos descansos semanales, puedes tomar tres veces uno reducido, de 9 horas.',
                 },
                 weekly: {
                     title: 'Descanso semanal a los seis días como tarde',
-                    text: 'Empieza 45 horas de descanso como tarde seis períodos de 24 horas después de terminar el anterior descanso semanal. No puedes pasar esas 45 horas en el vehículo. Si necesitas alojamiento, lo paga tu empresa.',
+                    text: 'Empiézalo, como tarde, seis períodos de 24 horas después de terminar el anterior. El descanso semanal normal dura al menos 45 horas y no puedes pasarlo en el vehículo. Si necesitas alojamiento, lo paga tu empresa.',
                 },
                 reduced: {
                     title: 'Si lo reduces, compénsalo',
@@ -139,6 +143,10 @@ export default {
                     title: 'Una tarjeta, y solo tuya',
                     text: 'Insértala al hacerte cargo del vehículo y déjala dentro hasta que termine tu jornada. No uses nunca la de otra persona, ni una defectuosa o caducada.',
                 },
+                country: {
+                    title: 'Introduce el país',
+                    text: 'Introdúcelo o confírmalo al empezar y al terminar la jornada. Tras cruzar una frontera, detente en el lugar más cercano posible e introduce el nuevo país. El tacógrafo inteligente de versión 2 registra el cruce por sí solo.',
+                },
                 download: {
                     title: 'Descárgala cada 28 días',
                     text: 'Una tarjeta llena sobrescribe sus días más antiguos. La descarga hace una copia y no borra nada. La empresa debe conservar los archivos al menos 12 meses.',
@@ -149,7 +157,11 @@ export default {
                 },
                 lost: {
                     title: 'Pérdida, robo o avería',
-                    text: 'Comunícalo y solicita otra en un plazo de 7 días. Puedes conducir sin ella 15 días, o más solo para volver a la base. Haz una impresión y fírmala al principio y al final de cada viaje.',
+                    text: 'Denuncia la pérdida o el robo ante las autoridades, y devuelve la tarjeta si está defectuosa. Solicita otra en un plazo de 7 días naturales.',
+                },
+                without: {
+                    title: 'Hasta que llegue la nueva',
+                    text: 'Si puedes probar la pérdida, el robo o la avería, puedes conducir 15 días naturales, o más solo para volver a la base. Haz una impresión al principio y al final de cada viaje. Anota tu nombre, tu número de tarjeta o de permiso y los tiempos que falten, y fírmala. Esto no vale para una tarjeta caducada.',
                 },
             },
             questions: {
@@ -176,7 +188,7 @@ export default {
                 },
                 available: {
                     title: 'Disponibilidad',
-                    text: 'Esperas cuya duración conoces de antemano, o ir al lado de quien conduce. Si conduces en solitario, Tachomira nunca la cuenta como pausa.',
+                    text: 'Una espera cuya duración conoces de antemano, o ir junto a quien conduce con el vehículo en marcha. Una espera de duración desconocida es trabajo. Si conduces en solitario, Tachomira nunca cuenta la disponibilidad como pausa.',
                 },
                 rest: {
                     title: 'Pausa o descanso',
@@ -207,7 +219,7 @@ export default {
                 },
                 missed: {
                     title: 'Si se te olvidó',
-                    text: 'No puedes añadir la entrada a la tarjeta más tarde. Haz una impresión, anota en ella qué hiciste y cuándo, fírmala y llévala contigo 56 días.',
+                    text: 'No puedes añadir la entrada a la tarjeta más tarde, y un agente puede considerarlo una infracción. Para justificar ese tiempo, haz una impresión antes de conducir, anota en ella qué hiciste y cuándo, y fírmala. Llévala contigo 56 días.',
                 },
             },
             questions: {
@@ -226,11 +238,11 @@ export default {
             sections: {
                 ferry: {
                     title: 'En transbordador o tren',
-                    text: 'Puedes interrumpir dos veces un descanso diario de 11 horas o un descanso semanal reducido, durante una hora en total. Necesitas camarote, cama o litera. Activa el símbolo de transbordador/tren además del de descanso. Para interrumpir un descanso semanal normal, necesitas camarote y una travesía prevista de 8 horas o más.',
+                    text: 'Puedes interrumpir dos veces un descanso diario normal o uno semanal reducido, durante una hora en total, pero nunca uno diario reducido. Necesitas camarote, cama o litera. Activa el símbolo de transbordador/tren además del de descanso. Para interrumpir un descanso semanal normal, necesitas camarote y una travesía prevista de 8 horas o más.',
                 },
                 crew: {
                     title: 'Con dos conductores',
-                    text: 'Cada conductor necesita 9 horas de descanso en un período de 30 horas, con el vehículo parado. Pasada la primera hora, ambos deben ir a bordo durante toda la conducción. Puedes hacer tu pausa mientras conduce la otra persona, si no le prestas ayuda.',
+                    text: 'Cada conductor necesita 9 horas de descanso en un período de 30 horas, con el vehículo parado. Pasada la primera hora, ambos deben ir a bordo durante toda la conducción. Puedes hacer una pausa de 45 minutos mientras conduce la otra persona, si no le prestas ayuda. En cada relevo hay que cambiar las tarjetas de ranura.',
                 },
             },
             questions: {
@@ -253,11 +265,11 @@ export default {
                 },
                 explain: {
                     title: 'Si tuviste que superar un límite',
-                    text: 'Si la seguridad vial lo permite, puedes superarlo lo justo para llegar a un lugar de parada seguro. Anota el motivo en una impresión en cuanto llegues. El registro seguirá mostrando una infracción, y el agente valorará tu nota.',
+                    text: 'Si la seguridad vial lo permite, puedes superarlo para llegar a un punto de parada adecuado, pero solo lo que exija la seguridad de las personas, del vehículo o de la carga. Anota el motivo en una impresión en cuanto llegues. El registro seguirá mostrando una infracción, y el agente valorará tu nota.',
                 },
                 app: {
                     title: 'Compruébalo tú antes',
-                    text: '«Control en carretera», en Inicio, muestra tus infracciones y huecos sin conexión y en el idioma del agente. No sustituye a tu tarjeta ni a las impresiones.',
+                    text: '«Control en carretera», en Inicio, muestra tus infracciones y huecos, incluso sin conexión, y en el idioma del agente. No sustituye a tu tarjeta ni a las impresiones.',
                 },
             },
             questions: {

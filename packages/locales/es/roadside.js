@@ -4,7 +4,7 @@ export default {
     cardReadToday: 'Lectura: hoy, {{time}}',
     language: 'Idioma para el agente',
     recent: 'Hoy y los 28 días anteriores',
-    earlier: 'Los 28 días previos a esos',
+    earlier: 'Los 28 días previos',
     officerMayCheck: 'Un agente puede revisar 56 días.',
     verdict: {
         pass: 'Sin infracciones',
@@ -16,7 +16,7 @@ export default {
     causes: {
         stale: {
             title: 'Nada registrado desde el {{time}}',
-            advice: 'Lee la tarjeta para poner al día el registro.',
+            advice: 'Lee la tarjeta para poner al día el registro. Debe seguir en el tacógrafo hasta el final de la jornada.',
         },
         unverified: {
             title: 'Datos de un archivo sin verificar',
@@ -41,7 +41,7 @@ export default {
     moreGaps_one: 'Ver {{count}} hueco más',
     moreGaps_other: 'Ver {{count}} huecos más',
     cardNumber: 'Tarjeta {{number}}',
-    zone: 'Zona horaria: {{zone}}',
+    zone: '{{zone}}',
     labelled: '{{label}}: {{value}}',
     share: 'Compartir resumen',
     shareFailed: 'No se ha podido compartir el resumen. Inténtalo de nuevo.',

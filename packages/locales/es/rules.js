@@ -102,7 +102,7 @@ export default {
         duty: 'De servicio',
     },
     reasons: {
-        available_not_break: 'La disponibilidad no es una pausa',
+        available_not_break: 'La disponibilidad no se cuenta como pausa',
         available_not_rest: 'La disponibilidad no es descanso',
         work_not_break: 'El trabajo no es una pausa',
         out_of_scope: 'Conducir fuera de ámbito cuenta como trabajo',
@@ -132,12 +132,12 @@ export default {
         crew_window:
             'En la conducción en equipo, el descanso diario debe completarse en un período de 30 horas.',
         ferry_bunk_assumed:
-            'Se supone que había litera o camarote en el transbordador o el tren.',
+            'Se supone que había litera en el transbordador o el tren, o camarote si el descanso semanal era normal.',
         ferry_not_joined:
-            'Un descanso en transbordador o tren puede interrumpirse dos veces, durante una hora en total, y solo si es un descanso normal.',
+            'Un descanso diario en transbordador o tren puede interrumpirse dos veces, durante una hora en total, y solo si es un descanso normal.',
         gaps_assumed_rest:
             'Se mantiene aunque todo el tiempo sin registrar fuera descanso.',
         international_goods:
-            'Está permitido en el transporte internacional de mercancías si los descansos reducidos empezaron en el extranjero. Un gestor puede activarlo en la ficha del conductor.',
+            'Está permitido en el transporte internacional de mercancías si los descansos reducidos empezaron fuera del país de la empresa y del país de residencia del conductor. Un gestor puede activarlo en la ficha del conductor.',
     },
 };

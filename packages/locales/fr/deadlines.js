@@ -2,7 +2,7 @@
 export default {
     card_download: {
         missing:
-            'Téléchargement de la carte en retard\u00a0: elle n’a jamais été téléchargée.',
+            'Téléchargement de la carte en retard\u00a0: aucun n’est enregistré.',
         overdue:
             'Téléchargement de la carte en retard. Il était à faire le {{date}} au plus tard.',
         today: 'Carte à télécharger aujourd’hui.',
@@ -12,7 +12,7 @@ export default {
     },
     vu_download: {
         missing:
-            'Téléchargement du véhicule en retard\u00a0: le tachygraphe n’a jamais été téléchargé.',
+            'Téléchargement du véhicule en retard\u00a0: aucun n’est enregistré.',
         overdue:
             'Téléchargement du véhicule en retard. Il était à faire le {{date}} au plus tard.',
         today: 'Véhicule à télécharger aujourd’hui.',

@@ -9,11 +9,11 @@ export default {
     types: {
         power_cut: {
             title: 'Coupure d’alimentation',
-            text: 'Le tachygraphe n’était plus alimenté et n’a rien pu enregistrer. Cela arrive quand la batterie est à plat ou débranchée, mais aussi quand on retire son fusible. Demandez pourquoi et gardez toute facture de réparation.',
+            text: 'Le tachygraphe ou son capteur de mouvement n’était plus alimenté\u00a0: des trajets ont pu ne pas être enregistrés. Cela arrive quand la batterie est à plat ou débranchée, mais aussi quand on retire un fusible. Demandez pourquoi et gardez toute facture de réparation.',
         },
         motion_conflict: {
             title: 'Conflit de mouvement',
-            text: 'Le capteur de mouvement et une seconde source se contredisaient sur le déplacement du véhicule. Un ferry ou un remorquage peut en être la cause, mais aussi un aimant sur le capteur. Demandez pourquoi et faites vérifier le capteur si cela se reproduit.',
+            text: 'Le capteur de mouvement et une seconde source se contredisaient sur le déplacement du véhicule. Un remorquage ou une traversée sans le symbole ferry/train peut en être la cause, mais aussi un aimant sur le capteur. Demandez pourquoi et faites vérifier le capteur si cela se reproduit.',
         },
         motion_data_error: {
             title: 'Signal du capteur de mouvement perdu',
@@ -37,7 +37,7 @@ export default {
         },
         driving_without_card: {
             title: 'Conduite sans carte appropriée',
-            text: 'Le véhicule a roulé sans carte de conducteur valide dans le lecteur du conducteur.',
+            text: 'Le véhicule a roulé sans carte de conducteur valide dans le lecteur du conducteur, ou avec, dans l’autre lecteur, une carte qui ne permet pas de conduire.',
         },
         insertion_while_driving: {
             title: 'Carte insérée en roulant',
@@ -45,7 +45,7 @@ export default {
         },
         invalid_card: {
             title: 'Insertion d’une carte non valide',
-            text: 'Le tachygraphe a refusé une carte expirée, pas encore valide ou défectueuse. Vérifiez ses dates et nettoyez sa puce.',
+            text: 'Le tachygraphe a refusé une carte expirée, pas encore valide, remplacée ou défectueuse. Vérifiez ses dates et nettoyez sa puce.',
         },
         card_conflict: {
             title: 'Conflit de cartes',
@@ -65,23 +65,23 @@ export default {
         },
         no_position: {
             title: 'Pas de position satellite',
-            text: 'Le tachygraphe est resté sans position pendant des heures de conduite. Vérifiez que rien ne couvre l’appareil ni son antenne.',
+            text: 'Le tachygraphe est resté sans position pendant plus de trois heures de conduite. Vérifiez que rien ne couvre l’appareil ni son antenne.',
         },
         gnss_error: {
             title: 'Le récepteur satellite n’a pas répondu',
-            text: 'Le tachygraphe n’a pas pu joindre son récepteur satellite pendant que le véhicule roulait. Faites vérifier le branchement en atelier.',
+            text: 'Le tachygraphe n’a pas pu joindre son récepteur satellite pendant plus de 20 minutes de conduite. Faites vérifier le branchement en atelier.',
         },
         radio_error: {
             title: 'L’émetteur de contrôle n’a pas répondu',
-            text: 'Le tachygraphe n’a pas pu joindre le petit émetteur qui permet aux agents de contrôler à distance les véhicules en circulation. Faites vérifier le branchement en atelier.',
+            text: 'Le tachygraphe n’a pas pu joindre l’émetteur qui permet aux agents de contrôler à distance les véhicules en circulation. Faites vérifier le branchement en atelier.',
         },
         unit_fault: {
             title: 'Anomalie du tachygraphe',
-            text: 'Un élément du tachygraphe est tombé en panne. Si l’anomalie persiste, un atelier agréé doit le réparer, et le conducteur note ce qui n’est plus enregistré.',
+            text: 'Un élément du tachygraphe a mal fonctionné. Un appareil défectueux doit être réparé dès que possible par un atelier agréé, et en cours de route si le véhicule ne peut pas rentrer sous une semaine. D’ici là, le conducteur note ce qui n’est pas enregistré.',
         },
         card_fault: {
             title: 'Anomalie de la carte',
-            text: 'Une carte a mal fonctionné en cours d’utilisation. Si cela se reproduit, le conducteur doit en demander une nouvelle sous 7 jours et faire des sorties imprimées en attendant.',
+            text: 'Une carte a mal fonctionné en cours d’utilisation. Si la carte elle-même est défectueuse, le conducteur doit en demander une nouvelle sous 7 jours et faire des sorties imprimées en attendant.',
         },
         other: {
             title: 'Événement sans signification normalisée',
@@ -100,7 +100,7 @@ export default {
         x34: 'Anomalie de téléchargement',
         x35: 'Anomalie du capteur de mouvement',
     },
-    speed: '{{speed}} km/h',
+    speed: '{{speed}}\u00a0km/h',
     seconds: '{{seconds}}\u00a0s',
     notEnded: 'Fin non enregistrée',
     facts: {

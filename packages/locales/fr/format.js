@@ -4,7 +4,7 @@ export default {
     hoursAndMinutes: '{{hours}} h {{minutes}} min',
     kilobytes: '{{size}}\u00a0ko',
     megabytes: '{{size}}\u00a0Mo',
-    zone: 'Fuseau {{city}}',
+    zone: 'Heure de {{city}}',
     cities: {
         Athens: 'Athènes',
         Belgrade: 'Belgrade',
@@ -24,7 +24,7 @@ export default {
         Vilnius: 'Vilnius',
         Warsaw: 'Varsovie',
         Zurich: 'Zurich',
-        Canary: 'Canaries',
+        Canary: 'Las Palmas',
     },
     countries: {
         AD: 'Andorre',

@@ -3,15 +3,19 @@ export default {
     eyebrow: 'Deux minutes par leçon',
     position: 'Leçon {{number}} sur {{total}}',
     progress: '{{done}} sur {{total}}',
-    done: 'Faite',
+    done: 'Terminée',
     next: 'Leçon suivante',
-    source: 'Règlement {{regulation}}, art. {{articles}}',
+    sources: {
+        regulation: 'Règlement {{act}}, art. {{parts}}',
+        directive: 'Directive {{act}}, art. {{parts}}',
+        annex: 'Règlement {{act}}, annexe IC, {{parts}}',
+    },
     reminder: {
         title: 'Téléchargez et analysez à temps',
         cardPeriod: 'Tous les 28 jours',
         vehiclePeriod: 'Tous les 3 mois',
         penalty:
-            'Manquer l’une de ces échéances entraîne une lourde sanction. Les 3 mois ne peuvent pas dépasser 90 jours.',
+            'Manquer l’une de ces échéances entraîne une lourde sanction. Pour un véhicule, la loi autorise 90 jours au plus.',
     },
     verdicts: { lawful: 'Conforme', infraction: 'Infraction', gap: 'Lacune' },
     quiz: {
@@ -39,7 +43,7 @@ export default {
             sections: {
                 scope: {
                     title: 'Qui est concerné',
-                    text: 'Les véhicules de marchandises de plus de 3,5 t et ceux prévus pour plus de neuf personnes, conducteur compris. En transport international de marchandises et en cabotage, les utilitaires de plus de 2,5 t aussi. Certaines activités sont exemptées.',
+                    text: 'Les véhicules de marchandises dont la masse maximale autorisée dépasse 3,5 t, remorque comprise. En transport international et en cabotage, le seuil descend à 2,5 t. Les véhicules prévus pour plus de neuf personnes, conducteur compris, sont aussi concernés. Certaines activités sont exemptées, et les règles nationales peuvent aller plus loin.',
                 },
                 day: {
                     title: 'Neuf heures par jour',
@@ -47,11 +51,11 @@ export default {
                 },
                 week: {
                     title: 'Les semaines vont par deux',
-                    text: 'Une semaine va du lundi 00:00 au dimanche 24:00. Conduisez au plus 56 heures sur une semaine, et 90 sur deux semaines consécutives, quelles qu’elles soient.',
+                    text: 'Une semaine va du lundi 00:00 au dimanche 24:00. Conduisez au plus 56 heures sur une semaine, et 90 sur deux semaines consécutives.',
                 },
                 work: {
                     title: 'Le temps de travail a ses propres limites',
-                    text: 'Selon la directive 2002/15, la conduite et les autres tâches ne peuvent pas dépasser ensemble 60 heures par semaine, ni 10 heures sur 24 si vous travaillez de nuit. Les règles nationales varient.',
+                    text: 'La conduite et les autres tâches ne peuvent pas dépasser ensemble 60 heures sur une semaine, ni 48 en moyenne sur quatre mois. Si vous travaillez de nuit, la limite est de 10 heures sur 24. Les règles nationales varient.',
                 },
             },
             questions: {
@@ -75,11 +79,11 @@ export default {
                 },
                 split: {
                     title: 'Ou 15 minutes, puis 30',
-                    text: 'Vous pouvez fractionner la pause en deux, dans cet ordre uniquement. En service occasionnel de transport de voyageurs, il suffit de deux parties d’au moins 15 minutes qui en totalisent 45.',
+                    text: 'Vous pouvez fractionner la pause en deux, dans cet ordre uniquement. La seconde partie commence au plus tard après 4 h 30 min de conduite cumulée. En transport occasionnel de voyageurs, il suffit de deux parties d’au moins 15 minutes qui en totalisent 45.',
                 },
                 work: {
                     title: 'Le travail aussi impose des pauses',
-                    text: 'Selon la directive 2002/15, vous ne pouvez pas travailler plus de 6 heures sans pause. Une journée de plus de 6 heures de travail exige 30 minutes de pause, et 45 au-delà de 9 heures. Chaque pause doit durer au moins 15 minutes.',
+                    text: 'Vous ne pouvez pas travailler plus de 6 heures sans pause, conduite comprise. Une journée de 6 à 9 heures de travail exige 30 minutes de pause, et une journée plus longue, 45. Chaque pause doit durer au moins 15 minutes.',
                 },
             },
             questions: {
@@ -99,11 +103,11 @@ export default {
             sections: {
                 daily: {
                     title: 'Onze heures sur 24',
-                    text: 'Les 24 heures commencent à la fin de votre dernier repos, et seul le repos pris dans ce délai compte. Vous pouvez réduire le temps de repos journalier à 9 heures trois fois entre deux repos hebdomadaires, ou le fractionner en 3 heures puis 9.',
+                    text: 'Les 24 heures commencent à la fin de votre dernier repos journalier ou hebdomadaire, et seul le repos pris dans ce délai compte. Le temps de repos journalier normal peut se prendre en deux tranches\u00a0: 3 heures, puis 9. Entre deux repos hebdomadaires, vous avez droit à trois repos réduits de 9 heures.',
                 },
                 weekly: {
                     title: 'Un repos hebdomadaire sous six jours',
-                    text: 'Commencez 45 heures de repos au plus tard six périodes de 24 heures après la fin du repos hebdomadaire précédent. Vous ne pouvez pas passer ces 45 heures dans le véhicule. S’il vous faut un hébergement, votre employeur le paie.',
+                    text: 'Commencez-le au plus tard six périodes de 24 heures après la fin du précédent. Un repos hebdomadaire normal dure au moins 45 heures et ne peut pas être pris dans le véhicule. S’il vous faut un hébergement, votre employeur le paie.',
                 },
                 reduced: {
                     title: 'Un repos réduit se compense',
@@ -135,6 +139,10 @@ export default {
                     title: 'Une seule carte, la vôtre',
                     text: 'Insérez-la dès la prise en charge du véhicule et laissez-la en place jusqu’à la fin de votre journée de travail. N’utilisez jamais celle d’une autre personne, ni une carte défectueuse ou expirée.',
                 },
+                country: {
+                    title: 'Saisissez le pays',
+                    text: 'Saisissez-le ou confirmez-le au début et à la fin de votre journée de travail. Après une frontière, arrêtez-vous au point d’arrêt le plus proche possible et saisissez le nouveau pays. Un tachygraphe intelligent de version 2 enregistre seul le passage.',
+                },
                 download: {
                     title: 'Téléchargez-la tous les 28 jours',
                     text: 'Une carte pleine écrase ses jours les plus anciens. Le téléchargement fait une copie et n’efface rien. L’entreprise doit conserver les fichiers au moins 12 mois.',
@@ -145,7 +153,11 @@ export default {
                 },
                 lost: {
                     title: 'Perdue, volée ou défectueuse',
-                    text: 'Déclarez-le et demandez une nouvelle carte sous 7 jours. Vous pouvez conduire sans carte pendant 15 jours, et au-delà seulement pour rentrer au dépôt. Faites une sortie imprimée et signez-la au début et à la fin de chaque trajet.',
+                    text: 'Déclarez la perte ou le vol aux autorités, et restituez une carte défectueuse. Demandez-en une nouvelle sous 7 jours calendaires.',
+                },
+                without: {
+                    title: 'En attendant la nouvelle',
+                    text: 'Avec une preuve de la perte, du vol ou de la panne, vous pouvez conduire 15 jours calendaires, et au-delà seulement pour rentrer au dépôt. Faites une sortie imprimée au début et à la fin de chaque trajet. Ajoutez-y votre nom, votre numéro de carte ou de permis et les périodes manquantes, puis signez-la. Cela ne vaut pas pour une carte expirée.',
                 },
             },
             questions: {
@@ -168,11 +180,11 @@ export default {
                 },
                 work: {
                     title: 'Autre tâche',
-                    text: 'Chargement, vérifications, plein, formalités et tout travail pour un autre employeur. Le tachygraphe passe dans ce mode quand le véhicule s’arrête.',
+                    text: 'Chargement, vérifications, plein de carburant, formalités et tout travail pour un autre employeur. Le tachygraphe passe dans ce mode quand le véhicule s’arrête.',
                 },
                 available: {
                     title: 'Disponibilité',
-                    text: 'Une attente dont vous connaissez la durée à l’avance, ou le temps passé à côté du conducteur. Si vous conduisez en solo, Tachomira ne la compte jamais comme une pause.',
+                    text: 'Une attente dont vous connaissez la durée à l’avance, ou le temps passé à côté du conducteur pendant que le véhicule roule. Une attente de durée inconnue est du travail. Si vous conduisez en solo, Tachomira ne compte jamais la disponibilité comme une pause.',
                 },
                 rest: {
                     title: 'Pause ou repos',
@@ -203,7 +215,7 @@ export default {
                 },
                 missed: {
                     title: 'En cas d’oubli',
-                    text: 'Vous ne pouvez pas ajouter la saisie à la carte plus tard. Faites une sortie imprimée, notez-y ce que vous avez fait et quand, signez-la et gardez-la avec vous 56 jours.',
+                    text: 'Vous ne pouvez pas ajouter la saisie à la carte plus tard, et un agent peut y voir une infraction. Pour justifier la période, faites une sortie imprimée avant de partir, notez-y ce que vous avez fait et quand, puis signez-la. Gardez-la avec vous 56 jours.',
                 },
             },
             questions: {
@@ -222,11 +234,11 @@ export default {
             sections: {
                 ferry: {
                     title: 'En ferry ou en train',
-                    text: 'Vous pouvez interrompre deux fois un repos journalier de 11 heures ou un repos hebdomadaire réduit, pendant une heure au total. Il vous faut une cabine, un lit ou une couchette. Activez le symbole ferry/train en plus du repos. Pour interrompre un repos hebdomadaire normal, il faut une cabine et une traversée d’une durée prévue d’au moins 8 heures.',
+                    text: 'Vous pouvez interrompre deux fois un repos journalier normal ou un repos hebdomadaire réduit, pendant une heure au total, mais jamais un repos journalier réduit. Il vous faut une cabine couchette ou une couchette. Activez le symbole ferry/train en plus du repos. Pour interrompre un repos hebdomadaire normal, il faut une cabine couchette et un trajet d’une durée prévue d’au moins 8 heures.',
                 },
                 crew: {
                     title: 'À deux conducteurs',
-                    text: 'Chaque conducteur doit prendre 9 heures de repos sur une période de 30 heures, véhicule à l’arrêt. Passé la première heure, les deux doivent être à bord pendant toute la conduite. Vous pouvez faire votre pause pendant que l’autre conduit, à condition de ne pas l’aider.',
+                    text: 'Chaque conducteur doit prendre 9 heures de repos sur une période de 30 heures, véhicule à l’arrêt. Passé la première heure, les deux doivent être à bord pendant toute la conduite. Vous pouvez faire une pause de 45 minutes pendant que l’autre conduit, à condition de ne pas l’aider. À chaque relais, changez les cartes de lecteur.',
                 },
             },
             questions: {
@@ -249,11 +261,11 @@ export default {
                 },
                 explain: {
                     title: 'Si vous avez dû dépasser une limite',
-                    text: 'Si la sécurité routière le permet, vous pouvez la dépasser juste assez pour atteindre un point d’arrêt sûr. Notez le motif sur une sortie imprimée dès votre arrivée. L’infraction reste enregistrée, et l’agent évalue votre note.',
+                    text: 'Si la sécurité routière le permet, vous pouvez dépasser une limite pour atteindre un point d’arrêt approprié, mais seulement autant que l’exige la sécurité des personnes, du véhicule ou du chargement. Notez le motif sur une sortie imprimée dès votre arrivée. L’infraction reste enregistrée, et l’agent évalue votre note.',
                 },
                 app: {
                     title: 'Vérifiez d’abord vous-même',
-                    text: '«\u00a0Contrôle routier\u00a0», sur l’accueil, montre vos infractions et vos lacunes, sans connexion et dans la langue de l’agent. Cet écran ne remplace ni votre carte ni les sorties imprimées.',
+                    text: '«\u00a0Contrôle routier\u00a0», sur l’accueil, montre vos infractions et vos lacunes, même hors ligne, et dans la langue de l’agent. Cet écran ne remplace ni votre carte ni les sorties imprimées.',
                 },
             },
             questions: {
@@ -290,6 +302,6 @@ export default {
         crewDay:
             'Les relais d’un conducteur sur un service de 18 heures, puis 9 heures de repos.',
         blockedRoad:
-            'La route était bloquée et la pause a eu 20 minutes de retard.',
+            'La route était bloquée et la pause a commencé 20 minutes trop tard.',
     },
 };

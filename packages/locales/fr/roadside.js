@@ -4,7 +4,7 @@ export default {
     cardReadToday: 'Carte lue ce jour à {{time}}',
     language: 'Langue pour l’agent',
     recent: 'Aujourd’hui et les 28 jours précédents',
-    earlier: 'Les 28 jours d’avant',
+    earlier: 'Les 28 jours antérieurs',
     officerMayCheck: 'Un agent peut contrôler 56 jours.',
     verdict: {
         pass: 'Aucune infraction',
@@ -16,7 +16,7 @@ export default {
     causes: {
         stale: {
             title: 'Rien d’enregistré depuis le {{time}}',
-            advice: 'Lisez la carte pour mettre les données à jour.',
+            advice: 'Lisez la carte pour mettre les données à jour. Elle doit rester dans le tachygraphe jusqu’à la fin de la journée de travail.',
         },
         unverified: {
             title: 'Données d’un fichier non vérifié',
@@ -41,7 +41,7 @@ export default {
     moreGaps_one: 'Voir {{count}} autre lacune',
     moreGaps_other: 'Voir {{count}} autres lacunes',
     cardNumber: 'Carte {{number}}',
-    zone: 'Heures affichées\u00a0: {{zone}}',
+    zone: '{{zone}}',
     labelled: '{{label}}\u00a0: {{value}}',
     share: 'Partager le résumé',
     shareFailed: 'Le résumé n’a pas pu être partagé. Réessayez.',

@@ -106,7 +106,8 @@ export default {
         duty: 'En service',
     },
     reasons: {
-        available_not_break: 'La disponibilité n’est pas une pause',
+        available_not_break:
+            'La disponibilité n’est pas comptée comme une pause',
         available_not_rest: 'La disponibilité n’est pas du repos',
         work_not_break: 'Le travail n’est pas une pause',
         out_of_scope: 'La conduite hors champ compte comme du travail',
@@ -136,12 +137,12 @@ export default {
         crew_window:
             'En conduite en équipage, le repos journalier doit tenir dans une période de 30 heures.',
         ferry_bunk_assumed:
-            'L’analyse suppose une couchette ou une cabine à bord du ferry ou du train.',
+            'L’analyse suppose une couchette à bord du ferry ou du train, ou une cabine couchette pour un repos hebdomadaire normal.',
         ferry_not_joined:
-            'Un repos en ferry ou en train peut être interrompu deux fois, pendant une heure au total, et seulement s’il s’agit d’un repos normal.',
+            'Un repos journalier en ferry ou en train peut être interrompu deux fois, pendant une heure au total, et seulement s’il s’agit d’un repos normal.',
         gaps_assumed_rest:
             'Ce constat vaut même si tout le temps non enregistré était du repos.',
         international_goods:
-            'C’est autorisé en transport international de marchandises si les repos réduits ont commencé à l’étranger. Un gestionnaire peut activer cette option dans la fiche du conducteur.',
+            'C’est autorisé en transport international de marchandises si les repos réduits ont commencé hors du pays de l’employeur et du pays de résidence du conducteur. Un gestionnaire peut activer cette option dans la fiche du conducteur.',
     },
 };

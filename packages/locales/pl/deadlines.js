@@ -1,6 +1,6 @@
 export default {
     card_download: {
-        missing: 'Odczyt karty po terminie: karty nigdy nie odczytano.',
+        missing: 'Odczyt karty po terminie: nie odnotowano żadnego odczytu.',
         overdue: 'Termin odczytu karty minął {{date}}.',
         today: 'Termin odczytu karty mija dziś.',
         ahead_one: 'Termin odczytu karty mija jutro, {{date}}.',
@@ -10,7 +10,7 @@ export default {
     },
     vu_download: {
         missing:
-            'Odczyt tachografu po terminie: tachografu nigdy nie odczytano.',
+            'Odczyt tachografu po terminie: nie odnotowano żadnego odczytu.',
         overdue: 'Termin odczytu tachografu minął {{date}}.',
         today: 'Termin odczytu tachografu mija dziś.',
         ahead_one: 'Termin odczytu tachografu mija jutro, {{date}}.',

@@ -9,11 +9,11 @@ export default {
     types: {
         power_cut: {
             title: 'Przerwa w zasilaniu',
-            text: 'Tachograf nie miał zasilania, więc niczego nie zapisywał. Powodem bywa rozładowany lub odłączony akumulator, ale też wyjęty bezpiecznik. Zapytaj o przyczynę i zachowaj ewentualną fakturę za naprawę.',
+            text: 'Tachograf lub czujnik ruchu nie miał zasilania, więc jazda mogła się nie zapisać. Powodem bywa rozładowany lub odłączony akumulator, ale też wyjęty bezpiecznik. Zapytaj o przyczynę i zachowaj ewentualną fakturę za naprawę.',
         },
         motion_conflict: {
             title: 'Konflikt ruchu pojazdu',
-            text: 'Czujnik ruchu i drugie źródło podawały sprzeczne dane o ruchu pojazdu. Powodem bywa prom lub holowanie, ale też magnes na czujniku. Zapytaj o przyczynę, a jeśli to się powtórzy, zleć sprawdzenie czujnika.',
+            text: 'Czujnik ruchu i drugie źródło podawały sprzeczne dane o ruchu pojazdu. Powodem bywa holowanie lub przeprawa bez symbolu „prom/pociąg”, ale też magnes na czujniku. Zapytaj o przyczynę, a jeśli to się powtórzy, zleć sprawdzenie czujnika.',
         },
         motion_data_error: {
             title: 'Utrata sygnału czujnika ruchu',
@@ -37,7 +37,7 @@ export default {
         },
         driving_without_card: {
             title: 'Jazda bez właściwej karty',
-            text: 'Pojazd poruszał się bez ważnej karty kierowcy w gnieździe kierowcy.',
+            text: 'Pojazd poruszał się bez ważnej karty kierowcy w gnieździe kierowcy albo w drugim gnieździe była karta, z którą nie wolno jechać.',
         },
         insertion_while_driving: {
             title: 'Włożenie karty podczas jazdy',
@@ -45,7 +45,7 @@ export default {
         },
         invalid_card: {
             title: 'Włożenie nieważnej karty',
-            text: 'Tachograf odrzucił kartę, która straciła ważność, jeszcze jej nie miała lub była uszkodzona. Sprawdź daty na karcie i wyczyść chip.',
+            text: 'Tachograf odrzucił kartę przeterminowaną, jeszcze nieważną, zastąpioną nową lub uszkodzoną. Sprawdź daty na karcie i wyczyść chip.',
         },
         card_conflict: {
             title: 'Konflikt kart',
@@ -65,11 +65,11 @@ export default {
         },
         no_position: {
             title: 'Brak pozycji satelitarnej',
-            text: 'Tachograf przez kilka godzin jazdy nie znał pozycji. Sprawdź, czy nic nie zasłania urządzenia ani anteny.',
+            text: 'Tachograf przez ponad trzy godziny jazdy nie znał pozycji. Sprawdź, czy nic nie zasłania urządzenia ani anteny.',
         },
         gnss_error: {
             title: 'Odbiornik satelitarny nie odpowiadał',
-            text: 'Podczas jazdy tachograf nie mógł połączyć się z odbiornikiem satelitarnym. Zleć warsztatowi sprawdzenie połączenia.',
+            text: 'Przez ponad 20 minut jazdy tachograf nie mógł połączyć się z odbiornikiem satelitarnym. Zleć warsztatowi sprawdzenie połączenia.',
         },
         radio_error: {
             title: 'Moduł zdalnej kontroli nie odpowiadał',
@@ -77,11 +77,11 @@ export default {
         },
         unit_fault: {
             title: 'Usterka tachografu',
-            text: 'Część tachografu przestała działać. Jeśli usterka nie ustąpi, musi ją usunąć zatwierdzony warsztat, a kierowca notuje odręcznie to, co nie jest już zapisywane.',
+            text: 'Część tachografu przestała działać. Niesprawny tachograf trzeba jak najszybciej naprawić w zatwierdzonym warsztacie, a jeśli pojazd nie może wrócić w ciągu tygodnia – w trasie. Do tego czasu kierowca notuje odręcznie to, co się nie zapisuje.',
         },
         card_fault: {
             title: 'Usterka karty',
-            text: 'Karta przestała działać podczas używania. Jeśli to się powtórzy, kierowca musi w ciągu 7 dni złożyć wniosek o nową, a do jej otrzymania robić wydruki.',
+            text: 'Karta przestała działać podczas używania. Jeśli wadliwa jest sama karta, kierowca musi w ciągu 7 dni złożyć wniosek o nową, a do jej otrzymania robić wydruki.',
         },
         other: {
             title: 'Zdarzenie niestandardowe',
@@ -100,7 +100,7 @@ export default {
         x34: 'Usterka odczytu danych',
         x35: 'Usterka czujnika ruchu',
     },
-    speed: '{{speed}} km/h',
+    speed: '{{speed}}\u00a0km/h',
     seconds: '{{seconds}}\u00a0s',
     notEnded: 'Nie zapisano końca',
     facts: {

@@ -5,13 +5,17 @@ export default {
     progress: 'Ukończono {{done}} z {{total}}',
     done: 'Ukończono',
     next: 'Następna lekcja',
-    source: 'Rozporządzenie {{regulation}}, art. {{articles}}',
+    sources: {
+        regulation: 'Rozporządzenie {{act}}, art. {{parts}}',
+        directive: 'Dyrektywa {{act}}, art. {{parts}}',
+        annex: 'Rozporządzenie {{act}}, załącznik IC, {{parts}}',
+    },
     reminder: {
         title: 'Odczytuj i analizuj w terminie',
         cardPeriod: 'Co 28 dni',
         vehiclePeriod: 'Co 3 miesiące',
         penalty:
-            'Za przekroczenie każdego z tych terminów grozi wysoka kara. Okres 3 miesięcy nie może być dłuższy niż 90 dni.',
+            'Za przekroczenie któregokolwiek z tych terminów grozi wysoka kara. Dla tachografu przepisy dopuszczają najwyżej 90 dni.',
     },
     verdicts: {
         lawful: 'Dozwolone',
@@ -43,7 +47,7 @@ export default {
             sections: {
                 scope: {
                     title: 'Kogo dotyczą przepisy',
-                    text: 'Pojazdów do przewozu rzeczy powyżej 3,5 t i pojazdów dla więcej niż dziewięciu osób łącznie z kierowcą. W międzynarodowym przewozie rzeczy i kabotażu także busów powyżej 2,5 t. Niektóre branże są wyłączone.',
+                    text: 'Pojazdów do przewozu rzeczy o dopuszczalnej masie całkowitej powyżej 3,5 t, łącznie z przyczepą. W przewozach międzynarodowych i kabotażu próg spada do 2,5 t. Dotyczą też pojazdów dla więcej niż dziewięciu osób łącznie z kierowcą. Niektóre przewozy są wyłączone, a przepisy krajowe mogą być surowsze.',
                 },
                 day: {
                     title: 'Dziewięć godzin dziennie',
@@ -55,7 +59,7 @@ export default {
                 },
                 work: {
                     title: 'Czas pracy ma własne limity',
-                    text: 'Zgodnie z dyrektywą 2002/15 jazda i inna praca nie mogą razem przekroczyć 60 godzin w tygodniu, a przy pracy w nocy 10 godzin na 24. Przepisy krajowe bywają różne.',
+                    text: 'Jazda i inna praca nie mogą razem przekroczyć 60 godzin w tygodniu ani średnio 48 w okresie czterech miesięcy. Przy pracy w porze nocnej limit to 10 godzin na dobę. Przepisy krajowe bywają różne.',
                 },
             },
             questions: {
@@ -79,11 +83,11 @@ export default {
                 },
                 split: {
                     title: 'Albo 15 minut, a potem 30',
-                    text: 'Przerwę możesz podzielić na dwie części, tylko w tej kolejności. W okazjonalnym przewozie osób mogą to być dowolne dwie części po co najmniej 15 minut, które razem dają 45.',
+                    text: 'Przerwę możesz podzielić na dwie części, tylko w tej kolejności. Drugą zacznij najpóźniej po łącznie 4 h 30 min jazdy. W okazjonalnym przewozie osób mogą to być dowolne dwie części po co najmniej 15 minut, które razem dają 45.',
                 },
                 work: {
                     title: 'Praca też wymaga przerw',
-                    text: 'Zgodnie z dyrektywą 2002/15 nie wolno pracować ponad 6 godzin bez przerwy. Ponad 6 godzin pracy w ciągu dnia wymaga 30 minut przerw, a ponad 9 godzin wymaga 45. Każda przerwa musi trwać co najmniej 15 minut.',
+                    text: 'Nie wolno pracować ponad 6 godzin bez przerwy, a jazda też jest pracą. Od 6 do 9 godzin pracy dziennie wymaga 30 minut przerw, a dłuższa praca – 45. Każda przerwa musi trwać co najmniej 15 minut.',
                 },
             },
             questions: {
@@ -103,11 +107,11 @@ export default {
             sections: {
                 daily: {
                     title: 'Jedenaście godzin na każde 24',
-                    text: '24 godziny biegną od końca ostatniego odpoczynku i liczy się tylko odpoczynek, który się w nich mieści. Dzienny okres odpoczynku możesz skrócić do 9 godzin trzy razy między odpoczynkami tygodniowymi albo podzielić na 3 godziny, a potem 9.',
+                    text: 'Te 24 godziny biegną od końca ostatniego odpoczynku dziennego lub tygodniowego i liczy się tylko to, co się w nich mieści. Regularny dzienny okres odpoczynku możesz podzielić na 3 godziny, a potem 9. Między odpoczynkami tygodniowymi możesz trzy razy odebrać skrócony, 9-godzinny.',
                 },
                 weekly: {
                     title: 'Odpoczynek tygodniowy w ciągu sześciu dni',
-                    text: 'Zacznij 45 godzin odpoczynku najpóźniej po sześciu okresach 24-godzinnych od końca poprzedniego tygodniowego okresu odpoczynku. Tych 45 godzin nie wolno spędzić w pojeździe. Jeśli potrzebujesz noclegu, płaci pracodawca.',
+                    text: 'Zacznij go najpóźniej po sześciu okresach 24-godzinnych od końca poprzedniego. Regularny tygodniowy okres odpoczynku trwa co najmniej 45 godzin i nie wolno go spędzić w pojeździe. Jeśli potrzebujesz noclegu, płaci pracodawca.',
                 },
                 reduced: {
                     title: 'Skrócenie trzeba zrekompensować',
@@ -139,6 +143,10 @@ export default {
                     title: 'Jedna karta i tylko własna',
                     text: 'Włóż ją, gdy przejmujesz pojazd, i nie wyjmuj do końca dnia pracy. Nigdy nie używaj karty cudzej, uszkodzonej ani nieważnej.',
                 },
+                country: {
+                    title: 'Wpisz kraj',
+                    text: 'Wpisz go lub potwierdź na początku i na końcu dnia pracy. Po przekroczeniu granicy stań w najbliższym możliwym miejscu i wpisz nowy kraj. Tachograf inteligentny w wersji 2 zapisuje to sam.',
+                },
                 download: {
                     title: 'Odczytuj ją co 28 dni',
                     text: 'Pełna karta nadpisuje najstarsze dni. Odczyt, czyli pobranie danych, tworzy kopię i niczego nie kasuje. Firma musi przechowywać pliki przez co najmniej 12 miesięcy.',
@@ -149,7 +157,11 @@ export default {
                 },
                 lost: {
                     title: 'Zgubiona, skradziona lub uszkodzona',
-                    text: 'Zgłoś to i w ciągu 7 dni złóż wniosek o nową. Bez karty możesz jeździć przez 15 dni, a dłużej tylko po to, by wrócić do bazy. Na początku i na końcu każdej trasy zrób wydruk i podpisz go.',
+                    text: 'Zgubienie lub kradzież zgłoś właściwym organom, a uszkodzoną kartę zwróć. Wniosek o nową złóż w ciągu 7 dni kalendarzowych.',
+                },
+                without: {
+                    title: 'Zanim dostaniesz nową',
+                    text: 'Z dowodem zgubienia, kradzieży lub usterki możesz jeździć przez 15 dni kalendarzowych, a dłużej tylko po to, by wrócić do bazy. Na początku i na końcu każdej trasy zrób wydruk. Dopisz imię i nazwisko, numer karty lub prawa jazdy oraz brakujące okresy i podpisz go. Nie dotyczy to karty, która straciła ważność.',
                 },
             },
             questions: {
@@ -176,7 +188,7 @@ export default {
                 },
                 available: {
                     title: 'Okres gotowości',
-                    text: 'Oczekiwanie, którego długość znasz z góry, albo czas na miejscu obok kierowcy. Gdy jedziesz w pojedynkę, Tachomira nigdy nie liczy go jako przerwy.',
+                    text: 'Inaczej dyspozycyjność: oczekiwanie, którego długość znasz z góry, albo czas obok kierowcy podczas jazdy. Oczekiwanie o nieznanej długości to praca. Gdy jedziesz w pojedynkę, Tachomira nigdy nie liczy gotowości jako przerwy.',
                 },
                 rest: {
                     title: 'Przerwa lub odpoczynek',
@@ -207,7 +219,7 @@ export default {
                 },
                 missed: {
                     title: 'Gdy zabraknie wpisu',
-                    text: 'Później nie da się go dodać na kartę. Zrób wydruk, opisz na nim czynności i ich godziny, podpisz go i miej przy sobie przez 56 dni.',
+                    text: 'Później nie da się go dodać na kartę, a inspektor może uznać jego brak za naruszenie. Aby udokumentować ten czas, zrób przed jazdą wydruk, opisz na nim czynności i ich godziny, po czym go podpisz. Miej go przy sobie przez 56 dni.',
                 },
             },
             questions: {
@@ -226,11 +238,11 @@ export default {
             sections: {
                 ferry: {
                     title: 'Na promie lub w pociągu',
-                    text: '11-godzinny odpoczynek dzienny lub skrócony odpoczynek tygodniowy możesz przerwać dwa razy, łącznie na godzinę. Potrzebujesz kabiny sypialnej, koi lub kuszetki. Oprócz odpoczynku ustaw symbol „prom/pociąg”. Aby przerwać regularny odpoczynek tygodniowy, potrzebujesz kabiny sypialnej i przeprawy zaplanowanej na co najmniej 8 godzin.',
+                    text: 'Regularny odpoczynek dzienny lub skrócony tygodniowy możesz przerwać dwa razy, łącznie na godzinę. Skróconego dziennego przerywać nie wolno. Potrzebujesz kabiny sypialnej, koi lub kuszetki. Oprócz odpoczynku ustaw symbol „prom/pociąg”. Aby przerwać regularny odpoczynek tygodniowy, potrzebujesz kabiny sypialnej i przeprawy zaplanowanej na co najmniej 8 godzin.',
                 },
                 crew: {
-                    title: 'W załodze dwuosobowej',
-                    text: 'Każda osoba potrzebuje 9 godzin odpoczynku w ciągu 30 godzin, na postoju. Po pierwszej godzinie obie muszą być w pojeździe przez cały czas jazdy. Przerwę możesz odebrać, gdy prowadzi druga osoba, o ile jej nie pomagasz.',
+                    title: 'W załodze kilkuosobowej',
+                    text: 'Każda osoba potrzebuje 9 godzin odpoczynku w ciągu 30 godzin, na postoju. Po pierwszej godzinie obie muszą być w pojeździe przez cały czas jazdy. Przerwę 45-minutową możesz odebrać, gdy prowadzi druga osoba, o ile jej nie pomagasz. Przy każdej zmianie za kierownicą trzeba zamienić karty miejscami.',
                 },
             },
             questions: {
@@ -253,10 +265,10 @@ export default {
                 },
                 explain: {
                     title: 'Gdy trzeba było przekroczyć limit',
-                    text: 'Jeśli pozwala na to bezpieczeństwo ruchu, możesz przekroczyć limit tylko o tyle, by dojechać do bezpiecznego miejsca postoju. Zaraz po przyjeździe zapisz powód na wydruku. W zapisie nadal będzie naruszenie, a inspektor oceni Twój opis.',
+                    text: 'Jeśli pozwala na to bezpieczeństwo ruchu, możesz przekroczyć limit, by dojechać do odpowiedniego miejsca postoju, ale tylko na tyle, na ile wymaga tego bezpieczeństwo osób, pojazdu lub ładunku. Zaraz po przyjeździe zapisz powód na wydruku. W zapisie nadal będzie naruszenie, a inspektor oceni Twój opis.',
                 },
                 app: {
-                    title: 'Najpierw sprawdź u siebie',
+                    title: 'Najpierw sprawdź się samodzielnie',
                     text: '„Kontrola drogowa” na ekranie Start pokazuje Twoje naruszenia i luki, także bez sieci i w języku inspektora. Nie zastępuje karty ani wydruków.',
                 },
             },

@@ -1,7 +1,7 @@
 export default {
     title: 'Kontrola drogowa',
-    cardRead: 'Odczyt karty {{time}}',
-    cardReadToday: 'Odczyt karty dziś, {{time}}',
+    cardRead: 'Odczyt karty: {{time}}',
+    cardReadToday: 'Odczyt karty: dziś, {{time}}',
     language: 'Język dla inspektora',
     recent: 'Dziś i poprzednie 28 dni',
     earlier: 'Wcześniejsze 28 dni',
@@ -18,7 +18,7 @@ export default {
     causes: {
         stale: {
             title: 'Brak zapisu od {{time}}',
-            advice: 'Odczytaj kartę, aby zaktualizować zapis.',
+            advice: 'Odczytaj kartę, aby zaktualizować zapis. Do końca dnia pracy musi ona zostać w tachografie.',
         },
         unverified: {
             title: 'Dane z niezweryfikowanego pliku',
@@ -47,7 +47,7 @@ export default {
     moreGaps_many: 'Pokaż jeszcze {{count}} luk',
     moreGaps_other: 'Pokaż jeszcze {{count}} luki',
     cardNumber: 'Karta {{number}}',
-    zone: '{{zone}} (strefa podanych godzin)',
+    zone: '{{zone}}',
     labelled: '{{label}}: {{value}}',
     share: 'Udostępnij podsumowanie',
     shareFailed: 'Nie udało się udostępnić podsumowania. Spróbuj ponownie.',

@@ -106,7 +106,7 @@ export default {
         duty: 'Na zmianie',
     },
     reasons: {
-        available_not_break: 'Gotowość to nie przerwa',
+        available_not_break: 'Gotowość nie jest liczona jako przerwa',
         available_not_rest: 'Gotowość to nie odpoczynek',
         work_not_break: 'Praca to nie przerwa',
         out_of_scope: 'Jazda w trybie „OUT” liczy się jako praca',
@@ -133,14 +133,14 @@ export default {
         no_reduction_left:
             'Wszystkie trzy skrócone odpoczynki dzienne od ostatniego odpoczynku tygodniowego były już wykorzystane.',
         crew_window:
-            'W załodze dwuosobowej odpoczynek dzienny musi zmieścić się w 30 godzinach.',
+            'W załodze kilkuosobowej odpoczynek dzienny musi zmieścić się w 30 godzinach.',
         ferry_bunk_assumed:
-            'Przyjęto, że na promie lub w pociągu była dostępna koja lub kabina sypialna.',
+            'Przyjęto, że na promie lub w pociągu była dostępna koja, a przy regularnym odpoczynku tygodniowym kabina sypialna.',
         ferry_not_joined:
-            'Odpoczynek na promie lub w pociągu można przerwać dwa razy, łącznie na godzinę, i tylko wtedy, gdy jest to odpoczynek regularny.',
+            'Odpoczynek dzienny na promie lub w pociągu można przerwać dwa razy, łącznie na godzinę, i tylko wtedy, gdy jest to odpoczynek regularny.',
         gaps_assumed_rest:
             'Wynik jest taki sam, nawet jeśli cały czas bez zapisu był odpoczynkiem.',
         international_goods:
-            'W międzynarodowym przewozie rzeczy jest to dozwolone, jeśli skrócone odpoczynki zaczęły się za granicą. Menedżer może to włączyć w danych kierowcy.',
+            'W międzynarodowym przewozie rzeczy jest to dozwolone, jeśli skrócone odpoczynki zaczęły się poza krajem siedziby pracodawcy i krajem zamieszkania kierowcy. Menedżer może to włączyć w danych kierowcy.',
     },
 };

@@ -1,3 +1,4 @@
+import { bindUnits } from '@tachomira/locales';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -29,7 +30,7 @@ function Section({ lessonId, section: { id, mode, examples } }) {
                     {t(`${texts}.title`)}
                 </Text>
             </View>
-            <Text>{t(`${texts}.text`)}</Text>
+            <Text>{bindUnits(t(`${texts}.text`))}</Text>
             {examples?.map((example) => (
                 <WorkedExample key={example} id={example} />
             ))}
@@ -73,13 +74,11 @@ export function LessonView({ lesson, onBack, onOpen }) {
             ))}
             <Quiz lesson={lesson} />
             <View className="px-1 py-1.5">
-                {Object.entries(lesson.sources).map(
-                    ([regulation, articles]) => (
-                        <Text key={regulation} variant="caption">
-                            {t('learn.source', { regulation, articles })}
-                        </Text>
-                    ),
-                )}
+                {lesson.sources.map(({ kind, act, parts }) => (
+                    <Text key={act} variant="caption">
+                        {t(`learn.sources.${kind}`, { act, parts })}
+                    </Text>
+                ))}
             </View>
             {next && (
                 <Button icon="arrow-right" onPress={() => onOpen(next.id)}>

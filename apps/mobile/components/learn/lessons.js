@@ -1,8 +1,12 @@
 import { LIMITS } from '@tachomira/hours';
 
-const HOURS_RULES = '561/2006';
-const TACHOGRAPH_RULES = '165/2014';
-const DOWNLOAD_RULES = '581/2010';
+const citing = (kind, act) => (parts) => ({ kind, act, parts });
+
+const hoursRules = citing('regulation', '561/2006');
+const tachographRules = citing('regulation', '165/2014');
+const downloadRules = citing('regulation', '581/2010');
+const workingTimeRules = citing('directive', '2002/15');
+const equipmentRules = citing('annex', '2016/799');
 
 /** Every question offers these three answers. */
 export const ANSWERS = ['a', 'b', 'c'];
@@ -27,7 +31,7 @@ export const LESSONS = [
             { id: 'work' },
         ],
         questions: { fortnight: 'c' },
-        sources: { [HOURS_RULES]: '2, 4, 6' },
+        sources: [hoursRules('2–4, 6'), workingTimeRules('4, 7')],
     },
     {
         id: 'breaks',
@@ -38,7 +42,7 @@ export const LESSONS = [
             { id: 'work' },
         ],
         questions: { second: 'b' },
-        sources: { [HOURS_RULES]: '4, 7' },
+        sources: [hoursRules('4, 7'), workingTimeRules('5')],
     },
     {
         id: 'rest',
@@ -49,22 +53,24 @@ export const LESSONS = [
             { id: 'reduced' },
         ],
         questions: { latest: 'a', owed: 'c' },
-        sources: { [HOURS_RULES]: '4, 8' },
+        sources: [hoursRules('4, 8')],
     },
     {
         id: 'card',
         sections: [
             { id: 'use' },
+            { id: 'country' },
             { id: 'download' },
             { id: 'renew' },
             { id: 'lost' },
+            { id: 'without' },
         ],
         questions: { lost: 'b' },
-        sources: {
-            [TACHOGRAPH_RULES]: '26–29, 34, 35',
-            [DOWNLOAD_RULES]: '1',
-            [HOURS_RULES]: '10',
-        },
+        sources: [
+            tachographRules('8, 26–29, 34, 35'),
+            downloadRules('1'),
+            hoursRules('10'),
+        ],
     },
     {
         id: 'modes',
@@ -79,7 +85,12 @@ export const LESSONS = [
             },
         ],
         questions: { loading: 'a' },
-        sources: { [TACHOGRAPH_RULES]: '34', [HOURS_RULES]: '4, 6' },
+        sources: [
+            tachographRules('34'),
+            hoursRules('4, 6'),
+            workingTimeRules('3'),
+            equipmentRules('3.4'),
+        ],
     },
     {
         id: 'manual-entries',
@@ -89,7 +100,11 @@ export const LESSONS = [
             { id: 'missed' },
         ],
         questions: { holiday: 'c' },
-        sources: { [TACHOGRAPH_RULES]: '34, 36' },
+        sources: [
+            tachographRules('34, 36'),
+            hoursRules('6'),
+            equipmentRules('3.6.2'),
+        ],
     },
     {
         id: 'ferry-and-crew',
@@ -98,7 +113,7 @@ export const LESSONS = [
             { id: 'crew', examples: ['crewDay'] },
         ],
         questions: { moves: 'b' },
-        sources: { [HOURS_RULES]: '4, 7–9', [TACHOGRAPH_RULES]: '34' },
+        sources: [hoursRules('4, 7–9'), tachographRules('34')],
     },
     {
         id: 'roadside',
@@ -108,7 +123,7 @@ export const LESSONS = [
             { id: 'app' },
         ],
         questions: { note: 'a' },
-        sources: { [TACHOGRAPH_RULES]: '33, 36', [HOURS_RULES]: '12' },
+        sources: [tachographRules('33, 36'), hoursRules('12')],
     },
 ];
 
