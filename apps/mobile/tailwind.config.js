@@ -1,6 +1,14 @@
 const path = require('node:path');
 const tokens = require('@tachomira/theme');
+const { spacing } = require('tailwindcss/defaultTheme');
 
+const REM = 16;
+const SCREEN_WIDTHS = {
+    xs: 360,
+    phone: 390,
+    sm: 640,
+    wide: tokens.WIDE_SCREEN,
+};
 const SYSTEM_FONTS = ['system-ui', 'sans-serif'];
 
 const mapEntries = (object, change) =>
@@ -18,6 +26,20 @@ const variables = (palette) => ({
         channels(hex),
     ]),
 });
+
+const isWeb = (process.env.NATIVEWIND_OS ?? 'web') === 'web';
+
+/** A phone scales all text by its user's setting. A browser scales only what is given in rem. */
+function typeLength(pixels, mostGrowth) {
+    if (!isWeb) return `${pixels}px`;
+    const scaled = `${pixels / REM}rem`;
+    return mostGrowth ? `min(${scaled}, ${pixels * mostGrowth}px)` : scaled;
+}
+
+const typeSize = ({ size, line, mostGrowth }) =>
+    [size, line]
+        .filter(Boolean)
+        .map((pixels) => typeLength(pixels, mostGrowth));
 
 module.exports = {
     content: [path.join(__dirname, '{app,components,lib}/**/*.js')],
@@ -41,13 +63,25 @@ module.exports = {
                 [family, ...SYSTEM_FONTS],
             ]),
         },
+        fontSize: mapEntries(tokens.TYPE_SIZES, ([name, sizes]) => [
+            name,
+            typeSize(sizes),
+        ]),
+        // In pixels, so that larger text does not lose its room to larger margins.
+        spacing: mapEntries(spacing, ([name, length]) => [
+            name,
+            length.endsWith('rem') ? `${parseFloat(length) * REM}px` : length,
+        ]),
+        screens: mapEntries(SCREEN_WIDTHS, ([name, width]) => [
+            name,
+            typeLength(width),
+        ]),
         borderRadius: {
             none: '0px',
             full: '9999px',
             ...mapEntries(tokens.RADII, ([name, size]) => [name, `${size}px`]),
         },
         extend: {
-            screens: { wide: `${tokens.WIDE_SCREEN}px` },
             keyframes: {
                 fade: { from: { opacity: 0 } },
                 rise: { from: { transform: 'translateY(24px)' } },

@@ -36,3 +36,11 @@ export async function dropFiles(page, paths) {
         });
     }
 }
+
+/** Raises the browser's font size setting, which the app reads as it loads. */
+export async function enlargeText(page, scale) {
+    const chromium = await page.context().newCDPSession(page);
+    await chromium.send('Page.setFontSizes', {
+        fontSizes: { standard: 16 * scale },
+    });
+}

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after } from 'node:test';
 import { startTestServer } from '../testing/index.js';
 import { devWebApp } from '../web-app.js';
-import { signIn } from './actions.js';
+import { enlargeText, signIn } from './actions.js';
 import { launchChromium } from './chromium.js';
 
 const PATIENCE_MS = 45_000;
@@ -35,6 +35,7 @@ export async function startApp(serverOptions) {
         width = 390,
         height = 844,
         now,
+        textScale,
         ...device
     } = {}) {
         const page = await browser.newPage({
@@ -60,6 +61,8 @@ export async function startApp(serverOptions) {
 
         // Metro's hot reloading would restart a page in the middle of a flow.
         await page.routeWebSocket(/./, () => {});
+
+        if (textScale) await enlargeText(page, textScale);
 
         // The page's clock stands still until the test sets it again. Timers run as usual.
         if (now) await page.clock.setFixedTime(now);

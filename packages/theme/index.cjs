@@ -49,6 +49,22 @@ const FONTS = {
     mono: 'JetBrainsMono_500Medium',
 };
 
+/** With the user's text size, type that is large or has little room grows only by `mostGrowth`. */
+const TYPE_SIZES = {
+    display: { size: 40, line: 46, mostGrowth: 1.3 },
+    title: { size: 26, line: 32, mostGrowth: 1.4 },
+    heading: { size: 20, line: 26, mostGrowth: 1.6 },
+    subheading: { size: 18, line: 24, mostGrowth: 1.6 },
+    large: { size: 17, line: 22 },
+    input: { size: 16 },
+    body: { size: 15, line: 21 },
+    caption: { size: 13, line: 18 },
+    note: { size: 12, line: 16 },
+    eyebrow: { size: 11, line: 15 },
+    tab: { size: 11, line: 15, mostGrowth: 1.2 },
+    tick: { size: 10, line: 14, mostGrowth: 1.2 },
+};
+
 const RADII = { xs: 6, sm: 10, md: 14, lg: 18, xl: 24 };
 
 /** From this width the tabs become a sidebar and a list opens its detail beside it. */
@@ -57,4 +73,4 @@ const WIDE_SCREEN = 900;
 /** Heights tell the activities apart without colour, as on a tachograph chart. */
 const BAR_HEIGHTS = { driving: 34, work: 22, available: 13, rest: 5 };
 
-module.exports = { BAR_HEIGHTS, COLORS, FONTS, RADII, WIDE_SCREEN };
+module.exports = { BAR_HEIGHTS, COLORS, FONTS, RADII, TYPE_SIZES, WIDE_SCREEN };

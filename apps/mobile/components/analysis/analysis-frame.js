@@ -39,7 +39,7 @@ export function AnalysisFrame({
     const picker = from && (
         <RangePicker
             className={
-                isPickerInBody ? '' : 'min-[390px]:max-w-[188px] sm:max-w-full'
+                isPickerInBody ? '' : 'phone:max-w-[188px] sm:max-w-full'
             }
             isUtc={view.isUtc}
             onChange={onChange}

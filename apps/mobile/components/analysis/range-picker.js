@@ -66,7 +66,7 @@ function RangeSheet({ range, presets, isUtc, onChange, onClose }) {
             <View className="flex-row flex-wrap gap-2">
                 {Object.entries(presets).map(([name, preset]) => (
                     <Button
-                        className="grow min-[360px]:min-w-[48%]"
+                        className="xs:min-w-[48%] grow"
                         icon={
                             preset.from === typed.from && preset.to === typed.to
                                 ? 'check'

@@ -1,6 +1,6 @@
 import { routes } from '@tachomira/contract';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { callApi } from '../../lib/api';
 import { Form, FormError, useForm } from '../../lib/form';
 import { startSession, useSession } from '../../lib/session';
@@ -11,6 +11,7 @@ import {
     SubmitButton,
     Text,
     TextField,
+    useRoom,
 } from '../design-system';
 import { AuthPage } from './auth-page';
 import { DayDisc } from './day-disc';
@@ -22,7 +23,7 @@ const PICTURE_FROM = 820;
 
 export default function SignInScreen({ navigation }) {
     const { t } = useTranslation();
-    const { height, fontScale } = useWindowDimensions();
+    const { height } = useRoom();
     const expiredEmail = useSession((session) => session.expiredEmail);
     const form = useForm({
         schema: routes.login.body,
@@ -40,11 +41,7 @@ export default function SignInScreen({ navigation }) {
         <AuthPage
             title={t('auth.signIn.title')}
             message={t('auth.signIn.message')}
-            picture={
-                height / fontScale >= PICTURE_FROM && (
-                    <DayDisc on="page" size={120} />
-                )
-            }
+            picture={height >= PICTURE_FROM && <DayDisc on="page" size={120} />}
         >
             {expiredEmail && (
                 <Banner tone="soon">{t('auth.signIn.expired')}</Banner>

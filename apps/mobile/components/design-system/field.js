@@ -6,7 +6,7 @@ import { Touchable } from './touchable';
 
 // Safari zooms in on an input whose text is under 16 px.
 export const inputText = (value) =>
-    `${needsSystemFont(value) ? 'font-system' : 'font-body'} text-[16px] text-text`;
+    `${needsSystemFont(value) ? 'font-system' : 'font-body'} text-input text-text`;
 
 export const inputBox = (error) =>
     `min-h-12 rounded-sm border bg-card px-3.5 py-2.5 web:!-outline-offset-1 ${error ? 'border-bad' : 'border-edge'}`;

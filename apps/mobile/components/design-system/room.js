@@ -1,4 +1,6 @@
-import { PixelRatio, useWindowDimensions } from 'react-native';
+import { WIDE_SCREEN } from '@tachomira/theme';
+import { useWindowDimensions } from 'react-native';
+import { textScale } from './text-scale';
 
 const CRAMPED_BELOW = 360;
 const ROOMY_FROM = 1200;
@@ -8,18 +10,23 @@ const ROOMY_FROM = 1200;
  * and for more as the user's text grows, so that its neighbours move down before its words break.
  */
 export const roomFor = (width) => ({
-    flexBasis: width * PixelRatio.getFontScale(),
+    flexBasis: width * textScale(),
     flexGrow: 1,
     flexShrink: 1,
 });
 
-/** True on the smallest phones, and on any phone with large text. */
-export function useIsCramped() {
-    const { width, fontScale } = useWindowDimensions();
-    return width / fontScale < CRAMPED_BELOW;
+/** The window as its text finds it: with text of twice the size, it is half as wide and high. */
+export function useRoom() {
+    const { width, height } = useWindowDimensions();
+    const scale = textScale();
+    return { width: width / scale, height: height / scale, scale };
 }
 
+/** True on the smallest phones, and on any phone with large text. */
+export const useIsCramped = () => useRoom().width < CRAMPED_BELOW;
+
+/** True where the tabs become a sidebar, and a list has its detail beside it. */
+export const useIsWide = () => useRoom().width >= WIDE_SCREEN;
+
 /** True where a detail is clearly wider than a phone, even beside its list. */
-export function useIsRoomy() {
-    return useWindowDimensions().width >= ROOMY_FROM;
-}
+export const useIsRoomy = () => useRoom().width >= ROOMY_FROM;

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
-import { roomFor } from './room';
+import { roomFor, useIsCramped } from './room';
 import { Text } from './text';
 
 const WIDTHS = {
@@ -20,6 +20,7 @@ const WIDTHS = {
 
 function ScreenHeader({ eyebrow, title, onBack, action, className }) {
     const { t } = useTranslation();
+    const besideBack = useIsCramped() ? 'subheading' : 'heading';
 
     return (
         <View
@@ -36,10 +37,9 @@ function ScreenHeader({ eyebrow, title, onBack, action, className }) {
                 {eyebrow ? <Text variant="eyebrow">{eyebrow}</Text> : null}
                 {title ? (
                     <Text
-                        className={onBack ? 'max-[359px]:text-[18px]' : ''}
                         level={1}
                         numberOfLines={3}
-                        variant={onBack ? 'heading' : 'title'}
+                        variant={onBack ? besideBack : 'title'}
                     >
                         {title}
                     </Text>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon } from './icon';
+import { useRoom } from './room';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -13,9 +14,9 @@ const textOf = ({ label, count }) => (count ? `${label} ${count}` : label);
 
 /** Once a segment has moved to a second line, the two lines share the segments evenly. */
 function useEvenLines(options) {
-    const { width, fontScale } = useWindowDimensions();
+    const { width } = useRoom();
     const [wrapped, setWrapped] = useState(null);
-    const situation = [width, fontScale, ...options.map(textOf)].join();
+    const situation = [width, ...options.map(textOf)].join();
     const inALine = Math.ceil(options.length / 2);
     // Just too wide for one more on the line, which leaves room for a long label.
     const share = `${Math.floor(100 / (inALine + 1)) + 1}%`;

@@ -1,15 +1,18 @@
 import { View } from 'react-native';
-import { useIsWide } from './theme';
+import { useIsWide, useRoom } from './room';
 
 /** A list with its detail beside it. A phone has room for one of the two. */
 export function SplitView({ list, detail, placeholder }) {
     const isWide = useIsWide();
+    const { scale } = useRoom();
+    const listWidth = { minWidth: 390 * scale, maxWidth: 450 * scale };
 
     return (
         <View className="bg-page flex-1 flex-row">
             {(isWide || !detail) && (
                 <View
-                    className={`border-line ${isWide ? 'w-[42%] min-w-[390px] max-w-[450px] border-r' : 'flex-1'}`}
+                    className={`border-line ${isWide ? 'w-[42%] border-r' : 'flex-1'}`}
+                    style={isWide ? listWidth : undefined}
                 >
                     {list}
                 </View>

@@ -1,35 +1,30 @@
+import { TYPE_SIZES } from '@tachomira/theme';
 import { createContext, useContext } from 'react';
 import { Text as NativeText } from 'react-native';
 import { withSystemFont } from './alphabets';
 
 const VARIANTS = {
-    display: 'font-title text-[40px] leading-[46px] tracking-[-1px]',
-    title: 'font-title text-[26px] leading-[32px] tracking-[-0.5px]',
-    heading: 'font-title text-[20px] leading-[26px] tracking-[-0.3px]',
-    body: 'font-body text-[15px] leading-[21px]',
-    strong: 'font-strong text-[15px] leading-[21px]',
-    action: 'font-strong text-[17px] leading-[22px]',
-    caption: 'font-body text-[13px] leading-[18px]',
-    label: 'font-strong text-[13px] leading-[18px]',
-    note: 'font-body text-[12px] leading-[16px]',
-    badge: 'font-strong text-[12px] leading-[16px]',
-    eyebrow:
-        'font-strong text-[11px] uppercase leading-[15px] tracking-[0.7px]',
-    figure: 'font-mono text-[20px] leading-[26px]',
-    smallFigure: 'font-mono text-[17px] leading-[26px]',
-    code: 'font-mono text-[15px] leading-[21px] web:[font-variant-ligatures:none]',
-    mono: 'font-mono text-[13px] leading-[18px]',
-    tick: 'font-mono text-[10px] leading-[14px]',
+    display: 'text-display font-title tracking-[-1px]',
+    title: 'text-title font-title tracking-[-0.5px]',
+    heading: 'text-heading font-title tracking-[-0.3px]',
+    subheading: 'text-subheading font-title tracking-[-0.3px]',
+    body: 'text-body font-body',
+    strong: 'text-body font-strong',
+    action: 'text-large font-strong',
+    caption: 'text-caption font-body',
+    label: 'text-caption font-strong',
+    note: 'text-note font-body',
+    badge: 'text-note font-strong',
+    eyebrow: 'text-eyebrow font-strong uppercase tracking-[0.7px]',
+    tab: 'text-tab font-strong',
+    figure: 'text-heading font-mono',
+    smallFigure: 'text-large font-mono py-0.5',
+    code: 'text-body font-mono web:[font-variant-ligatures:none]',
+    mono: 'text-caption font-mono',
+    tick: 'text-tick font-mono',
 };
 
-/** With the phone's text size, type that is already large grows less, as the system's own does. */
-const MOST_GROWTH = {
-    display: 1.3,
-    title: 1.4,
-    heading: 1.6,
-    figure: 1.6,
-    tick: 1.2,
-};
+const sizeOf = (type) => TYPE_SIZES[/^text-(\w+)/.exec(type)?.[1]];
 
 const MUTED_VARIANTS = new Set(['caption', 'note', 'eyebrow', 'mono', 'tick']);
 
@@ -67,7 +62,7 @@ export function Text({
         <NativeText
             aria-level={level}
             className={`${type} ${ink} ${className}`}
-            maxFontSizeMultiplier={MOST_GROWTH[variant]}
+            maxFontSizeMultiplier={sizeOf(type)?.mostGrowth}
             role={level ? 'heading' : undefined}
             {...props}
         >

@@ -1,5 +1,5 @@
-import { COLORS, WIDE_SCREEN } from '@tachomira/theme';
-import { Appearance, useWindowDimensions } from 'react-native';
+import { COLORS } from '@tachomira/theme';
+import { Appearance } from 'react-native';
 import { create } from 'zustand';
 
 /** A tone's ink, its tint and the icon that says the same without colour. */
@@ -48,8 +48,4 @@ export const useIsDark = () =>
 /** The current theme's colours, for what a class cannot reach: SVG, icons and navigators. */
 export function useColors() {
     return useIsDark() ? COLORS.dark : COLORS.light;
-}
-
-export function useIsWide() {
-    return useWindowDimensions().width >= WIDE_SCREEN;
 }

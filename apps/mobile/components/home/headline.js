@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import {
     Badge,
     Card,
@@ -9,6 +9,7 @@ import {
     Text,
     TONES,
     useFormat,
+    useRoom,
 } from '../design-system';
 import { describeHeadline } from './describe-headline';
 import { useMoment } from './use-moment';
@@ -25,10 +26,10 @@ const SIZES = [
 const SMALLEST = { ring: 72, icon: 22, text: 'title' };
 
 /** Keeps the figure on one line: first the ring gives way, then the type. */
-function sizesFor(cardWidth, figure, fontScale) {
-    if (fontScale > RING_UP_TO_SCALE) return { text: 'display' };
+function sizesFor(cardWidth, figure, scale) {
+    if (scale > RING_UP_TO_SCALE) return { text: 'display' };
     const needed =
-        fontScale * CHARACTER_WIDTH * Math.max(figure.length, USUAL_CHARACTERS);
+        scale * CHARACTER_WIDTH * Math.max(figure.length, USUAL_CHARACTERS);
     return (
         SIZES.find(({ ring }) => ring + SPACING + needed <= cardWidth) ??
         SMALLEST
@@ -39,14 +40,14 @@ export function Headline({ outlook }) {
     const { t } = useTranslation();
     const format = useFormat();
     const moment = useMoment();
-    const { fontScale } = useWindowDimensions();
+    const { scale } = useRoom();
     const [width, setWidth] = useState(Infinity);
     const { label, minutes, share, tone, icon, note } = describeHeadline(
         outlook,
         { t, format, moment },
     );
     const figure = format.duration(minutes);
-    const sizes = sizesFor(width, figure, fontScale);
+    const sizes = sizesFor(width, figure, scale);
     const alarm = tone === 'bad' || tone === 'soon' ? tone : undefined;
 
     return (

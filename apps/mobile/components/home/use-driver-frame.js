@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import { Badge, useIsWide } from '../design-system';
+import { Badge, useIsWide, useRoom } from '../design-system';
 import { AddDataButtons, OpenButton } from './card-actions';
 import { useMoment } from './use-moment';
 
@@ -22,7 +21,7 @@ function CardReadBadge({ readAt }) {
 /** Where a driver's buttons go: in the header's `action`, the pinned `footer`, or `below` the figures. */
 export function useDriverFrame({ data: timeline, error }) {
     const isWide = useIsWide();
-    const { height, fontScale } = useWindowDimensions();
+    const { height } = useRoom();
     // A card can be read with no server, and its figures show at once.
     if (error && !timeline) return { footer: <AddDataButtons /> };
     if (!timeline?.recordedUntil) return {};
@@ -45,7 +44,7 @@ export function useDriverFrame({ data: timeline, error }) {
         };
     }
 
-    const pinsAll = height / fontScale >= PIN_ALL_FROM;
+    const pinsAll = height >= PIN_ALL_FROM;
     return {
         action: badge,
         below: !pinsAll && <AddDataButtons />,

@@ -22,7 +22,7 @@ export function Sidebar({ current }) {
             style={{ paddingTop: insets.top, paddingLeft: insets.left }}
         >
             <ScrollView
-                className={isRail ? '' : 'w-[211px]'}
+                className={isRail ? '' : 'min-w-[211px]'}
                 contentContainerClassName={isRail ? 'px-1 py-3' : 'p-3'}
             >
                 <View

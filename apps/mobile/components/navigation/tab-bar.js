@@ -1,9 +1,9 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 import { TAB_ICONS, useTabs } from '../../lib/navigation';
-import { Icon, useIsWide } from '../design-system';
+import { Icon, Text, useIsWide } from '../design-system';
 import { TabLink } from './tab-link';
 
 function Tabs({ current, insets }) {
@@ -38,8 +38,8 @@ function Tabs({ current, insets }) {
                     />
                     <Text
                         numberOfLines={1}
-                        maxFontSizeMultiplier={1.2}
-                        className={`font-strong text-[11px] ${name === current ? 'text-brand' : 'text-muted'}`}
+                        tone={name === current ? 'brand' : 'muted'}
+                        variant="tab"
                     >
                         {t(title)}
                     </Text>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { SegmentedControl } from '../design-system';
+import { View } from 'react-native';
+import { SegmentedControl, useRoom } from '../design-system';
 import { activityOptions } from './activities';
 
 const TWO_LINES_FROM = 80;
@@ -9,8 +9,8 @@ const TWO_LINES_FROM = 80;
 /** The four activities on one line. Where that is tight, their icons move above the words. */
 export function ActivitySwitch({ value, onChange }) {
     const { t, i18n } = useTranslation();
-    const { width, fontScale } = useWindowDimensions();
-    const room = `${i18n.language} ${width} ${fontScale}`;
+    const { width } = useRoom();
+    const room = `${i18n.language} ${width}`;
     const [tightRoom, setTightRoom] = useState(null);
 
     function checkFit({ nativeEvent: { layout } }) {

@@ -28,11 +28,7 @@ function DayCell({ state, number, className }) {
                     </Svg>
                 </View>
             )}
-            <Text
-                maxFontSizeMultiplier={1}
-                tone={isInfraction ? 'inverse' : 'text'}
-                variant="badge"
-            >
+            <Text tone={isInfraction ? 'inverse' : 'text'} variant="tab">
                 {number}
                 {isInfraction && '!'}
             </Text>
