@@ -62,10 +62,6 @@ export default {
         title: 'Kein Fahrer gefunden',
         text: 'Versuchen Sie es mit einem Teil des Namens oder der Kartennummer oder mit einem anderen Filter.',
     },
-    choose: {
-        title: 'Fahrer wählen',
-        text: 'Hier erscheinen Tage, Verstöße, Restzeiten und Dateien.',
-    },
     form: {
         name: 'Vor- und Nachname',
         cardNumber: 'Kartennummer',

@@ -17,10 +17,6 @@ export default {
         title: 'Kein Fahrzeug gefunden',
         text: 'Versuchen Sie es mit einem Teil des Kennzeichens oder der FIN oder mit einem anderen Filter.',
     },
-    choose: {
-        title: 'Fahrzeug wählen',
-        text: 'Hier erscheinen Fristen, Details und Dateien.',
-    },
     form: {
         vinHint: '17 Zeichen, Feld E der Zulassungsbescheinigung.',
         serialHint: 'Optional. Wird aus der ersten Datei übernommen.',

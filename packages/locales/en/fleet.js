@@ -63,10 +63,6 @@ export default {
         title: 'No driver found',
         text: 'Try part of a name or card number, or another filter.',
     },
-    choose: {
-        title: 'Choose a driver',
-        text: 'Their days, infractions, time left and files show here.',
-    },
     form: {
         name: 'Full name',
         cardNumber: 'Card number',

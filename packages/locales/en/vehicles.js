@@ -17,10 +17,6 @@ export default {
         title: 'No vehicle found',
         text: 'Try part of a plate or VIN, or another filter.',
     },
-    choose: {
-        title: 'Choose a vehicle',
-        text: 'Its deadlines, details and files show here.',
-    },
     form: {
         vinHint: '17 characters, field E on the registration certificate.',
         serialHint: 'Optional. It fills in from the first file.',

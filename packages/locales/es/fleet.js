@@ -62,10 +62,6 @@ export default {
         title: 'Ningún conductor coincide',
         text: 'Prueba con parte del nombre o del número de tarjeta, o con otro filtro.',
     },
-    choose: {
-        title: 'Elige un conductor',
-        text: 'Aquí verás sus días, infracciones, tiempo restante y archivos.',
-    },
     form: {
         name: 'Nombre y apellidos',
         cardNumber: 'Número de tarjeta',

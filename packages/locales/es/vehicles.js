@@ -17,10 +17,6 @@ export default {
         title: 'Ningún vehículo coincide',
         text: 'Prueba con parte de la matrícula o del bastidor, o con otro filtro.',
     },
-    choose: {
-        title: 'Elige un vehículo',
-        text: 'Aquí verás sus plazos, detalles y archivos.',
-    },
     form: {
         vinHint: '17 caracteres, campo E del permiso de circulación.',
         serialHint: 'Opcional. Se rellena con el primer archivo.',

@@ -62,10 +62,6 @@ export default {
         title: 'Aucun conducteur trouvé',
         text: 'Essayez une partie du nom ou du numéro de carte, ou un autre filtre.',
     },
-    choose: {
-        title: 'Choisissez un conducteur',
-        text: 'Ses jours, ses infractions, son temps restant et ses fichiers s’affichent ici.',
-    },
     form: {
         name: 'Nom complet',
         cardNumber: 'Numéro de carte',

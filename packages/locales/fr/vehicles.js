@@ -17,10 +17,6 @@ export default {
         title: 'Aucun véhicule trouvé',
         text: 'Essayez une partie de l’immatriculation ou du VIN, ou un autre filtre.',
     },
-    choose: {
-        title: 'Choisissez un véhicule',
-        text: 'Ses échéances, ses détails et ses fichiers s’affichent ici.',
-    },
     form: {
         vinHint: '17 caractères, champ E du certificat d’immatriculation.',
         serialHint: 'Facultatif. Il est repris du premier fichier.',

@@ -64,10 +64,6 @@ export default {
         title: 'Nie znaleziono kierowcy',
         text: 'Wpisz część nazwiska lub numeru karty albo zmień filtr.',
     },
-    choose: {
-        title: 'Wybierz kierowcę',
-        text: 'Tu pojawią się dni, naruszenia, pozostały czas i pliki.',
-    },
     form: {
         name: 'Imię i nazwisko',
         cardNumber: 'Numer karty',

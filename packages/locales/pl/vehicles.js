@@ -17,10 +17,6 @@ export default {
         title: 'Nie znaleziono pojazdu',
         text: 'Wpisz część numeru rejestracyjnego lub VIN albo zmień filtr.',
     },
-    choose: {
-        title: 'Wybierz pojazd',
-        text: 'Tu pojawią się jego terminy, szczegóły i pliki.',
-    },
     form: {
         vinHint: '17 znaków, pole E w dowodzie rejestracyjnym.',
         serialHint: 'Opcjonalnie. Uzupełni się z pierwszego pliku.',

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../lib/session';
 import {
     Button,
-    EmptyState,
     IconButton,
     Screen,
     SplitView,
@@ -10,6 +9,7 @@ import {
     useIsWide,
 } from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
+import { useFirstRow } from '../navigation/use-first-row';
 import { useSelection } from '../navigation/use-selection';
 import { RosterList } from './roster-list';
 import { useRoster } from './use-roster';
@@ -34,7 +34,7 @@ function AddButton({ label, onPress }) {
  * `kind` says what is listed, and `footer` stays under the list.
  */
 export function Roster({ kind, footer, route: { params = {} }, navigation }) {
-    const { area, icon, screen, idParam, paramsFor, AddSheet, Detail } = kind;
+    const { area, screen, idParam, paramsFor, AddSheet, Detail } = kind;
     const { t } = useTranslation();
     const { company } = useMembership();
     const { id: selectedId, select, onBack } = useSelection(screen, idParam);
@@ -48,6 +48,10 @@ export function Roster({ kind, footer, route: { params = {} }, navigation }) {
         const { tab, from, to } = params;
         select(id, { tab, from, to, ...detailParams });
     }
+
+    const onOpen = (record) =>
+        show(record, paramsFor?.[roster.filter]?.(record, format));
+    useFirstRow({ list: roster.list, selectedId, onOpen });
 
     const list = (
         <Screen
@@ -65,9 +69,7 @@ export function Roster({ kind, footer, route: { params = {} }, navigation }) {
             <RosterList
                 kind={kind}
                 onFilter={(filter) => navigation.setParams({ filter })}
-                onOpen={(record) =>
-                    show(record, paramsFor?.[roster.filter]?.(record, format))
-                }
+                onOpen={onOpen}
                 roster={roster}
                 selectedId={selectedId}
             />
@@ -82,25 +84,13 @@ export function Roster({ kind, footer, route: { params = {} }, navigation }) {
             setParams={navigation.setParams}
         />
     ) : null;
-    const placeholder = (
-        <EmptyState
-            icon={icon}
-            message={t(`${area}.choose.text`)}
-            title={t(`${area}.choose.title`)}
-            tone="neutral"
-        />
-    );
 
     return (
         <>
             {roster.isEmpty && !detail ? (
                 list
             ) : (
-                <SplitView
-                    detail={detail}
-                    list={list}
-                    placeholder={placeholder}
-                />
+                <SplitView detail={detail} list={list} />
             )}
             {params.sheet === 'add' && (
                 <AddSheet
