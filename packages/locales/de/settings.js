@@ -193,7 +193,8 @@ export default {
             title: 'Ohne Fuhrparkleitung lassen',
             summary:
                 'Die Daten bleiben, aber niemand kann sie verwalten oder löschen',
-            outcome: '{{company}} bleibt ohne Fuhrparkleitung.',
+            outcome:
+                '{{company}} bleibt ohne Fuhrparkleitung und nimmt keine Dateien aus Remote-Quellen mehr an.',
         },
         chooseHeir: 'Wer übernimmt?',
         noHeir: 'Es gibt kein anderes Mitglied. Laden Sie zuerst unter „Einladungscodes“ jemanden ein.',

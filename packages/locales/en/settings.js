@@ -181,7 +181,8 @@ export default {
         leave: {
             title: 'Leave it without a manager',
             summary: 'Its data stays, but nobody can manage or delete it',
-            outcome: '{{company}} is left without a manager.',
+            outcome:
+                '{{company}} is left without a manager, and takes no more files from remote sources.',
         },
         chooseHeir: 'Who takes over?',
         noHeir: 'There is no other member to choose. Invite someone first, under Invite codes.',

@@ -188,7 +188,8 @@ export default {
             title: 'Dejarla sin gestor',
             summary:
                 'Sus datos se conservan, pero nadie podrá gestionarla ni eliminarla',
-            outcome: '{{company}} se queda sin gestor.',
+            outcome:
+                '{{company}} se queda sin gestor y deja de aceptar archivos de fuentes remotas.',
         },
         chooseHeir: '¿Quién toma el relevo?',
         noHeir: 'No hay otro miembro al que elegir. Invita antes a alguien en Códigos de invitación.',

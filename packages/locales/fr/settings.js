@@ -196,7 +196,8 @@ export default {
             title: 'La laisser sans gestionnaire',
             summary:
                 'Ses données restent, mais personne ne peut la gérer ni la supprimer',
-            outcome: '{{company}} reste sans gestionnaire.',
+            outcome:
+                '{{company}} reste sans gestionnaire et n’accepte plus les fichiers des sources distantes.',
         },
         chooseHeir: 'Qui prend le relais\u00a0?',
         noHeir: 'Il n’y a aucun autre membre à choisir. Invitez d’abord quelqu’un, dans Codes d’invitation.',

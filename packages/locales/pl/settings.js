@@ -188,7 +188,8 @@ export default {
             title: 'Zostaw ją bez menedżera',
             summary:
                 'Dane zostaną, ale nikt nie będzie mógł nimi zarządzać ani ich usunąć',
-            outcome: 'Firma {{company}} zostanie bez menedżera.',
+            outcome:
+                'Firma {{company}} zostanie bez menedżera i przestanie przyjmować pliki ze źródeł zdalnych.',
         },
         chooseHeir: 'Kto przejmie firmę?',
         noHeir: 'W firmie nie ma innych użytkowników. Najpierw zaproś kogoś w sekcji „Kody zaproszeń”.',

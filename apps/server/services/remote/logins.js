@@ -10,12 +10,20 @@ import { selectLiveSources } from './sources.js';
 
 const wrongSecret = () => new ApiError(401, 'wrong_secret');
 
+/**
+ * A portal may discard a file once it is received. While a company has no manager, nobody could
+ * export it here, so its sources are refused and the portal keeps its copy.
+ */
+const HAS_MANAGER = sql`exists (select from memberships
+    where company_id = remote_sources.company_id and role = 'manager')`;
+
 /** The live source with these columns, as the sender that `ingestFile` takes. */
 const findSender = (context, columns) =>
     selectLiveSources(context)
         .select(['id as remoteSourceId', 'companyId', 'name'])
         .select(sql.lit('remote').as('role'))
         .where((where) => where.and(columns))
+        .where(HAS_MANAGER)
         .executeTakeFirst();
 
 export async function logInWithSecret(context, secret, address) {

@@ -6,12 +6,14 @@ import { MAX_FILE_BYTES, routes } from '@tachomira/contract';
 import {
     addRemoteSource,
     createClient,
+    signUp,
     signUpDriver,
 } from '@tachomira/dev/testing/index.js';
 import {
     addDriver,
     assertRefused,
     byId,
+    CARD,
     cardFile,
     LATE_BREAK,
     NOW,
@@ -223,6 +225,26 @@ test('deleting the company ends its sources', async () => {
     await source.deliver(cardFile());
     await manager.call(routes.deleteCompany, byId({ id: manager.companyId }));
     assertRefused(await source.deliver(cardFile()), 401, 'wrong_secret');
+});
+
+test('a company takes no files while it has no manager, and its drivers keep theirs', async () => {
+    const { manager, source } = await setUpSource(server);
+    const driver = await signUpDriver(manager, { cardNumber: CARD });
+    const invite = await manager.call(routes.createManagerInvite);
+    await source.deliver(cardFile(), 'kept.ddd');
+
+    await manager.call(routes.deleteAccount);
+    const later = cardFile(LATE_BREAK);
+    assertRefused(await source.deliver(later), 401, 'wrong_secret');
+    const { items } = await driver.call(routes.listFiles);
+    assert.deepEqual(
+        items.map(({ name }) => name),
+        ['kept.ddd'],
+    );
+
+    const successor = await signUp(server);
+    await successor.call(routes.redeemInvite, { body: invite });
+    assert.equal((await source.deliver(later)).status, 201);
 });
 
 test('wrong secrets are throttled, but never a right one from the same address', async () => {

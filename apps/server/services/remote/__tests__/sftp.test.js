@@ -235,6 +235,19 @@ test('a secret revoked through another server stops working on open connections'
     assert.deepEqual(await names(), []);
 });
 
+test('a transfer under way is refused when the last manager goes', async () => {
+    const { manager, source, sftp } = await connect();
+    const handle = await sftp.open('card.ddd', 'w');
+    await writeAt(sftp, handle, CARD);
+
+    await manager.call(routes.deleteAccount);
+    await assert.rejects(sftp.close(handle), DENIED);
+    await assert.rejects(
+        connectSsh(server, source),
+        /authentication methods failed/,
+    );
+});
+
 test('every server has the host key whose fingerprint the manager sees', async (t) => {
     const { manager, source } = await setUpSource(server);
     const { sftp: shown } = await manager.call(routes.getRemoteAddresses);
