@@ -9,6 +9,7 @@ export * from './file-records.js';
 export * from './findings.js';
 export * from './fleet-records.js';
 export * from './limits.js';
+export * from './needs-reason.js';
 export * from './packed-activities.js';
 export * from './rule-settings.js';
 export * from './statement-days.js';

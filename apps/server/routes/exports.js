@@ -10,6 +10,7 @@ import {
     prepareOriginals,
     previewOriginals,
 } from '../services/exports/originals.js';
+import { listUnexplained } from '../services/exports/unexplained.js';
 import { prepareStatements } from '../services/statements/print.js';
 
 /**
@@ -68,6 +69,12 @@ export default [
         policy: managers,
         handler: (context, { caller, query }) =>
             listMissingDays(context, caller, query),
+    },
+    {
+        route: routes.listUnexplained,
+        policy: managers,
+        handler: (context, { caller, query }) =>
+            listUnexplained(context, caller, query),
     },
     {
         route: routes.createDownloadLink,

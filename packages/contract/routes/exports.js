@@ -43,6 +43,35 @@ export const listMissingDays = {
     ).extend({ total: count }),
 };
 
+/** `km` is null where the odometer does not tell. */
+const tally = z.object({ count, km: count.nullable() });
+
+export const listUnexplained = {
+    method: 'GET',
+    path: '/exports/unexplained',
+    summary:
+        'Vehicles whose analysis has questions with no reason yet. A page checks up to `limit` vehicles, so it can be empty and not be the last',
+    query: period.extend({ vehicleId: id.optional(), ...page }),
+    status: 200,
+    reply: listOf(
+        z.object({
+            vehicleId: id,
+            plate: z.string(),
+            open: count,
+            /** Driving without a card. */
+            trips: tally,
+            /** Cards that are not in the fleet. */
+            cards: tally,
+            /** Distance with no driving recorded, or across days with no file. */
+            jumps: tally,
+        }),
+    ).extend({
+        /** The vehicles with a record to check, and those of them left for later pages. */
+        total: count,
+        remaining: count,
+    }),
+};
+
 export const exportHours = {
     method: 'GET',
     path: '/exports/hours',

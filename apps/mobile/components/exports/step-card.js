@@ -1,5 +1,5 @@
-import { View } from 'react-native';
-import { Card, Icon, TONES, Text } from '../design-system';
+import { ActivityIndicator, View } from 'react-native';
+import { Card, Icon, Text, useColors } from '../design-system';
 
 /** One of the things that an inspector asks for. */
 export function StepCard({ icon, title, text, children }) {
@@ -22,16 +22,20 @@ export function StepCard({ icon, title, text, children }) {
 }
 
 /** Whether a step is ready, in one line. */
-export function StepStatus({ isReady, children }) {
-    const { color } = TONES[isReady ? 'ok' : 'soon'];
+export function StepStatus({ isReady, isBusy, children }) {
+    const colors = useColors();
+    const [icon, verdict] = isReady
+        ? ['circle-check', 'ok']
+        : ['circle-alert', 'soon'];
+    const color = isBusy ? 'muted' : verdict;
 
     return (
         <View aria-live="polite" className="flex-row items-center gap-2 pt-1">
-            <Icon
-                color={color}
-                name={isReady ? 'circle-check' : 'circle-alert'}
-                size={18}
-            />
+            {isBusy ? (
+                <ActivityIndicator aria-hidden color={colors.brand} size={18} />
+            ) : (
+                <Icon color={color} name={icon} size={18} />
+            )}
             <Text className="flex-1" tone={color} variant="label">
                 {children}
             </Text>

@@ -1,0 +1,3 @@
+/** Whether a question about a vehicle is still open. */
+export const needsReason = ({ isYardMove, out, notes }) =>
+    !isYardMove && !out && notes.length === 0;
