@@ -60,8 +60,9 @@ export function createFormat({ language, timeZone = 'UTC', t, now }) {
     const isoDate = (value) =>
         write(value, 'digits', true, 'en-GB').split('/').reverse().join('-');
     const yearOf = (value) => isoDate(value).slice(0, 4);
+    const needsYear = (value) => now == null || yearOf(value) !== yearOf(now);
     const dated = (pattern) => (value) =>
-        write(value, pattern, now == null || yearOf(value) !== yearOf(now));
+        write(value, pattern, needsYear(value));
 
     const date = dated('date');
     const shortDate = (value) => write(value, 'date');
@@ -76,9 +77,10 @@ export function createFormat({ language, timeZone = 'UTC', t, now }) {
             .replaceAll('\u202f', '\u00a0');
 
     /** The first of two dates names its year only where the second does not imply it. */
-    function firstDate(from, to) {
+    function firstDate(from, to, secondHasYear = needsYear(to)) {
         const isFar = toDate(to) - toDate(from) > HALF_YEAR_MS;
-        return write(from, 'date', isFar && yearOf(from) !== yearOf(to));
+        const yearsDiffer = yearOf(from) !== yearOf(to);
+        return write(from, 'date', yearsDiffer && (isFar || secondHasYear));
     }
 
     return {
@@ -103,9 +105,11 @@ export function createFormat({ language, timeZone = 'UTC', t, now }) {
 
         period(start, end, { withYear = true } = {}) {
             const last = withYear ? date(end) : shortDate(end);
-            return isoDate(start) === isoDate(end)
-                ? `${last}, ${timeRange(start, end)}`
-                : `${firstDate(start, end)}, ${time(start)} – ${last}, ${time(end)}`;
+            if (isoDate(start) === isoDate(end)) {
+                return `${last}, ${timeRange(start, end)}`;
+            }
+            const first = firstDate(start, end, withYear && needsYear(end));
+            return `${first}, ${time(start)} – ${last}, ${time(end)}`;
         },
 
         duration(total) {

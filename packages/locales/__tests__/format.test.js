@@ -59,6 +59,10 @@ test('the year shows only when it is not this one', () => {
     );
     assert.equal(madrid.range('2025-12-20', '2026-01-07'), '20 Dec – 7 Jan');
     assert.equal(
+        madrid.range('2024-12-20', '2025-01-07'),
+        '20 Dec 2024 – 7 Jan 2025',
+    );
+    assert.equal(
         madrid.range('2025-01-02', '2026-01-07'),
         '2 Jan 2025 – 7 Jan',
     );

@@ -33,7 +33,7 @@ export default {
         },
         overspeed: {
             title: 'Zu schnell gefahren',
-            text: 'Das Fahrzeug fuhr länger als eine Minute schneller als die im Fahrtenschreiber eingestellte Grenze. Sprechen Sie den Fahrer darauf an und lassen Sie den Geschwindigkeitsbegrenzer prüfen, wenn es auf ebener Strecke vorkommt.',
+            text: 'Das Fahrzeug fuhr länger als eine Minute schneller als die im Fahrtenschreiber eingestellte Grenze. Sprechen Sie den Fahrer darauf an und lassen Sie den Tempobegrenzer prüfen, wenn es auf ebener Strecke vorkommt.',
         },
         driving_without_card: {
             title: 'Lenken ohne geeignete Karte',

@@ -34,12 +34,12 @@ export default {
     lessons: {
         'driving-limits': {
             title: 'Die Regeln zur Lenkzeit',
-            summary: 'Grenzen für Tag, Woche und Doppelwoche',
+            summary: 'Tag, Woche und Doppelwoche',
             figures: { day: 'Tag', week: 'Woche', fortnight: '2\u00a0Wochen' },
             sections: {
                 scope: {
                     title: 'Für wen sie gelten',
-                    text: 'Für Fahrzeuge im Güterverkehr mit einer zulässigen Höchstmasse über 3,5 t, samt Anhänger. Bei Fahrten über die Grenze und bei Kabotage liegt die Schwelle bei 2,5 t. Außerdem für Fahrzeuge für mehr als neun Personen samt Fahrer. Einige Branchen sind ausgenommen, und nationale Regeln können strenger sein.',
+                    text: 'Für Fahrzeuge im Güterverkehr mit einer zulässigen Höchstmasse über 3,5 t, samt Anhänger. Bei Fahrten über die Grenze und bei Kabotage liegt die Schwelle bei 2,5 t.\nDie Regeln gelten auch für Fahrzeuge mit mehr als neun Plätzen samt Fahrer. Einige Branchen sind ausgenommen, und nationale Regeln können strenger sein.',
                 },
                 day: {
                     title: 'Neun Stunden am Tag',
@@ -47,7 +47,7 @@ export default {
                 },
                 week: {
                     title: 'Wochen zählen paarweise',
-                    text: 'Eine Woche dauert von Montag 00:00 bis Sonntag 24:00 Uhr. Fahren Sie höchstens 56 Stunden in einer Woche und 90 in zwei aufeinanderfolgenden.',
+                    text: 'Eine Woche dauert von Montag 00:00 bis Sonntag 24:00 Uhr. Fahren Sie höchstens 56 Stunden in einer Woche und 90 in zwei Wochen in Folge.',
                 },
                 work: {
                     title: 'Die Arbeitszeit hat eigene Grenzen',
@@ -60,13 +60,13 @@ export default {
                     a: '56 Stunden',
                     b: '45 Stunden',
                     c: '34 Stunden',
-                    why: 'In zwei aufeinanderfolgenden Wochen sind 90 Stunden erlaubt, und 56 sind verbraucht.',
+                    why: 'In zwei Wochen in Folge sind 90 Stunden erlaubt, und 56 sind verbraucht.',
                 },
             },
         },
         breaks: {
             title: 'Pausen',
-            summary: 'Wann sie fällig sind und wie Sie sie aufteilen',
+            summary: 'Wann fällig, wie teilbar',
             figures: { driving: 'Lenkzeit', whole: 'Pause' },
             sections: {
                 whole: {
@@ -74,8 +74,8 @@ export default {
                     text: 'Legen Sie spätestens nach 4 h 30 min Lenkzeit 45 Minuten Pause ein oder beginnen Sie eine Ruhezeit. In dieser Fahrtunterbrechung, wie die Verordnung sie nennt, ist keinerlei Arbeit erlaubt. Danach beginnt die Zählung neu.',
                 },
                 split: {
-                    title: 'Oder erst 15 Minuten, dann 30',
-                    text: 'Sie dürfen die Pause teilen, aber nur in dieser Reihenfolge. Der zweite Teil ist spätestens nach insgesamt 4 h 30 min Lenkzeit fällig. Im Gelegenheitsverkehr mit Bussen genügen zwei Teile von je mindestens 15 Minuten, die zusammen 45 ergeben.',
+                    title: 'Oder 15 und dann 30\u00a0Minuten',
+                    text: 'Sie dürfen die Pause teilen, aber nur in dieser Reihenfolge. Der zweite Teil ist spätestens nach insgesamt 4 h 30 min Lenkzeit fällig.\nIm Gelegenheitsverkehr mit Bussen genügen zwei Teile von je mindestens 15 Minuten, die zusammen 45 ergeben.',
                 },
                 work: {
                     title: 'Auch Arbeit braucht Pausen',
@@ -94,12 +94,12 @@ export default {
         },
         rest: {
             title: 'Tägliche und wöchentliche Ruhezeit',
-            summary: 'Wie lange Sie ruhen müssen und ab wann',
+            summary: 'Wie lange, und ab wann',
             figures: { daily: 'Täglich', weekly: 'Wöchentlich' },
             sections: {
                 daily: {
                     title: 'Elf von 24 Stunden',
-                    text: 'Die 24 Stunden beginnen mit dem Ende Ihrer letzten täglichen oder wöchentlichen Ruhezeit. Nur was in diesem Zeitraum liegt, zählt. Die regelmäßige tägliche Ruhezeit dürfen Sie in erst 3 und dann 9 Stunden teilen. Zwischen zwei wöchentlichen Ruhezeiten ist dreimal eine reduzierte von 9 Stunden erlaubt.',
+                    text: 'Die 24 Stunden beginnen mit dem Ende Ihrer letzten täglichen oder wöchentlichen Ruhezeit. Nur was in diesem Zeitraum liegt, zählt.\nDie regelmäßige tägliche Ruhezeit dürfen Sie in erst 3 und dann 9 Stunden teilen. Zwischen zwei wöchentlichen Ruhezeiten ist dreimal eine reduzierte von 9 Stunden erlaubt.',
                 },
                 weekly: {
                     title: 'Wöchentliche Ruhezeit binnen sechs Tagen',
@@ -107,7 +107,7 @@ export default {
                 },
                 reduced: {
                     title: 'Eine Reduzierung ausgleichen',
-                    text: 'In zwei aufeinanderfolgenden Wochen sind stets zwei wöchentliche Ruhezeiten nötig. Eine davon darf auf 24 Stunden reduziert werden. Hängen Sie die fehlenden Stunden bis zum Ende der dritten Folgewoche am Stück an eine Ruhezeit von mindestens 9 Stunden an.',
+                    text: 'In zwei Wochen in Folge sind stets zwei wöchentliche Ruhezeiten nötig. Eine davon darf auf 24 Stunden reduziert werden. Hängen Sie die fehlenden Stunden bis zum Ende der dritten Folgewoche am Stück an eine Ruhezeit von mindestens 9 Stunden an.',
                 },
             },
             questions: {
@@ -137,7 +137,7 @@ export default {
                 },
                 country: {
                     title: 'Das Land eingeben',
-                    text: 'Geben Sie es zu Beginn und am Ende des Arbeitstags ein oder bestätigen Sie es. Halten Sie nach einer Grenze am nächstmöglichen Halteplatz und geben Sie das neue Land ein. Ein intelligenter Fahrtenschreiber der Version 2 erfasst den Grenzübertritt selbst.',
+                    text: 'Geben Sie es zu Beginn und am Ende des Arbeitstags ein oder bestätigen Sie es.\nHalten Sie nach einer Grenze am nächstmöglichen Halteplatz und geben Sie das neue Land ein. Ein intelligenter Fahrtenschreiber der Version 2 erfasst den Grenzübertritt selbst.',
                 },
                 download: {
                     title: 'Alle 28 Tage auslesen',
@@ -153,7 +153,7 @@ export default {
                 },
                 without: {
                     title: 'Bis die neue Karte da ist',
-                    text: 'Mit einem Nachweis über Verlust, Diebstahl oder Defekt dürfen Sie 15 Kalendertage fahren, länger nur für die Rückkehr zum Standort. Erstellen Sie zu Beginn und am Ende jeder Fahrt einen Ausdruck. Ergänzen Sie Ihren Namen, die Nummer von Karte oder Führerschein und fehlende Zeiten, und unterschreiben Sie. Für eine abgelaufene Karte gilt das nicht.',
+                    text: 'Mit einem Nachweis über Verlust, Diebstahl oder Defekt dürfen Sie 15 Kalendertage fahren, länger nur für die Rückkehr zum Standort. Für eine abgelaufene Karte gilt das nicht.\nErstellen Sie zu Beginn und am Ende jeder Fahrt einen Ausdruck. Ergänzen Sie Ihren Namen, die Nummer von Karte oder Führerschein und fehlende Zeiten, und unterschreiben Sie.',
                 },
             },
             questions: {
@@ -180,7 +180,7 @@ export default {
                 },
                 available: {
                     title: 'Bereitschaftszeit',
-                    text: 'Wartezeit, deren Dauer Sie vorher kennen, oder Zeit neben dem Fahrer während der Fahrt. Warten auf unbestimmte Zeit ist Arbeit. Wenn Sie allein fahren, zählt Tachomira Bereitschaft nie als Pause.',
+                    text: 'Wartezeit, deren Dauer Sie vorher kennen, oder Zeit neben dem Fahrer während der Fahrt. Warten auf unbestimmte Zeit ist Arbeit.\nWenn Sie allein fahren, zählt Tachomira Bereitschaft nie als Pause.',
                 },
                 rest: {
                     title: 'Pause oder Ruhezeit',
@@ -211,7 +211,7 @@ export default {
                 },
                 missed: {
                     title: 'Wenn Sie es versäumt haben',
-                    text: 'Später lässt sich der Nachtrag nicht mehr auf die Karte schreiben, und bei einer Kontrolle kann das als Verstoß gelten. Um die Zeit zu belegen, erstellen Sie vor der Fahrt einen Ausdruck, notieren darauf, was Sie wann getan haben, und unterschreiben ihn. Führen Sie ihn 56 Tage mit.',
+                    text: 'Später lässt sich der Nachtrag nicht mehr auf die Karte schreiben, und bei einer Kontrolle kann die Lücke als Verstoß gelten.\nUm die Zeit zu belegen, erstellen Sie vor der Fahrt einen Ausdruck, notieren darauf, was Sie wann getan haben, und unterschreiben ihn. Führen Sie ihn 56 Tage mit.',
                 },
             },
             questions: {
@@ -230,11 +230,11 @@ export default {
             sections: {
                 ferry: {
                     title: 'Auf der Fähre oder im Zug',
-                    text: 'Eine regelmäßige tägliche oder eine reduzierte wöchentliche Ruhezeit dürfen Sie zweimal für insgesamt eine Stunde unterbrechen, eine reduzierte tägliche nie. Sie brauchen eine Schlafkabine, eine Schlafkoje oder einen Liegeplatz. Stellen Sie zusätzlich zur Ruhezeit „Fähre/Zug“ ein. Um eine regelmäßige wöchentliche Ruhezeit zu unterbrechen, brauchen Sie eine Schlafkabine und eine geplante Reisedauer von mindestens 8 Stunden.',
+                    text: 'Eine regelmäßige tägliche oder eine reduzierte wöchentliche Ruhezeit dürfen Sie zweimal für insgesamt eine Stunde unterbrechen, eine reduzierte tägliche nie. Sie brauchen eine Schlafkabine, eine Schlafkoje oder einen Liegeplatz. Stellen Sie zusätzlich zur Ruhezeit „Fähre/Zug“ ein.\nUm eine regelmäßige wöchentliche Ruhezeit zu unterbrechen, brauchen Sie eine Schlafkabine und eine geplante Reisedauer von mindestens 8 Stunden.',
                 },
                 crew: {
                     title: 'Im Mehrfahrerbetrieb',
-                    text: 'Beide brauchen innerhalb von 30 Stunden 9 Stunden Ruhezeit bei stehendem Fahrzeug. Nach der ersten Stunde müssen beide während der gesamten Lenkzeit an Bord sein. Eine Pause von 45 Minuten dürfen Sie einlegen, während die andere Person fährt, sofern Sie ihr nicht helfen. Stecken Sie bei jedem Fahrerwechsel die Karten um.',
+                    text: 'Beide brauchen 9 Stunden Ruhezeit innerhalb von 30 Stunden, bei stehendem Fahrzeug. Nach der ersten Stunde müssen beide während der gesamten Lenkzeit an Bord sein.\nEine Pause von 45 Minuten dürfen Sie einlegen, während die andere Person fährt, sofern Sie ihr nicht helfen. Stecken Sie bei jedem Fahrerwechsel die Karten um.',
                 },
             },
             questions: {
@@ -249,7 +249,7 @@ export default {
         },
         roadside: {
             title: 'Straßenkontrolle',
-            summary: 'Was Sie vorzeigen und wie Sie etwas begründen',
+            summary: 'Vorzeigen und begründen',
             sections: {
                 show: {
                     title: 'Was Sie mitführen müssen',
@@ -257,7 +257,7 @@ export default {
                 },
                 explain: {
                     title: 'Wenn Sie einen Grenzwert überschreiten mussten',
-                    text: 'Wenn es die Verkehrssicherheit zulässt, dürfen Sie bis zu einem geeigneten Halteplatz weiterfahren, aber nur, soweit es die Sicherheit von Personen, Fahrzeug oder Ladung erfordert. Vermerken Sie den Grund gleich bei der Ankunft auf einem Ausdruck. Die Aufzeichnung zeigt trotzdem einen Verstoß, und Ihr Vermerk wird bei der Kontrolle bewertet.',
+                    text: 'Wenn es die Verkehrssicherheit zulässt, dürfen Sie bis zu einem geeigneten Halteplatz weiterfahren, aber nur, soweit es die Sicherheit von Personen, Fahrzeug oder Ladung erfordert.\nVermerken Sie den Grund gleich bei der Ankunft auf einem Ausdruck. Die Aufzeichnung zeigt trotzdem einen Verstoß, und Ihr Vermerk wird bei der Kontrolle bewertet.',
                 },
                 app: {
                     title: 'Erst selbst prüfen',

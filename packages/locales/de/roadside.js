@@ -49,6 +49,6 @@ export default {
     summary: {
         made: 'Geprüft am {{time}}',
         recordedUntil: 'Aufgezeichnet bis {{time}}',
-        source: 'Von Tachomira aus ausgelesenen Fahrtenschreiberdaten erstellt. Rechtlich maßgeblich sind Fahrerkarte und Fahrtenschreiber.',
+        source: 'Von Tachomira anhand ausgelesener Daten des Fahrtenschreibers erstellt. Rechtlich maßgeblich sind Fahrerkarte und Fahrtenschreiber.',
     },
 };

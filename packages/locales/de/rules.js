@@ -20,8 +20,8 @@ export default {
     fortnightly_driving: {
         title: 'Lenkzeit der Doppelwoche zu lang',
         short: 'Doppelwoche',
-        you: 'Sie sind in zwei aufeinanderfolgenden Wochen <b>{{measured}}</b> gefahren. Erlaubt sind {{limit}}.',
-        driver: 'Die Lenkzeit in zwei aufeinanderfolgenden Wochen betrug <b>{{measured}}</b>. Erlaubt sind {{limit}}.',
+        you: 'Sie sind in zwei Wochen in Folge <b>{{measured}}</b> gefahren. Erlaubt sind {{limit}}.',
+        driver: 'Die Lenkzeit in zwei Wochen in Folge betrug <b>{{measured}}</b>. Erlaubt sind {{limit}}.',
     },
     daily_rest: {
         title: 'Tägliche Ruhezeit zu kurz',

@@ -15,7 +15,7 @@ export default {
         cardPeriod: 'Every 28 days',
         vehiclePeriod: 'Every 3 months',
         penalty:
-            'Missing either deadline brings a serious penalty. For a vehicle, the law allows 90 days at most.',
+            'Missing either deadline brings a serious penalty. The legal maximum for a vehicle is 90\u00a0days.',
     },
     verdicts: {
         lawful: 'Within the rules',
@@ -43,7 +43,7 @@ export default {
             sections: {
                 scope: {
                     title: 'Who they cover',
-                    text: 'Goods vehicles with a maximum permissible mass over 3.5 t, trailer included. On international trips and cabotage, that drops to 2.5 t. They also cover vehicles for more than nine people, driver included. Some trades are exempt, and national rules can go further.',
+                    text: 'Goods vehicles with a maximum permissible mass over 3.5 t, trailer included. On international trips and cabotage, that drops to 2.5 t.\nThe rules also cover vehicles for more than nine people, driver included. Some trades are exempt, and national rules can go further.',
                 },
                 day: {
                     title: 'Nine hours a day',
@@ -79,7 +79,7 @@ export default {
                 },
                 split: {
                     title: 'Or 15 minutes, then 30',
-                    text: 'You may split the break in two, in that order only. The second part is due after 4 h 30 min of driving in all. On occasional passenger services, any two parts of 15 minutes or more that total 45 will do.',
+                    text: 'You may split the break in two, in that order only. Start the second part by the time you have driven 4 h 30 min in all.\nOn occasional passenger services, any two parts of 15 minutes or more that total 45 will do.',
                 },
                 work: {
                     title: 'Work needs breaks too',
@@ -103,7 +103,7 @@ export default {
             sections: {
                 daily: {
                     title: 'Eleven hours in every 24',
-                    text: 'The 24 hours start when your last daily or weekly rest ends, and only rest inside them counts. You may split a regular daily rest into 3 hours and then 9. Three times between weekly rests, you may take a reduced one of 9 hours.',
+                    text: 'The 24 hours start when your last daily or weekly rest ends, and only rest inside them counts.\nYou may split a regular daily rest into 3 hours and then 9. Three times between weekly rests, you may take a reduced one of 9 hours.',
                 },
                 weekly: {
                     title: 'A weekly rest within six days',
@@ -141,7 +141,7 @@ export default {
                 },
                 country: {
                     title: 'Enter the country',
-                    text: 'Enter or confirm it when your working day starts and ends. After a border, stop at the nearest possible place and enter the new country. A version 2 smart tachograph records the crossing by itself.',
+                    text: 'Enter or confirm it when your working day starts and ends.\nAfter a border, stop at the nearest possible place and enter the new country. A version 2 smart tachograph records the crossing by itself.',
                 },
                 download: {
                     title: 'Download it every 28 days',
@@ -157,7 +157,7 @@ export default {
                 },
                 without: {
                     title: 'Until the new one comes',
-                    text: 'With proof of the loss, theft or fault, you may drive for 15 calendar days, or longer only to return to base. Make a printout at the start and end of each journey. Add your name, your card or licence number and any times it lacks, and sign it. This does not cover an expired card.',
+                    text: 'With proof of the loss, theft or fault, you may drive for 15 calendar days, or longer only to return to base. This does not cover an expired card.\nMake a printout at the start and end of each journey. Add your name, your card or licence number and any times it lacks, and sign it.',
                 },
             },
             questions: {
@@ -184,7 +184,7 @@ export default {
                 },
                 available: {
                     title: 'Availability',
-                    text: 'Waiting whose length you know beforehand, or sitting beside the driver while the vehicle moves. A wait of unknown length is work. When you drive alone, Tachomira never counts availability as a break.',
+                    text: 'Waiting whose length you know beforehand, or sitting beside the driver while the vehicle moves. A wait of unknown length is work.\nWhen you drive alone, Tachomira never counts availability as a break.',
                 },
                 rest: {
                     title: 'Break or rest',
@@ -215,7 +215,7 @@ export default {
                 },
                 missed: {
                     title: 'If you missed it',
-                    text: 'You cannot add the entry to the card later, and an officer may count that as an infraction. To account for the time, make a printout before you drive, write on it what you did and when, and sign it. Carry it for 56 days.',
+                    text: 'You cannot add the entry to the card later, and an officer may count the gap as an infraction.\nTo account for the time, make a printout before you drive, write on it what you did and when, and sign it. Carry it for 56 days.',
                 },
             },
             questions: {
@@ -234,11 +234,11 @@ export default {
             sections: {
                 ferry: {
                     title: 'On a ferry or train',
-                    text: 'You may interrupt a regular daily rest or a reduced weekly rest twice, for one hour in all, but never a reduced daily rest. You need a sleeper cabin, bunk or couchette. Set the ferry/train sign as well as rest. To interrupt a regular weekly rest, you need a sleeper cabin and a journey scheduled for 8 hours or more.',
+                    text: 'You may interrupt a regular daily rest or a reduced weekly rest twice, for one hour in all, but never a reduced daily rest. You need a sleeper cabin, bunk or couchette. Set the ferry/train sign as well as rest.\nTo interrupt a regular weekly rest, you need a sleeper cabin and a journey scheduled for 8 hours or more.',
                 },
                 crew: {
                     title: 'With two drivers',
-                    text: 'Each of you needs 9 hours of rest within 30 hours, with the vehicle standing still. Both must be on board for all driving after the first hour. You may take a 45-minute break while the other drives, if you do not help. Swap the cards’ slots whenever you swap seats.',
+                    text: 'Each of you needs 9 hours of rest within 30 hours, with the vehicle standing still. Both must be on board for all driving after the first hour.\nYou may take a 45-minute break while the other drives, if you do not help. When you swap seats, swap the cards too.',
                 },
             },
             questions: {
@@ -261,7 +261,7 @@ export default {
                 },
                 explain: {
                     title: 'If you had to go over a limit',
-                    text: 'If road safety allows, you may go over to reach a suitable stopping place, but only as far as the safety of people, vehicle or load requires. Write the reason on a printout as soon as you arrive. The record still shows an infraction, and the officer weighs your note.',
+                    text: 'If road safety allows, you may go over to reach a suitable stopping place, but only as far as the safety of people, vehicle or load requires.\nWrite the reason on a printout as soon as you arrive. The record still shows an infraction, and the officer weighs your note.',
                 },
                 app: {
                     title: 'Check yourself first',

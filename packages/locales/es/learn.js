@@ -47,7 +47,7 @@ export default {
             sections: {
                 scope: {
                     title: 'A quién se aplican',
-                    text: 'A los vehículos de mercancías con una masa máxima autorizada de más de 3,5 t, remolque incluido. En el transporte internacional y el cabotaje, el umbral baja a 2,5 t. También a los vehículos para más de nueve personas, incluido el conductor. Algunas actividades están exentas, y las normas nacionales pueden ir más lejos.',
+                    text: 'A los vehículos de mercancías con una masa máxima autorizada de más de 3,5 t, remolque incluido. En el transporte internacional y el cabotaje, el umbral baja a 2,5 t.\nLas normas se aplican también a los vehículos para más de nueve personas, incluido el conductor. Algunas actividades están exentas, y las normas nacionales pueden ir más lejos.',
                 },
                 day: {
                     title: 'Nueve horas al día',
@@ -83,7 +83,7 @@ export default {
                 },
                 split: {
                     title: 'O 15 minutos y luego 30',
-                    text: 'Puedes dividir la pausa en dos, solo en ese orden. La segunda parte toca, como tarde, al sumar 4 h 30 min de conducción. En los servicios discrecionales de viajeros valen dos partes cualesquiera de al menos 15 minutos que sumen 45.',
+                    text: 'Puedes dividir la pausa en dos, solo en ese orden. La segunda parte toca, como tarde, al sumar 4 h 30 min de conducción.\nEn los servicios discrecionales de viajeros valen dos partes cualesquiera de al menos 15 minutos que sumen 45.',
                 },
                 work: {
                     title: 'El trabajo también exige pausas',
@@ -107,7 +107,7 @@ export default {
             sections: {
                 daily: {
                     title: 'Once horas de cada 24',
-                    text: 'Las 24 horas empiezan al terminar tu último descanso diario o semanal, y solo cuenta lo que descanses dentro de ellas. Puedes dividir el período de descanso diario normal en 3 horas y luego 9. Entre dos descansos semanales, puedes tomar tres veces uno reducido, de 9 horas.',
+                    text: 'Las 24 horas empiezan al terminar tu último descanso diario o semanal, y solo cuenta lo que descanses dentro de ellas.\nPuedes dividir el período de descanso diario normal en 3 horas y luego 9. Entre dos descansos semanales, puedes tomar tres veces uno reducido, de 9 horas.',
                 },
                 weekly: {
                     title: 'Descanso semanal a los seis días como tarde',
@@ -145,7 +145,7 @@ export default {
                 },
                 country: {
                     title: 'Introduce el país',
-                    text: 'Introdúcelo o confírmalo al empezar y al terminar la jornada. Tras cruzar una frontera, detente en el lugar más cercano posible e introduce el nuevo país. El tacógrafo inteligente de versión 2 registra el cruce por sí solo.',
+                    text: 'Introdúcelo o confírmalo al empezar y al terminar la jornada.\nTras cruzar una frontera, detente en el lugar más cercano posible e introduce el nuevo país. El tacógrafo inteligente de versión 2 registra el cruce por sí solo.',
                 },
                 download: {
                     title: 'Descárgala cada 28 días',
@@ -161,7 +161,7 @@ export default {
                 },
                 without: {
                     title: 'Hasta que llegue la nueva',
-                    text: 'Si puedes probar la pérdida, el robo o la avería, puedes conducir 15 días naturales, o más solo para volver a la base. Haz una impresión al principio y al final de cada viaje. Anota tu nombre, tu número de tarjeta o de permiso y los tiempos que falten, y fírmala. Esto no vale para una tarjeta caducada.',
+                    text: 'Si puedes probar la pérdida, el robo o la avería, puedes conducir 15 días naturales, o más solo para volver a la base. Esto no vale para una tarjeta caducada.\nHaz una impresión al principio y al final de cada viaje. Anota tu nombre, tu número de tarjeta o de permiso y los tiempos que falten, y fírmala.',
                 },
             },
             questions: {
@@ -188,7 +188,7 @@ export default {
                 },
                 available: {
                     title: 'Disponibilidad',
-                    text: 'Una espera cuya duración conoces de antemano, o ir junto a quien conduce con el vehículo en marcha. Una espera de duración desconocida es trabajo. Si conduces en solitario, Tachomira nunca cuenta la disponibilidad como pausa.',
+                    text: 'Una espera cuya duración conoces de antemano, o ir junto a quien conduce con el vehículo en marcha. Una espera de duración desconocida es trabajo.\nSi conduces en solitario, Tachomira nunca cuenta la disponibilidad como pausa.',
                 },
                 rest: {
                     title: 'Pausa o descanso',
@@ -219,7 +219,7 @@ export default {
                 },
                 missed: {
                     title: 'Si se te olvidó',
-                    text: 'No puedes añadir la entrada a la tarjeta más tarde, y un agente puede considerarlo una infracción. Para justificar ese tiempo, haz una impresión antes de conducir, anota en ella qué hiciste y cuándo, y fírmala. Llévala contigo 56 días.',
+                    text: 'No puedes añadir la entrada a la tarjeta más tarde, y un agente puede considerar el hueco una infracción.\nPara justificar ese tiempo, haz una impresión antes de conducir, anota en ella qué hiciste y cuándo, y fírmala. Llévala contigo 56 días.',
                 },
             },
             questions: {
@@ -238,11 +238,11 @@ export default {
             sections: {
                 ferry: {
                     title: 'En transbordador o tren',
-                    text: 'Puedes interrumpir dos veces un descanso diario normal o uno semanal reducido, durante una hora en total, pero nunca uno diario reducido. Necesitas camarote, cama o litera. Activa el símbolo de transbordador/tren además del de descanso. Para interrumpir un descanso semanal normal, necesitas camarote y una travesía prevista de 8 horas o más.',
+                    text: 'Puedes interrumpir dos veces un descanso diario normal o uno semanal reducido, durante una hora en total, pero nunca uno diario reducido. Necesitas camarote, cama o litera. Activa el símbolo de transbordador/tren además del de descanso.\nPara interrumpir un descanso semanal normal, necesitas camarote y una travesía prevista de 8 horas o más.',
                 },
                 crew: {
                     title: 'Con dos conductores',
-                    text: 'Cada conductor necesita 9 horas de descanso en un período de 30 horas, con el vehículo parado. Pasada la primera hora, ambos deben ir a bordo durante toda la conducción. Puedes hacer una pausa de 45 minutos mientras conduce la otra persona, si no le prestas ayuda. En cada relevo hay que cambiar las tarjetas de ranura.',
+                    text: 'Cada conductor necesita 9 horas de descanso en un período de 30 horas, con el vehículo parado. Pasada la primera hora, ambos deben ir a bordo durante toda la conducción.\nPuedes hacer una pausa de 45 minutos mientras conduce la otra persona, si no le prestas ayuda. En cada relevo hay que cambiar las tarjetas de ranura.',
                 },
             },
             questions: {
@@ -265,7 +265,7 @@ export default {
                 },
                 explain: {
                     title: 'Si tuviste que superar un límite',
-                    text: 'Si la seguridad vial lo permite, puedes superarlo para llegar a un punto de parada adecuado, pero solo lo que exija la seguridad de las personas, del vehículo o de la carga. Anota el motivo en una impresión en cuanto llegues. El registro seguirá mostrando una infracción, y el agente valorará tu nota.',
+                    text: 'Si la seguridad vial lo permite, puedes superarlo para llegar a un punto de parada adecuado, pero solo lo que exija la seguridad de las personas, del vehículo o de la carga.\nAnota el motivo en una impresión en cuanto llegues. El registro seguirá mostrando una infracción, y el agente valorará tu nota.',
                 },
                 app: {
                     title: 'Compruébalo tú antes',

@@ -2,7 +2,7 @@
 export default {
     card_download: {
         missing:
-            'Téléchargement de la carte en retard\u00a0: aucun n’est enregistré.',
+            'Téléchargement de la carte en retard. Aucun n’est enregistré.',
         overdue:
             'Téléchargement de la carte en retard. Il était à faire le {{date}} au plus tard.',
         today: 'Carte à télécharger aujourd’hui.',
@@ -12,7 +12,7 @@ export default {
     },
     vu_download: {
         missing:
-            'Téléchargement du véhicule en retard\u00a0: aucun n’est enregistré.',
+            'Téléchargement du véhicule en retard. Aucun n’est enregistré.',
         overdue:
             'Téléchargement du véhicule en retard. Il était à faire le {{date}} au plus tard.',
         today: 'Véhicule à télécharger aujourd’hui.',
@@ -21,8 +21,7 @@ export default {
             'Véhicule à télécharger d’ici le {{date}}, dans {{count}} jours.',
     },
     calibration: {
-        missing:
-            'Étalonnage en retard\u00a0: aucune date d’étalonnage n’est connue.',
+        missing: 'Étalonnage en retard. Aucune date d’étalonnage n’est connue.',
         overdue:
             'Étalonnage en retard. Il était à faire le {{date}} au plus tard.',
         today: 'Étalonnage à faire aujourd’hui.',
@@ -30,5 +29,5 @@ export default {
         ahead_other:
             'Étalonnage à faire d’ici le {{date}}, dans {{count}} jours.',
     },
-    day90: 'La loi autorise 90 jours, soit jusqu’au {{date}} inclus.',
+    day90: 'La loi n’autorise que 90 jours, soit jusqu’au {{date}} inclus.',
 };

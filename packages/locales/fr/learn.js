@@ -43,7 +43,7 @@ export default {
             sections: {
                 scope: {
                     title: 'Qui est concerné',
-                    text: 'Les véhicules de marchandises dont la masse maximale autorisée dépasse 3,5 t, remorque comprise. En transport international et en cabotage, le seuil descend à 2,5 t. Les véhicules prévus pour plus de neuf personnes, conducteur compris, sont aussi concernés. Certaines activités sont exemptées, et les règles nationales peuvent aller plus loin.',
+                    text: 'Les véhicules de marchandises dont la masse maximale autorisée dépasse 3,5 t, remorque comprise. En transport international et en cabotage, le seuil descend à 2,5 t.\nLes véhicules prévus pour plus de neuf personnes, conducteur compris, sont aussi concernés. Certaines activités sont exemptées, et les règles nationales peuvent aller plus loin.',
                 },
                 day: {
                     title: 'Neuf heures par jour',
@@ -79,7 +79,7 @@ export default {
                 },
                 split: {
                     title: 'Ou 15 minutes, puis 30',
-                    text: 'Vous pouvez fractionner la pause en deux, dans cet ordre uniquement. La seconde partie commence au plus tard après 4 h 30 min de conduite cumulée. En transport occasionnel de voyageurs, il suffit de deux parties d’au moins 15 minutes qui en totalisent 45.',
+                    text: 'Vous pouvez fractionner la pause en deux, dans cet ordre uniquement. La seconde partie commence au plus tard après 4 h 30 min de conduite cumulée.\nEn transport occasionnel de voyageurs, il suffit de deux parties d’au moins 15 minutes qui en totalisent 45.',
                 },
                 work: {
                     title: 'Le travail aussi impose des pauses',
@@ -103,7 +103,7 @@ export default {
             sections: {
                 daily: {
                     title: 'Onze heures sur 24',
-                    text: 'Les 24 heures commencent à la fin de votre dernier repos journalier ou hebdomadaire, et seul le repos pris dans ce délai compte. Le temps de repos journalier normal peut se prendre en deux tranches\u00a0: 3 heures, puis 9. Entre deux repos hebdomadaires, vous avez droit à trois repos réduits de 9 heures.',
+                    text: 'Les 24 heures commencent à la fin de votre dernier repos journalier ou hebdomadaire, et seul le repos pris dans ce délai compte.\nLe temps de repos journalier normal peut se prendre en deux tranches\u00a0: 3 heures, puis 9. Entre deux repos hebdomadaires, vous avez droit à trois repos réduits de 9 heures.',
                 },
                 weekly: {
                     title: 'Un repos hebdomadaire sous six jours',
@@ -141,7 +141,7 @@ export default {
                 },
                 country: {
                     title: 'Saisissez le pays',
-                    text: 'Saisissez-le ou confirmez-le au début et à la fin de votre journée de travail. Après une frontière, arrêtez-vous au point d’arrêt le plus proche possible et saisissez le nouveau pays. Un tachygraphe intelligent de version 2 enregistre seul le passage.',
+                    text: 'Saisissez-le ou confirmez-le au début et à la fin de votre journée de travail.\nAprès une frontière, arrêtez-vous au point d’arrêt le plus proche possible et saisissez le nouveau pays. Un tachygraphe intelligent de version 2 enregistre seul le passage.',
                 },
                 download: {
                     title: 'Téléchargez-la tous les 28 jours',
@@ -157,7 +157,7 @@ export default {
                 },
                 without: {
                     title: 'En attendant la nouvelle',
-                    text: 'Avec une preuve de la perte, du vol ou de la panne, vous pouvez conduire 15 jours calendaires, et au-delà seulement pour rentrer au dépôt. Faites une sortie imprimée au début et à la fin de chaque trajet. Ajoutez-y votre nom, votre numéro de carte ou de permis et les périodes manquantes, puis signez-la. Cela ne vaut pas pour une carte expirée.',
+                    text: 'Avec une preuve de la perte, du vol ou de la panne, vous pouvez conduire 15 jours calendaires, et au-delà seulement pour rentrer au dépôt. Cela ne vaut pas pour une carte expirée.\nFaites une sortie imprimée au début et à la fin de chaque trajet. Ajoutez-y votre nom, votre numéro de carte ou de permis et les périodes manquantes, puis signez-la.',
                 },
             },
             questions: {
@@ -184,7 +184,7 @@ export default {
                 },
                 available: {
                     title: 'Disponibilité',
-                    text: 'Une attente dont vous connaissez la durée à l’avance, ou le temps passé à côté du conducteur pendant que le véhicule roule. Une attente de durée inconnue est du travail. Si vous conduisez en solo, Tachomira ne compte jamais la disponibilité comme une pause.',
+                    text: 'Une attente dont vous connaissez la durée à l’avance, ou le temps passé à côté du conducteur pendant que le véhicule roule. Une attente de durée inconnue est du travail.\nSi vous conduisez en solo, Tachomira ne compte jamais la disponibilité comme une pause.',
                 },
                 rest: {
                     title: 'Pause ou repos',
@@ -215,7 +215,7 @@ export default {
                 },
                 missed: {
                     title: 'En cas d’oubli',
-                    text: 'Vous ne pouvez pas ajouter la saisie à la carte plus tard, et un agent peut y voir une infraction. Pour justifier la période, faites une sortie imprimée avant de partir, notez-y ce que vous avez fait et quand, puis signez-la. Gardez-la avec vous 56 jours.',
+                    text: 'Vous ne pouvez pas ajouter la saisie à la carte plus tard, et un agent peut voir dans cette lacune une infraction.\nPour justifier la période, faites une sortie imprimée avant de partir, notez-y ce que vous avez fait et quand, puis signez-la. Gardez-la avec vous 56 jours.',
                 },
             },
             questions: {
@@ -234,11 +234,11 @@ export default {
             sections: {
                 ferry: {
                     title: 'En ferry ou en train',
-                    text: 'Vous pouvez interrompre deux fois un repos journalier normal ou un repos hebdomadaire réduit, pendant une heure au total, mais jamais un repos journalier réduit. Il vous faut une cabine couchette ou une couchette. Activez le symbole ferry/train en plus du repos. Pour interrompre un repos hebdomadaire normal, il faut une cabine couchette et un trajet d’une durée prévue d’au moins 8 heures.',
+                    text: 'Vous pouvez interrompre deux fois un repos journalier normal ou un repos hebdomadaire réduit, pendant une heure au total, mais jamais un repos journalier réduit. Il vous faut une cabine couchette ou une couchette. Activez le symbole ferry/train en plus du repos.\nPour interrompre un repos hebdomadaire normal, il faut une cabine couchette et un trajet d’une durée prévue d’au moins 8 heures.',
                 },
                 crew: {
                     title: 'À deux conducteurs',
-                    text: 'Chaque conducteur doit prendre 9 heures de repos sur une période de 30 heures, véhicule à l’arrêt. Passé la première heure, les deux doivent être à bord pendant toute la conduite. Vous pouvez faire une pause de 45 minutes pendant que l’autre conduit, à condition de ne pas l’aider. À chaque relais, changez les cartes de lecteur.',
+                    text: 'Chaque conducteur doit prendre 9 heures de repos sur une période de 30 heures, véhicule à l’arrêt. Passé la première heure, les deux doivent être à bord pendant toute la conduite.\nVous pouvez faire une pause de 45 minutes pendant que l’autre conduit, à condition de ne pas l’aider. À chaque relais, changez les cartes de lecteur.',
                 },
             },
             questions: {
@@ -261,7 +261,7 @@ export default {
                 },
                 explain: {
                     title: 'Si vous avez dû dépasser une limite',
-                    text: 'Si la sécurité routière le permet, vous pouvez dépasser une limite pour atteindre un point d’arrêt approprié, mais seulement autant que l’exige la sécurité des personnes, du véhicule ou du chargement. Notez le motif sur une sortie imprimée dès votre arrivée. L’infraction reste enregistrée, et l’agent évalue votre note.',
+                    text: 'Si la sécurité routière le permet, vous pouvez dépasser une limite pour atteindre un point d’arrêt approprié, mais seulement autant que l’exige la sécurité des personnes, du véhicule ou du chargement.\nNotez le motif sur une sortie imprimée dès votre arrivée. L’infraction reste enregistrée, et l’agent évalue votre note.',
                 },
                 app: {
                     title: 'Vérifiez d’abord vous-même',

@@ -1,6 +1,6 @@
 export default {
     card_download: {
-        missing: 'Odczyt karty po terminie: nie odnotowano żadnego odczytu.',
+        missing: 'Odczyt karty po terminie. Nie odnotowano żadnego odczytu.',
         overdue: 'Termin odczytu karty minął {{date}}.',
         today: 'Termin odczytu karty mija dziś.',
         ahead_one: 'Termin odczytu karty mija jutro, {{date}}.',
@@ -10,7 +10,7 @@ export default {
     },
     vu_download: {
         missing:
-            'Odczyt tachografu po terminie: nie odnotowano żadnego odczytu.',
+            'Odczyt tachografu po terminie. Nie odnotowano żadnego odczytu.',
         overdue: 'Termin odczytu tachografu minął {{date}}.',
         today: 'Termin odczytu tachografu mija dziś.',
         ahead_one: 'Termin odczytu tachografu mija jutro, {{date}}.',
@@ -21,7 +21,7 @@ export default {
             'Termin odczytu tachografu mija za {{count}} dnia, {{date}}.',
     },
     calibration: {
-        missing: 'Kalibracja po terminie: data kalibracji nie jest znana.',
+        missing: 'Kalibracja po terminie. Data kalibracji nie jest znana.',
         overdue: 'Termin kalibracji minął {{date}}.',
         today: 'Termin kalibracji mija dziś.',
         ahead_one: 'Termin kalibracji mija jutro, {{date}}.',
@@ -29,5 +29,5 @@ export default {
         ahead_many: 'Termin kalibracji mija za {{count}} dni, {{date}}.',
         ahead_other: 'Termin kalibracji mija za {{count}} dnia, {{date}}.',
     },
-    day90: 'Przepisy dopuszczają 90 dni, a 90. dzień to {{date}}.',
+    day90: 'Przepisy dopuszczają tylko 90 dni, a 90. dzień to {{date}}.',
 };

@@ -47,7 +47,7 @@ export default {
             sections: {
                 scope: {
                     title: 'Kogo dotyczą przepisy',
-                    text: 'Pojazdów do przewozu rzeczy o dopuszczalnej masie całkowitej powyżej 3,5 t, łącznie z przyczepą. W przewozach międzynarodowych i kabotażu próg spada do 2,5 t. Dotyczą też pojazdów dla więcej niż dziewięciu osób łącznie z kierowcą. Niektóre przewozy są wyłączone, a przepisy krajowe mogą być surowsze.',
+                    text: 'Pojazdów do przewozu rzeczy o dopuszczalnej masie całkowitej powyżej 3,5 t, łącznie z przyczepą. W przewozach międzynarodowych i kabotażu próg spada do 2,5 t.\nPrzepisy obejmują też pojazdy dla więcej niż dziewięciu osób łącznie z kierowcą. Niektóre przewozy są wyłączone, a przepisy krajowe mogą być surowsze.',
                 },
                 day: {
                     title: 'Dziewięć godzin dziennie',
@@ -83,7 +83,7 @@ export default {
                 },
                 split: {
                     title: 'Albo 15 minut, a potem 30',
-                    text: 'Przerwę możesz podzielić na dwie części, tylko w tej kolejności. Drugą zacznij najpóźniej po łącznie 4 h 30 min jazdy. W okazjonalnym przewozie osób mogą to być dowolne dwie części po co najmniej 15 minut, które razem dają 45.',
+                    text: 'Przerwę możesz podzielić na dwie części, tylko w tej kolejności. Drugą zacznij najpóźniej po łącznie 4 h 30 min jazdy.\nW okazjonalnym przewozie osób mogą to być dowolne dwie części po co najmniej 15 minut, które razem dają 45.',
                 },
                 work: {
                     title: 'Praca też wymaga przerw',
@@ -107,7 +107,7 @@ export default {
             sections: {
                 daily: {
                     title: 'Jedenaście godzin na każde 24',
-                    text: 'Te 24 godziny biegną od końca ostatniego odpoczynku dziennego lub tygodniowego i liczy się tylko to, co się w nich mieści. Regularny dzienny okres odpoczynku możesz podzielić na 3 godziny, a potem 9. Między odpoczynkami tygodniowymi możesz trzy razy odebrać skrócony, 9-godzinny.',
+                    text: 'Te 24 godziny biegną od końca ostatniego odpoczynku dziennego lub tygodniowego i liczy się tylko to, co się w nich mieści.\nRegularny dzienny okres odpoczynku możesz podzielić na 3 godziny, a potem 9. Między odpoczynkami tygodniowymi możesz trzy razy odebrać skrócony, 9-godzinny.',
                 },
                 weekly: {
                     title: 'Odpoczynek tygodniowy w ciągu sześciu dni',
@@ -145,7 +145,7 @@ export default {
                 },
                 country: {
                     title: 'Wpisz kraj',
-                    text: 'Wpisz go lub potwierdź na początku i na końcu dnia pracy. Po przekroczeniu granicy stań w najbliższym możliwym miejscu i wpisz nowy kraj. Tachograf inteligentny w wersji 2 zapisuje to sam.',
+                    text: 'Wpisz go lub potwierdź na początku i na końcu dnia pracy.\nPo przekroczeniu granicy stań w najbliższym możliwym miejscu i wpisz nowy kraj. Tachograf inteligentny w wersji 2 zapisuje to sam.',
                 },
                 download: {
                     title: 'Odczytuj ją co 28 dni',
@@ -161,7 +161,7 @@ export default {
                 },
                 without: {
                     title: 'Zanim dostaniesz nową',
-                    text: 'Z dowodem zgubienia, kradzieży lub usterki możesz jeździć przez 15 dni kalendarzowych, a dłużej tylko po to, by wrócić do bazy. Na początku i na końcu każdej trasy zrób wydruk. Dopisz imię i nazwisko, numer karty lub prawa jazdy oraz brakujące okresy i podpisz go. Nie dotyczy to karty, która straciła ważność.',
+                    text: 'Z dowodem zgubienia, kradzieży lub usterki możesz jeździć przez 15 dni kalendarzowych, a dłużej tylko po to, by wrócić do bazy. Nie dotyczy to karty, która straciła ważność.\nNa początku i na końcu każdej trasy zrób wydruk. Dopisz imię i nazwisko, numer karty lub prawa jazdy oraz brakujące okresy i podpisz go.',
                 },
             },
             questions: {
@@ -188,7 +188,7 @@ export default {
                 },
                 available: {
                     title: 'Okres gotowości',
-                    text: 'Inaczej dyspozycyjność: oczekiwanie, którego długość znasz z góry, albo czas obok kierowcy podczas jazdy. Oczekiwanie o nieznanej długości to praca. Gdy jedziesz w pojedynkę, Tachomira nigdy nie liczy gotowości jako przerwy.',
+                    text: 'Inaczej dyspozycyjność: oczekiwanie, którego długość znasz z góry, albo czas obok kierowcy podczas jazdy. Oczekiwanie o nieznanej długości to praca.\nGdy jedziesz w pojedynkę, Tachomira nigdy nie liczy gotowości jako przerwy.',
                 },
                 rest: {
                     title: 'Przerwa lub odpoczynek',
@@ -219,7 +219,7 @@ export default {
                 },
                 missed: {
                     title: 'Gdy zabraknie wpisu',
-                    text: 'Później nie da się go dodać na kartę, a inspektor może uznać jego brak za naruszenie. Aby udokumentować ten czas, zrób przed jazdą wydruk, opisz na nim czynności i ich godziny, po czym go podpisz. Miej go przy sobie przez 56 dni.',
+                    text: 'Później nie da się go dodać na kartę, a inspektor może uznać jego brak za naruszenie.\nAby udokumentować ten czas, zrób przed jazdą wydruk, opisz na nim czynności i ich godziny, po czym go podpisz. Miej go przy sobie przez 56 dni.',
                 },
             },
             questions: {
@@ -238,11 +238,11 @@ export default {
             sections: {
                 ferry: {
                     title: 'Na promie lub w pociągu',
-                    text: 'Regularny odpoczynek dzienny lub skrócony tygodniowy możesz przerwać dwa razy, łącznie na godzinę. Skróconego dziennego przerywać nie wolno. Potrzebujesz kabiny sypialnej, koi lub kuszetki. Oprócz odpoczynku ustaw symbol „prom/pociąg”. Aby przerwać regularny odpoczynek tygodniowy, potrzebujesz kabiny sypialnej i przeprawy zaplanowanej na co najmniej 8 godzin.',
+                    text: 'Regularny odpoczynek dzienny lub skrócony tygodniowy możesz przerwać dwa razy, łącznie na godzinę. Skróconego dziennego przerywać nie wolno. Potrzebujesz kabiny sypialnej, koi lub kuszetki. Oprócz odpoczynku ustaw symbol „prom/pociąg”.\nAby przerwać regularny odpoczynek tygodniowy, potrzebujesz kabiny sypialnej i przeprawy zaplanowanej na co najmniej 8 godzin.',
                 },
                 crew: {
                     title: 'W załodze kilkuosobowej',
-                    text: 'Każda osoba potrzebuje 9 godzin odpoczynku w ciągu 30 godzin, na postoju. Po pierwszej godzinie obie muszą być w pojeździe przez cały czas jazdy. Przerwę 45-minutową możesz odebrać, gdy prowadzi druga osoba, o ile jej nie pomagasz. Przy każdej zmianie za kierownicą trzeba zamienić karty miejscami.',
+                    text: 'Każda osoba potrzebuje 9 godzin odpoczynku w ciągu 30 godzin, na postoju. Po pierwszej godzinie obie muszą być w pojeździe przez cały czas jazdy.\nPrzerwę 45-minutową możesz odebrać, gdy prowadzi druga osoba, o ile jej nie pomagasz. Przy każdej zmianie za kierownicą trzeba zamienić karty miejscami.',
                 },
             },
             questions: {
@@ -265,7 +265,7 @@ export default {
                 },
                 explain: {
                     title: 'Gdy trzeba było przekroczyć limit',
-                    text: 'Jeśli pozwala na to bezpieczeństwo ruchu, możesz przekroczyć limit, by dojechać do odpowiedniego miejsca postoju, ale tylko na tyle, na ile wymaga tego bezpieczeństwo osób, pojazdu lub ładunku. Zaraz po przyjeździe zapisz powód na wydruku. W zapisie nadal będzie naruszenie, a inspektor oceni Twój opis.',
+                    text: 'Jeśli pozwala na to bezpieczeństwo ruchu, możesz przekroczyć limit, by dojechać do odpowiedniego miejsca postoju, ale tylko na tyle, na ile wymaga tego bezpieczeństwo osób, pojazdu lub ładunku.\nZaraz po przyjeździe zapisz powód na wydruku. W zapisie nadal będzie naruszenie, a inspektor oceni Twój opis.',
                 },
                 app: {
                     title: 'Najpierw sprawdź się samodzielnie',

@@ -10,7 +10,7 @@ export default {
         subject_few: 'Tachograf: {{count}} terminy wymagają uwagi',
         subject_many: 'Tachograf: {{count}} terminów wymaga uwagi',
         subject_other: 'Tachograf: {{count}} terminu wymaga uwagi',
-        greeting: 'Dzień dobry, {{name}}!',
+        greeting: 'Dzień dobry! Oto terminy dla konta „{{name}}”.',
         line: '- {{name}}: {{text}}',
         open: 'Otwórz aplikację Tachomira: {{url}}',
         footer: 'Te przypomnienia wyłączysz w Ustawieniach, w sekcji „Powiadomienia”.',

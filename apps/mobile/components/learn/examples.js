@@ -1,3 +1,5 @@
+import { ACTIVITY_TYPES } from '@tachomira/hours';
+
 /** Every example starts at 06:00 UTC on a Monday, after a weekly rest. */
 const START = Date.UTC(2024, 0, 1, 6) / 60_000;
 
@@ -145,5 +147,7 @@ export function layOutExample({ before = [], steps }) {
 export function typesShownIn(ids) {
     const steps = ids.flatMap((id) => EXAMPLES[id].steps);
 
-    return [...new Set(steps.map((step) => toActivity(step, START).type))];
+    return ACTIVITY_TYPES.filter((type) =>
+        steps.some((step) => step.startsWith(type)),
+    );
 }

@@ -1,4 +1,3 @@
-import { bindUnits } from '@tachomira/locales';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -15,6 +14,7 @@ import { typesShownIn } from './examples';
 import { Illustration } from './illustrations';
 import { ModeSign } from './illustrations/mode-sign';
 import { LESSONS } from './lessons';
+import { Prose } from './prose';
 import { Quiz } from './quiz';
 import { WorkedExample } from './worked-example';
 
@@ -30,7 +30,7 @@ function Section({ lessonId, section: { id, mode, examples } }) {
                     {t(`${texts}.title`)}
                 </Text>
             </View>
-            <Text>{bindUnits(t(`${texts}.text`))}</Text>
+            <Prose>{t(`${texts}.text`)}</Prose>
             {examples?.map((example) => (
                 <WorkedExample key={example} id={example} />
             ))}

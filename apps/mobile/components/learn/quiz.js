@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, Text, Touchable } from '../design-system';
 import { ANSWERS } from './lessons';
+import { Prose } from './prose';
 import { useProgress } from './use-progress';
 
 const LOOKS = {
@@ -32,8 +33,8 @@ function Question({ texts, right, chosen, onChoose }) {
     const result = chosen === right ? 'right' : 'wrong';
 
     return (
-        <Card title={t('learn.quiz.title')}>
-            <Text variant="strong">{t(`${texts}.text`)}</Text>
+        <View className="gap-2.5">
+            <Prose variant="strong">{t(`${texts}.text`)}</Prose>
             <View>
                 <View
                     role="radiogroup"
@@ -60,15 +61,16 @@ function Question({ texts, right, chosen, onChoose }) {
                             {t(`learn.quiz.${result}`)}
                         </Text>
                     )}
-                    {result === 'right' && <Text>{t(`${texts}.why`)}</Text>}
+                    {result === 'right' && <Prose>{t(`${texts}.why`)}</Prose>}
                 </View>
             </View>
-        </Card>
+        </View>
     );
 }
 
 /** A lesson's questions. Getting them all right finishes the lesson. */
 export function Quiz({ lesson }) {
+    const { t } = useTranslation();
     const { finish } = useProgress();
     const [choices, setChoices] = useState({});
     const questions = Object.entries(lesson.questions);
@@ -81,13 +83,19 @@ export function Quiz({ lesson }) {
         }
     }
 
-    return questions.map(([id, right]) => (
-        <Question
-            key={id}
-            texts={`learn.lessons.${lesson.id}.questions.${id}`}
-            right={right}
-            chosen={choices[id]}
-            onChoose={(answer) => choose(id, answer)}
-        />
-    ));
+    return (
+        <Card title={t('learn.quiz.title')}>
+            <View className="gap-6">
+                {questions.map(([id, right]) => (
+                    <Question
+                        key={id}
+                        texts={`learn.lessons.${lesson.id}.questions.${id}`}
+                        right={right}
+                        chosen={choices[id]}
+                        onChoose={(answer) => choose(id, answer)}
+                    />
+                ))}
+            </View>
+        </Card>
+    );
 }

@@ -6,9 +6,10 @@ import {
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Text } from '../design-system';
+import { Badge } from '../design-system';
 import { Timeline } from '../timeline';
 import { EXAMPLES, layOutExample } from './examples';
+import { Prose } from './prose';
 
 const VERDICTS = {
     lawful: { tone: 'ok', icon: 'check' },
@@ -33,13 +34,11 @@ export function WorkedExample({ id }) {
 
     return (
         <View className="border-line gap-2 border-t pt-3">
-            <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1.5">
+            <View className="items-start gap-1.5">
                 <Badge {...VERDICTS[example.verdict]}>
                     {t(`learn.verdicts.${example.verdict}`)}
                 </Badge>
-                <Text variant="caption" className="shrink">
-                    {t(`learn.examples.${id}`)}
-                </Text>
+                <Prose variant="caption">{t(`learn.examples.${id}`)}</Prose>
             </View>
             <Timeline {...drawing} timeZone="UTC" />
         </View>
