@@ -3,6 +3,13 @@ import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 30_000;
 
+const SESSION_SETTINGS = `
+    -- Compiling a query takes longer than running any of ours.
+    set jit = off;
+    -- The default method is many times slower on an original. Some builds have no other.
+    select set_config(name, 'lz4', false) from pg_settings
+    where name = 'default_toast_compression' and 'lz4' = any(enumvals)`;
+
 /** Rows come in the API's own forms: ids as strings, ISO instants and plain dates. */
 function apiTypes() {
     const { DATE, TIMESTAMPTZ } = pg.types.builtins;
@@ -22,8 +29,7 @@ export function connectDatabase(url, { poolSize = 10 } = {}) {
         keepAlive: true,
         application_name: 'tachomira',
         types: apiTypes(),
-        // Compiling a query takes longer than running any of ours.
-        onConnect: (client) => client.query('set jit = off'),
+        onConnect: (client) => client.query(SESSION_SETTINGS),
     });
 
     // A cut connection fails its query, and the pool replaces it.
