@@ -15,6 +15,15 @@ export function loadVersions({ database }, { driverId, firstDay, lastDay }) {
         .execute();
 }
 
+/** A file, as `compareSources` ranks it. */
+export const toSource = ({ id, kind, signature, downloadedAt, sha256 }) => ({
+    fileId: id,
+    kind,
+    signature,
+    downloadedAt: Date.parse(downloadedAt) / MS_PER_MINUTE,
+    key: sha256,
+});
+
 /** The driver's files that touch these days, by id, in the order in which they win. */
 export async function loadSources(
     { database },
@@ -23,20 +32,12 @@ export async function loadSources(
     const files = await database
         .selectFrom('driverFiles')
         .innerJoin('files', 'files.id', 'driverFiles.fileId')
-        .select(['fileId', 'kind', 'signature', 'downloadedAt', 'sha256'])
+        .select(['id', 'kind', 'signature', 'downloadedAt', 'sha256'])
         .where('driverFiles.driverId', '=', driverId)
         .where('firstDay', '<=', lastDay)
         .where('lastDay', '>=', firstDay)
         .execute();
-    const sources = files
-        .map(({ fileId, kind, signature, downloadedAt, sha256 }) => ({
-            fileId,
-            kind,
-            signature,
-            downloadedAt: Date.parse(downloadedAt) / MS_PER_MINUTE,
-            key: sha256,
-        }))
-        .sort(compareSources);
+    const sources = files.map(toSource).sort(compareSources);
     return new Map(sources.map((source) => [source.fileId, source]));
 }
 

@@ -8,6 +8,7 @@ import {
     insertVersions,
     loadSources,
     loadVersions,
+    toSource,
     updateVersions,
 } from './day-store.js';
 
@@ -88,7 +89,7 @@ function findOrAddVersion(days, { day, activities, vehicles, distanceKm }) {
 }
 
 /** Adds what a file holds about one card to a driver's timeline. */
-export async function addDays(context, driverId, fileId, record) {
+export async function addDays(context, driverId, file, record) {
     const contents = packDays(record);
     if (contents.length === 0) return;
 
@@ -97,23 +98,16 @@ export async function addDays(context, driverId, fileId, record) {
         firstDay: contents[0].day,
         lastDay: contents.at(-1).day,
     };
-    await context.database
-        .insertInto('driverFiles')
-        .values({
-            ...scope,
-            fileId,
-            cardKey: cardKey(record.cardNumber),
-            versionIds: [],
-        })
-        .execute();
+    const source = toSource(file);
     const sources = await loadSources(context, scope);
+    sources.set(file.id, source);
     const days = groupByDay(await loadVersions(context, scope));
 
     const held = contents.map((content) => findOrAddVersion(days, content));
     for (const version of held) {
         const best = sources.get(version.fileId);
-        if (!best || compareSources(sources.get(fileId), best) < 0) {
-            version.fileId = fileId;
+        if (!best || compareSources(source, best) < 0) {
+            version.fileId = file.id;
         }
         version.holders += 1;
     }
@@ -124,10 +118,13 @@ export async function addDays(context, driverId, fileId, record) {
         changed: held,
     });
     await context.database
-        .updateTable('driverFiles')
-        .set({ versionIds: [...held.flatMap(({ id }) => id ?? []), ...newIds] })
-        .where('driverId', '=', driverId)
-        .where('fileId', '=', fileId)
+        .insertInto('driverFiles')
+        .values({
+            ...scope,
+            fileId: file.id,
+            cardKey: cardKey(record.cardNumber),
+            versionIds: [...held.flatMap(({ id }) => id ?? []), ...newIds],
+        })
         .execute();
 }
 

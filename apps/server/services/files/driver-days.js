@@ -21,14 +21,14 @@ export async function findLinkedDriverIds({ database }, file) {
 
 async function addVehicleDays(context, driver, file, decoded) {
     const record = vehicleRecordOfCard(file, decoded, driver);
-    if (record) await addDays(context, driver.id, file.id, record);
+    if (record) await addDays(context, driver.id, file, record);
 }
 
 /** An assigned card feeds its driver, and an assigned vehicle file every driver it holds. */
 export const driverDays = {
     async add(context, file, decoded) {
         if (file.driverId)
-            await addDays(context, file.driverId, file.id, cardRecord(decoded));
+            await addDays(context, file.driverId, file, cardRecord(decoded));
         if (!file.vehicleId) return;
 
         const drivers = await context.database

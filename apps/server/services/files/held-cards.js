@@ -36,6 +36,7 @@ export async function findVehicleFiles({ database }, companyId, card) {
         .selectFrom('fileCards')
         .innerJoin('files', 'files.id', 'fileCards.fileId')
         .select(['id', 'vehicleId', 'vin', 'plate', 'uploadedAt'])
+        .select(['kind', 'signature', 'downloadedAt', 'sha256'])
         .select(['fileCards.cardNumber', 'fileCards.issuingState'])
         .where('companyId', '=', companyId)
         .where('fileCards.cardKey', '=', cardKey(card.cardNumber))
