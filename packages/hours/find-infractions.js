@@ -12,7 +12,7 @@ import { weeklyWorkingTime } from './rules/weekly-working-time.js';
 import { workBreaks } from './rules/work-breaks.js';
 import { isAmong } from './same-finding.js';
 import { grade } from './severity.js';
-import { buildTimeline, readRecord } from './timeline/timeline.js';
+import { buildTimeline, countMinutes } from './timeline/timeline.js';
 
 const HOURS_RULES = [
     continuousDriving,
@@ -58,12 +58,16 @@ function report(finding, confirmed, options) {
  * Every finding in one driver's activities, oldest first. A finding is confirmed
  * if it stands even when every gap was rest, so no manual entry could excuse it.
  */
-export function findInfractions(activities, options = {}) {
-    const record = readRecord(activities);
+export const findInfractions = (activities, options) =>
+    findInfractionsByDay([activities], options);
+
+/** The same for days that come in order, so that years are never in memory at once. */
+export function findInfractionsByDay(days, options = {}) {
+    const record = countMinutes(days);
     if (!record) return [];
     const confirmed = applyRules(record, true, options);
     const findings = confirmed.map((finding) => report(finding, true, options));
-    if (record.hasGaps) {
+    if (record.gaps.length > 0) {
         const isConfirmed = isAmong(confirmed);
         for (const finding of applyRules(record, false, options)) {
             if (isConfirmed(finding)) continue;

@@ -20,7 +20,7 @@ export {
 export * from './deadlines.js';
 export * from './explain/explain-infraction.js';
 export { PERIOD_REASONS } from './explain/periods.js';
-export { findInfractions } from './find-infractions.js';
+export { findInfractions, findInfractionsByDay } from './find-infractions.js';
 export { findGaps } from './gaps.js';
 export { applyOwnLog } from './home/own-log.js';
 export { timeLeft } from './home/time-left.js';

@@ -9,6 +9,7 @@ import {
     fillGaps,
     findGaps,
     findInfractions,
+    findInfractionsByDay,
     mergeActivities,
     PERIOD_REASONS,
     RULE_CODES,
@@ -63,6 +64,22 @@ test('cutting activities in two changes nothing', () => {
             findInfractions(activities, ALL_RULES),
         );
         assert.deepEqual(timeLeft(halves, now), timeLeft(activities, now));
+    });
+});
+
+test('a record given day by day has the findings of the whole', () => {
+    forCarelessWork((activities, random, now) => {
+        const days = Array.from({ length: 70 }, (_, index) => {
+            const start = now + (index - 69) * DAY;
+            return clipActivities(activities, {
+                start,
+                end: start + DAY,
+            }).reverse();
+        });
+        assert.deepEqual(
+            findInfractionsByDay(days.values(), ALL_RULES),
+            findInfractions(activities, ALL_RULES),
+        );
     });
 });
 

@@ -25,7 +25,7 @@ export function timeLeft(activities, now, options = {}) {
     const record = readRecord(activities);
     if (!record) return NO_RECORD;
 
-    const timelines = (record.hasGaps ? [false, true] : [false]).map(
+    const timelines = (record.gaps.length > 0 ? [false, true] : [false]).map(
         (gapsAsRest) =>
             buildTimeline(record, { gapsAsRest, stillRunning: true }),
     );

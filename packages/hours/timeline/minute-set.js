@@ -12,23 +12,34 @@ function countUpTo(numbers, size, value) {
     return low;
 }
 
+function enlarged(numbers) {
+    const larger = new Int32Array(4 * numbers.length);
+    larger.set(numbers);
+    return larger;
+}
+
 /**
  * The minutes of one kind, such as all driving, kept as runs with running totals
  * so that a rule can ask about any span without walking the activities again.
  */
 export class MinuteSet {
-    constructor(maxRuns) {
+    /** `room` is how many runs it is expected to hold. */
+    constructor(room = 256) {
         this.runs = 0;
         this.reached = -NEVER;
-        this.starts = new Int32Array(maxRuns);
+        this.starts = new Int32Array(room + 1);
         /** `sums[n]` is the length of the first n runs. */
-        this.sums = new Int32Array(maxRuns + 1);
+        this.sums = new Int32Array(room + 1);
     }
 
     /** Spans are added in time order. */
     add(start, end) {
         const total = this.sums[this.runs] + end - start;
         if (this.reached < start) {
+            if (this.runs + 1 === this.sums.length) {
+                this.starts = enlarged(this.starts);
+                this.sums = enlarged(this.sums);
+            }
             this.starts[this.runs] = start;
             this.runs += 1;
         }
@@ -86,6 +97,18 @@ export class MinuteSet {
         for (; run < this.runs && this.starts[run] < end; run += 1) {
             visit(this.starts[run], this.endOf(run));
         }
+    }
+
+    /** With sorted spans added, which hold none of its own minutes. */
+    including(spans) {
+        const all = new MinuteSet(this.runs + spans.length);
+        const add = (start, end) => all.add(start, end);
+        for (const { start, end } of spans) {
+            this.forEachRun({ start: all.reached, end: start }, add);
+            add(start, end);
+        }
+        this.forEachRun({ start: all.reached, end: NEVER }, add);
+        return all;
     }
 
     /** Without the runs that start inside any of the sorted spans. */

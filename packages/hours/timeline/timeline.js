@@ -1,5 +1,5 @@
 import { countedType, knownActivities } from '../activities.js';
-import { spansBetween } from '../spans.js';
+import { NEVER, spansBetween } from '../spans.js';
 import { WEEK } from '../time.js';
 import { joinFerryRests } from './ferry.js';
 import { MinuteSet } from './minute-set.js';
@@ -15,59 +15,52 @@ import { findWeeklyRests } from './weekly-rests.js';
 /** Rest imagined on each side, so a finding holds whatever really was there. */
 const IMAGINED_REST = 2 * WEEK;
 
-/** What the activities say however gaps are read. Null if no minute is known. */
-export function readRecord(activities) {
-    const known = knownActivities(activities);
-    if (known.length === 0) return null;
+/**
+ * What activities say however gaps are read. Null if no minute is known.
+ * They come in `parts`, each of which ends before the next begins.
+ */
+export function countMinutes(parts) {
     const record = {
-        known,
-        start: known[0].start,
-        end: known[0].start,
-        hasGaps: false,
-        driving: new MinuteSet(known.length),
-        soloDriving: new MinuteSet(known.length),
-        working: new MinuteSet(known.length),
-        duty: new MinuteSet(known.length),
-        crew: new MinuteSet(known.length),
-        ferry: new MinuteSet(known.length),
+        start: NEVER,
+        end: NEVER,
+        gaps: [],
+        driving: new MinuteSet(),
+        soloDriving: new MinuteSet(),
+        working: new MinuteSet(),
+        duty: new MinuteSet(),
+        recordedRest: new MinuteSet(),
+        recordedBreak: new MinuteSet(),
+        crew: new MinuteSet(),
+        ferry: new MinuteSet(),
     };
-    known.forEach((activity) => {
-        const { start, end, crew, ferry } = activity;
-        const type = countedType(activity);
-        if (start > record.end) record.hasGaps = true;
-        record.end = end;
-
-        if (crew) record.crew.add(start, end);
-        if (type !== 'rest') record.duty.add(start, end);
-        else if (ferry) record.ferry.add(start, end);
-        if (type === 'driving' || type === 'work')
-            record.working.add(start, end);
-        if (type === 'driving') record.driving.add(start, end);
-        if (type === 'driving' && !crew) record.soloDriving.add(start, end);
-    });
-    return record;
+    for (const part of parts) {
+        knownActivities(part).forEach((activity) => count(record, activity));
+    }
+    return record.start < record.end ? record : null;
 }
 
-/** The minutes of rest, and of break. The time from `outer` to the data is both. */
-function timeOff(known, outer, gapsAsRest) {
-    const resting = new MinuteSet(known.length + 1);
-    const pausing = new MinuteSet(known.length + 1);
-    const addRest = (start, end) => {
-        if (start === end) return;
-        resting.add(start, end);
-        pausing.add(start, end);
-    };
-    let reached = known[0].start;
-    addRest(outer.start, reached);
-    known.forEach((activity) => {
-        const { type, start, end } = activity;
-        if (gapsAsRest) addRest(reached, start);
-        if (type === 'rest') addRest(start, end);
-        else if (isBreak(activity)) pausing.add(start, end);
-        reached = end;
-    });
-    addRest(reached, outer.end);
-    return { resting, pausing };
+function count(record, activity) {
+    const { start, end, crew, ferry } = activity;
+    const type = countedType(activity);
+    if (start < record.start) record.start = start;
+    if (start > record.end) record.gaps.push({ start: record.end, end: start });
+    record.end = end;
+
+    if (crew) record.crew.add(start, end);
+    if (type === 'rest') record.recordedRest.add(start, end);
+    else record.duty.add(start, end);
+    if (type === 'rest' && ferry) record.ferry.add(start, end);
+    if (isBreak(activity)) record.recordedBreak.add(start, end);
+    if (type === 'driving' || type === 'work') record.working.add(start, end);
+    if (type === 'driving') record.driving.add(start, end);
+    if (type === 'driving' && !crew) record.soloDriving.add(start, end);
+}
+
+/** The same for one list, with its `known` activities. */
+export function readRecord(activities) {
+    const known = knownActivities(activities);
+    const record = countMinutes([known]);
+    return record && { ...record, known };
 }
 
 /**
@@ -76,12 +69,14 @@ function timeOff(known, outer, gapsAsRest) {
  * the last record, for questions about what is left.
  */
 export function buildTimeline(record, { gapsAsRest, stillRunning }) {
-    const { known, start, end } = record;
-    const outer = {
-        start: start - IMAGINED_REST,
-        end: stillRunning ? end : end + IMAGINED_REST,
-    };
-    const { resting, pausing } = timeOff(known, outer, gapsAsRest);
+    const { start, end, gaps } = record;
+    const assumedRests = [
+        { start: start - IMAGINED_REST, end: start },
+        ...(gapsAsRest ? gaps : []),
+        ...(stillRunning ? [] : [{ start: end, end: end + IMAGINED_REST }]),
+    ];
+    const resting = record.recordedRest.including(assumedRests);
+    const pausing = record.recordedBreak.including(assumedRests);
     const rests = joinFerryRests(listRests(resting, record.ferry), record.crew);
     const joinedRests = rests.filter(({ pieces }) => pieces);
     const dayEndingRests = rests.filter(endsDrivingDay);

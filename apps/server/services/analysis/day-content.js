@@ -3,6 +3,7 @@ import {
     unpackActivities,
 } from '@tachomira/contract/packed-activities';
 import { clip, DAY, lengthOf } from '@tachomira/hours';
+import { groupBy } from '../../group-by.js';
 
 /** No real day has more; it keeps a crafted file from filling the database. */
 const MAX_VEHICLE_USES_A_DAY = 50;
@@ -13,6 +14,17 @@ export const dayOf = (minute) => Math.floor(minute / DAY);
 export const pack = (activities) => JSON.stringify(packActivities(activities));
 
 export const unpack = (text) => unpackActivities(JSON.parse(text));
+
+/** Yields each day of `packedDays` in turn, as a list of `{ fileId, shown }`. */
+export function* unpackDays(text) {
+    const days = groupBy(JSON.parse(text), ([day]) => day);
+    for (const versions of days.values()) {
+        yield versions.map(([, fileId, packed]) => ({
+            fileId,
+            shown: unpackActivities(packed),
+        }));
+    }
+}
 
 /** Whether a version knows every minute of its day, and so hides all below it. */
 export const isWholeDay = ({ activities }) =>

@@ -6,7 +6,7 @@ import { instantOrNull } from '../files/file-columns.js';
 import { findReplacedFileIds } from '../files/replaced-files.js';
 import { OPEN_INFRACTION_COUNT } from './infractions.js';
 import { ruleOptions } from './rule-options.js';
-import { loadPackedDays } from './timeline.js';
+import { packedDays } from './timeline.js';
 
 const applyRules = onThreads(new URL('rules-worker.js', import.meta.url), {
     threads: 1,
@@ -57,15 +57,15 @@ const newestOfFiles = (column) =>
 
 /** Runs the rules on a locked driver's timeline, and updates what lists show of them. */
 export async function refreshDriver(context, driverId) {
-    const { timeZone, ruleSettings, ...driver } = await context.database
+    const { timeZone, ruleSettings, days, ...driver } = await context.database
         .selectFrom('drivers')
         .innerJoin('companies', 'companies.id', 'drivers.companyId')
         .select(['drivers.id', 'companyId', 'internationalGoods'])
         .select(['timeZone', 'ruleSettings'])
+        .select(packedDays(driverId).as('days'))
         .where('drivers.id', '=', driverId)
         .executeTakeFirstOrThrow();
     const options = ruleOptions({ timeZone, ruleSettings }, driver);
-    const days = await loadPackedDays(context, driverId);
     const { findings, start, end } = await applyRules({ days, options });
 
     await saveInfractions(context, driver, findings);

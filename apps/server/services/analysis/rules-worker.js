@@ -1,21 +1,21 @@
-import { findInfractions, recordedUntil } from '@tachomira/hours';
-import { unpack } from './day-content.js';
+import { findInfractionsByDay } from '@tachomira/hours';
+import { unpackDays } from './day-content.js';
 
-/** The activities of packed days, and each minute from which a file's record runs on. */
-function unpackDays(days) {
-    const activities = [];
-    const runs = [];
-    for (const { fileId, shown } of days) {
-        let end;
-        for (const activity of unpack(shown)) {
-            if (activity.start !== end) {
-                runs.push({ start: activity.start, fileId });
+/** Yields each day's activities, and adds to `runs` each unbroken span of one file. */
+function* readDays(days, runs) {
+    for (const versions of unpackDays(days)) {
+        for (const { fileId, shown } of versions) {
+            let run;
+            for (const { start, end } of shown) {
+                if (run?.end !== start) {
+                    run = { start, end, fileId };
+                    runs.push(run);
+                }
+                run.end = end;
             }
-            end = activity.end;
-            activities.push(activity);
         }
+        yield [].concat(...versions.map(({ shown }) => shown));
     }
-    return { activities, runs: runs.sort((a, b) => a.start - b.start) };
 }
 
 /** The file that recorded a minute, or else the last minute known before it. */
@@ -31,11 +31,13 @@ function fileIdAt(runs, minute) {
 
 /** A whole record is megabytes of objects, so only its packed days cross threads. */
 export default function applyRules({ days, options }) {
-    const { activities, runs } = unpackDays(days);
+    const runs = [];
+    const findings = findInfractionsByDay(readDays(days, runs), options);
+    runs.sort((a, b) => a.start - b.start);
     return {
         start: runs[0]?.start,
-        end: recordedUntil(activities),
-        findings: findInfractions(activities, options).map((finding) => ({
+        end: runs.at(-1)?.end,
+        findings: findings.map((finding) => ({
             fileId: fileIdAt(runs, finding.occurredAt),
             ...finding,
         })),

@@ -1,6 +1,6 @@
 import { joinActivities } from '@tachomira/hours';
 import { sql } from 'kysely';
-import { dayOf, unpack, unpackVehicleUses } from './day-content.js';
+import { dayOf, unpackDays, unpackVehicleUses } from './day-content.js';
 
 /** Spelt out, because a spread that adds fields is several times slower. */
 export function fromFile(activity, fileId) {
@@ -28,27 +28,29 @@ function daysAround(driverId, { start, end }) {
         and coalesce((select min(day) from ${recorded} and day > ${last}), ${last})`;
 }
 
-/** What each version of a driver's days adds to the timeline, still packed. */
-export function loadPackedDays({ database }, driverId, span) {
-    return database
-        .selectFrom('dayVersions')
-        .select(['fileId', sql`coalesce(uncovered, activities)`.as('shown')])
-        .where('driverId', '=', driverId)
-        .where('uncovered', 'is distinct from', '[]')
-        .$if(Boolean(span), (query) => query.where(daysAround(driverId, span)))
-        .orderBy('day')
-        .execute();
-}
+/**
+ * What each version of a driver's days adds to the timeline, for `unpackDays`.
+ * It is one text, since hundreds of rows are slow to receive and to pass to a thread.
+ */
+export const packedDays = (driverId, span) => sql`(
+    select concat('[', string_agg(
+        concat('[', day, ',"', file_id, '",', coalesce(uncovered, activities), ']'),
+        ',' order by day), ']')
+    from day_versions
+    where driver_id = ${driverId} and uncovered is distinct from '[]'
+        and ${span ? daysAround(driverId, span) : sql`true`})`;
 
 /**
  * A driver's merged activities, each with its `fileId`. With a span, they
  * reach a little past it, so that a gap at its edge is seen whole.
  */
-export async function loadTimeline(context, driverId, span) {
-    const days = await loadPackedDays(context, driverId, span);
+export async function loadTimeline({ database }, driverId, span) {
+    const { days } = await database
+        .selectNoFrom(packedDays(driverId, span).as('days'))
+        .executeTakeFirstOrThrow();
     const activities = [];
-    for (const { fileId, shown } of days) {
-        for (const activity of unpack(shown)) {
+    for (const { fileId, shown } of [...unpackDays(days)].flat()) {
+        for (const activity of shown) {
             activities.push(fromFile(activity, fileId));
         }
     }
