@@ -38,13 +38,17 @@ function inspectText() {
 
     function faultOf(node) {
         for (const { 0: word, index } of node.data.matchAll(
-            /[\p{L}\p{N}]+/gu,
+            /[\p{L}\p{N}\u00ad]+(?:[@._][\p{L}\p{N}]+)*/gu,
         )) {
             const lines = linesOf(node, index, index + word.length);
             if (lines.some((line) => leavesItsBoxes(line, node.parentElement)))
                 return `cut at "${word}"`;
-            const isCode = /\p{N}/u.test(word);
-            if (!isCode && lines.some(({ top }) => top > lines[0].top + SLACK))
+            // A code or an address may break anywhere, and a word at its soft hyphen.
+            const mayBreak = /[\p{N}@._\u00ad]/u.test(word);
+            if (
+                !mayBreak &&
+                lines.some(({ top }) => top > lines[0].top + SLACK)
+            )
                 return `broken in "${word}"`;
         }
     }

@@ -61,7 +61,7 @@ const TYPE_SIZES = {
     caption: { size: 13, line: 18 },
     note: { size: 12, line: 16 },
     eyebrow: { size: 11, line: 15 },
-    tab: { size: 11, line: 15, mostGrowth: 1.2 },
+    tab: { size: 11, line: 15, mostGrowth: 1.1 },
     tick: { size: 10, line: 14, mostGrowth: 1.2 },
 };
 

@@ -5,6 +5,8 @@ import { SCREENS } from './screens';
 const tabs = SCREENS.filter(({ name }) => isTab(name));
 const pushed = SCREENS.filter(({ name }) => !isTab(name));
 
+const forVisitors = SCREENS.filter(({ access }) => access === 'visitor');
+
 const pathsOf = (screens) =>
     Object.fromEntries(screens.map(({ name, path }) => [name, path]));
 
@@ -16,6 +18,12 @@ const configWith = (screens) => ({
 
 /** A detail shares its address with its tab, and the address opens the tab. */
 const INCOMING = configWith(pushed.filter(({ detailOf }) => !detailOf));
+
+/** A visitor has no tabs, and goes back to the first of their screens. */
+const FOR_VISITORS = {
+    initialRouteName: forVisitors[0].name,
+    screens: pathsOf(forVisitors),
+};
 
 /** An address such as /fleet/inspection opens over the tab that it starts with, so Back leads there. */
 function stateOverItsTab(address) {
@@ -39,7 +47,8 @@ const tidyPath = (state, config) =>
 
 export const linking = {
     getPathFromState: tidyPath,
-    getStateFromPath: stateOverItsTab,
+    getStateFromPath: (address) =>
+        getStateFromPath(address, FOR_VISITORS) ?? stateOverItsTab(address),
     prefixes: ['tachomira://'],
     config: configWith(pushed),
 };

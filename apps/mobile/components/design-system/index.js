@@ -22,7 +22,14 @@ export { ListRow } from './list-row';
 export { Logo } from './logo';
 export { ProgressBar, RingGauge } from './progress';
 export { AsOfBanner, QueryState } from './query-state';
-export { roomFor, useIsCramped, useIsRoomy, useIsWide, useRoom } from './room';
+export {
+    hasLargeText,
+    roomFor,
+    useIsCramped,
+    useIsRoomy,
+    useIsWide,
+    useRoom,
+} from './room';
 export { Screen } from './screen';
 export { SearchableList } from './searchable-list';
 export { SearchField } from './search-field';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Icon } from './icon';
-import { roomFor } from './room';
+import { hasLargeText, roomFor } from './room';
 import { Text } from './text';
 import { TONES } from './theme';
 import { Touchable } from './touchable';
@@ -20,10 +20,11 @@ export function ListRow({
     ...props
 }) {
     const { color } = TONES[tone];
+    const showsIcon = icon && (tone !== 'neutral' || !hasLargeText());
     const content = (
         <>
             {leading}
-            {icon && <Icon color={color} name={icon} />}
+            {showsIcon && <Icon color={color} name={icon} />}
             <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
                 <View className="min-w-[45%]" style={roomFor(116)}>
                     <Text

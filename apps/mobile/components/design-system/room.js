@@ -4,6 +4,10 @@ import { textScale } from './text-scale';
 
 const CRAMPED_BELOW = 360;
 const ROOMY_FROM = 1200;
+const LARGE_TEXT_ABOVE = 1.3;
+
+/** With text this large, decoration gives its room to the words. */
+export const hasLargeText = () => textScale() > LARGE_TEXT_ABOVE;
 
 /**
  * The style of a block of text in a row that wraps. It asks for `width` at the usual text size,

@@ -23,7 +23,7 @@ export function SearchField({
                 aria-label={label}
                 autoCapitalize="none"
                 autoCorrect={false}
-                className={`border-line bg-card web:!-outline-offset-1 min-h-11 rounded-sm border py-2 pl-10 pr-11 ${inputText(value)}`}
+                className={`border-line bg-card web:!-outline-offset-1 web:text-ellipsis min-h-11 rounded-sm border py-2 pl-10 ${value ? 'pr-11' : 'pr-3'} ${inputText(value)}`}
                 enterKeyHint="search"
                 onChangeText={onChangeText}
                 placeholder={placeholder}

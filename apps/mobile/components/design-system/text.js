@@ -2,6 +2,8 @@ import { TYPE_SIZES } from '@tachomira/theme';
 import { createContext, useContext } from 'react';
 import { Text as NativeText } from 'react-native';
 import { withSystemFont } from './alphabets';
+import { withSoftHyphens } from './long-words';
+import { hasLargeText } from './room';
 
 const VARIANTS = {
     display: 'text-display font-title tracking-[-1px]',
@@ -57,9 +59,12 @@ export function Text({
     const type = VARIANTS[variant] ?? (isNested ? '' : VARIANTS.body);
     const ink = INKS[tone] ?? (isNested ? '' : INKS[usualTone]);
     const shownType = type || outerType;
+    // What can be copied stays exactly as it is.
+    const hyphenates = hasLargeText() && !props.selectable;
 
     return (
         <NativeText
+            android_hyphenationFrequency={hyphenates ? 'normal' : undefined}
             aria-level={level}
             className={`${type} ${ink} ${className}`}
             maxFontSizeMultiplier={sizeOf(type)?.mostGrowth}
@@ -67,7 +72,10 @@ export function Text({
             {...props}
         >
             <OuterType value={shownType}>
-                {withSystemFont(children, shownType)}
+                {withSystemFont(
+                    hyphenates ? withSoftHyphens(children) : children,
+                    shownType,
+                )}
             </OuterType>
         </NativeText>
     );

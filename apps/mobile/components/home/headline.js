@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import {
     Badge,
     Card,
+    hasLargeText,
     Icon,
     RingGauge,
     Text,
@@ -17,8 +18,6 @@ import { useMoment } from './use-moment';
 const SPACING = 44;
 const CHARACTER_WIDTH = 21;
 const USUAL_CHARACTERS = '4 h 30 min'.length;
-/** With text any larger, the words need the whole card. */
-const RING_UP_TO_SCALE = 1.3;
 const SIZES = [
     { ring: 96, icon: 28, text: 'display' },
     { ring: 64, icon: 20, text: 'display' },
@@ -27,7 +26,7 @@ const SMALLEST = { ring: 72, icon: 22, text: 'title' };
 
 /** Keeps the figure on one line: first the ring gives way, then the type. */
 function sizesFor(cardWidth, figure, scale) {
-    if (scale > RING_UP_TO_SCALE) return { text: 'display' };
+    if (hasLargeText()) return { text: 'display' };
     const needed =
         scale * CHARACTER_WIDTH * Math.max(figure.length, USUAL_CHARACTERS);
     return (

@@ -29,7 +29,7 @@ function Tabs({ current, insets }) {
                     selected={name === current}
                     accessibilityShowsLargeContentViewer
                     accessibilityLargeContentTitle={t(title)}
-                    className="active:bg-alt min-h-[60px] min-w-11 shrink grow items-center justify-center gap-0.5 px-0.5"
+                    className="active:bg-alt min-h-[60px] min-w-11 shrink grow items-center justify-center gap-0.5 px-px"
                 >
                     <Icon
                         name={TAB_ICONS[name]}
