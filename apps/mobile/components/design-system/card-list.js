@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Spinner } from './spinner';
+import { useRowKeys } from './use-row-keys';
 
 const CONTENT = { paddingHorizontal: 14, paddingBottom: 14 };
 
@@ -18,9 +19,13 @@ export function CardList({
     footer,
     query,
     dividers = true,
+    ref,
     ...props
 }) {
     const [isPulled, setIsPulled] = useState(false);
+    const list = useRef(null);
+    const rowKeys = useRowKeys(list, items.length);
+    useImperativeHandle(ref, () => list.current);
 
     async function refresh() {
         setIsPulled(true);
@@ -72,8 +77,10 @@ export function CardList({
                 onEndReached={loadMore}
                 onEndReachedThreshold={1}
                 onRefresh={query ? refresh : undefined}
+                ref={list}
                 refreshing={isPulled}
                 renderItem={renderSlice}
+                {...rowKeys}
                 {...props}
             />
         </View>
