@@ -12,7 +12,7 @@ const kind = z.enum([
     'card_download_due_soon', // dueAt, daysLeft, day90
     'vu_download_due_soon',
     'calibration_due_soon',
-    'card_expiry', // dueAt, daysLeft
+    'card_expiry', // dueAt, daysLeft. Expired cards are a group of their own, in the tone 'bad'
     'missing_days', // count
     'remote_silent', // at (the last delivery, if any)
     'files_failed', // at, reason (an error code)

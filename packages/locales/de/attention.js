@@ -13,7 +13,7 @@ export default {
     },
     tones: { bad: 'Jetzt handeln', soon: 'Bald ansehen' },
     next: 'Nächste Fristen',
-    showAll: 'Alle {{number}} anzeigen',
+    andMore: '{{names}} und {{number}} weitere',
     kinds: {
         card_download_overdue: 'Karten-Downloads überfällig',
         vu_download_overdue: 'Fahrzeug-Downloads überfällig',
@@ -24,7 +24,7 @@ export default {
         card_download_due_soon: 'Karten-Downloads bald fällig',
         vu_download_due_soon: 'Fahrzeug-Downloads bald fällig',
         calibration_due_soon: 'Kalibrierungen bald fällig',
-        card_expiry: 'Bald ablaufende Karten',
+        card_expiry: 'Zu erneuernde Karten',
         missing_days: 'Fahrzeuge mit fehlenden Tagen',
         remote_silent: 'Inaktive Remote-Quellen',
         files_failed: 'Nicht lesbare Dateien',

@@ -22,7 +22,7 @@ export default {
         due_soon: 'Bald fällig',
         infractions: 'Verstöße',
         missing_days: 'Tage fehlen',
-        expiring: 'Bald ablaufende Karten',
+        expiring: 'Zu erneuernde Karten',
         left: 'Ausgeschiedene Fahrer',
         deleted: 'Gelöschte Fahrzeuge',
     },
@@ -74,6 +74,7 @@ export default {
     invite: {
         title: 'Einladungscode',
         create: 'Einladungscode erstellen',
+        existing: 'Schon in Ihrer Flotte',
         notJoined: 'Noch nicht beigetreten',
         joined: '{{name}} ist beigetreten und braucht keinen Code.',
         none: 'Diese Person hat keinen gültigen Code. Mit einem Code kann sie beitreten, ihre Karte selbst auslesen und ihre Zeiten sehen.',
@@ -93,6 +94,8 @@ export default {
         duty: 'Eine Karte muss mindestens alle 28 Tage ausgelesen werden. Nutzen Sie einen Kartenleser oder laden Sie die Datei hoch. Beigetretene Fahrer können beides am eigenen Telefon tun.',
         validUntil: 'Gültig bis',
         renew: 'Die neue Karte muss der Fahrer spätestens 15 Arbeitstage vor Ablauf beantragen. Lesen Sie die alte Karte ein letztes Mal aus.',
+        expired:
+            'Mit einer abgelaufenen Karte darf nicht gefahren werden. Lesen Sie die neue Karte aus oder laden Sie ihre Datei hoch, dann entfällt dieser Hinweis.',
     },
     timeLeft: {
         title: 'Restzeiten',

@@ -13,7 +13,7 @@ export default {
     },
     tones: { bad: 'Act now', soon: 'Look at soon' },
     next: 'Next deadlines',
-    showAll: 'Show all {{number}}',
+    andMore: '{{names}} and {{number}} more',
     kinds: {
         card_download_overdue: 'Card downloads overdue',
         vu_download_overdue: 'Vehicle downloads overdue',
@@ -24,7 +24,7 @@ export default {
         card_download_due_soon: 'Card downloads due soon',
         vu_download_due_soon: 'Vehicle downloads due soon',
         calibration_due_soon: 'Calibrations due soon',
-        card_expiry: 'Cards that expire soon',
+        card_expiry: 'Cards to renew',
         missing_days: 'Vehicles with missing days',
         remote_silent: 'Silent remote sources',
         files_failed: 'Files that could not be read',

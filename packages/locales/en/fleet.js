@@ -23,7 +23,7 @@ export default {
         due_soon: 'Due soon',
         infractions: 'Infractions',
         missing_days: 'Missing days',
-        expiring: 'Cards that expire soon',
+        expiring: 'Cards to renew',
         left: 'Drivers who left',
         deleted: 'Deleted vehicles',
     },
@@ -75,6 +75,7 @@ export default {
     invite: {
         title: 'Invite code',
         create: 'Create invite code',
+        existing: 'Already in your fleet',
         notJoined: 'Has not joined yet',
         joined: '{{name}} has joined, and needs no code.',
         none: 'This driver has no valid code. With one, they can join to read their own card and see their hours.',
@@ -94,6 +95,8 @@ export default {
         duty: 'A card must be downloaded at least every 28 days. Read it with a card reader, or upload its file. A driver who has joined can do either on their own phone.',
         validUntil: 'Valid until',
         renew: 'The driver must apply for a new card at least 15 working days before this one expires. Download the old card one last time.',
+        expired:
+            'Nobody may drive on an expired card. Read or upload the new card, and this warning goes.',
     },
     timeLeft: {
         title: 'Time left',

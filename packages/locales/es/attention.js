@@ -13,7 +13,7 @@ export default {
     },
     tones: { bad: 'Urgente', soon: 'Revisar pronto' },
     next: 'Próximos plazos',
-    showAll: 'Ver todo ({{number}})',
+    andMore: '{{names}} y {{number}} más',
     kinds: {
         card_download_overdue: 'Descargas de tarjeta vencidas',
         vu_download_overdue: 'Descargas de vehículo vencidas',
@@ -24,7 +24,7 @@ export default {
         card_download_due_soon: 'Descargas de tarjeta por vencer',
         vu_download_due_soon: 'Descargas de vehículo por vencer',
         calibration_due_soon: 'Calibrados por vencer',
-        card_expiry: 'Tarjetas que caducan pronto',
+        card_expiry: 'Tarjetas por renovar',
         missing_days: 'Vehículos a los que faltan días',
         remote_silent: 'Fuentes remotas inactivas',
         files_failed: 'Archivos que no se han podido leer',

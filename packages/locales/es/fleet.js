@@ -22,7 +22,7 @@ export default {
         due_soon: 'Por vencer',
         infractions: 'Infracciones',
         missing_days: 'Faltan días',
-        expiring: 'Tarjetas que caducan pronto',
+        expiring: 'Tarjetas por renovar',
         left: 'Dados de baja',
         deleted: 'Vehículos eliminados',
     },
@@ -74,6 +74,7 @@ export default {
     invite: {
         title: 'Código de invitación',
         create: 'Crear código',
+        existing: 'Ya en tu flota',
         notJoined: 'Aún no se ha unido',
         joined: '{{name}} ya se ha unido y no necesita código.',
         none: 'Este conductor no tiene un código válido. Con uno podrá unirse, leer su tarjeta y ver sus horas.',
@@ -93,6 +94,8 @@ export default {
         duty: 'La tarjeta debe descargarse al menos cada 28 días. Léela con un lector de tarjetas o sube su archivo. Quien ya se ha unido puede hacer ambas cosas desde su móvil.',
         validUntil: 'Válida hasta',
         renew: 'El conductor debe solicitar una tarjeta nueva al menos 15 días hábiles antes de que caduque esta. Descarga la antigua por última vez.',
+        expired:
+            'No se puede conducir con una tarjeta caducada. Lee o sube la tarjeta nueva y este aviso desaparecerá.',
     },
     timeLeft: {
         title: 'Tiempo restante',

@@ -13,7 +13,7 @@ export default {
     },
     tones: { bad: 'Urgent', soon: 'À voir bientôt' },
     next: 'Prochaines échéances',
-    showAll: 'Tout voir ({{number}})',
+    andMore: '{{names}} et {{number}} de plus',
     kinds: {
         card_download_overdue: 'Téléchargements de cartes en retard',
         vu_download_overdue: 'Téléchargements de véhicules en retard',
@@ -24,7 +24,7 @@ export default {
         card_download_due_soon: 'Cartes à télécharger bientôt',
         vu_download_due_soon: 'Véhicules à télécharger bientôt',
         calibration_due_soon: 'Étalonnages à faire bientôt',
-        card_expiry: 'Cartes qui expirent bientôt',
+        card_expiry: 'Cartes à renouveler',
         missing_days: 'Véhicules avec jours manquants',
         remote_silent: 'Sources distantes inactives',
         files_failed: 'Fichiers illisibles',

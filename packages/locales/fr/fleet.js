@@ -22,7 +22,7 @@ export default {
         due_soon: 'Bientôt',
         infractions: 'Infractions',
         missing_days: 'Jours manquants',
-        expiring: 'Cartes qui expirent bientôt',
+        expiring: 'Cartes à renouveler',
         left: 'Anciens conducteurs',
         deleted: 'Véhicules supprimés',
     },
@@ -74,6 +74,7 @@ export default {
     invite: {
         title: 'Code d’invitation',
         create: 'Créer un code',
+        existing: 'Déjà dans votre flotte',
         notJoined: 'Pas encore membre',
         joined: '{{name}} est déjà membre et n’a pas besoin de code.',
         none: 'Ce conducteur n’a pas de code valide. Un code lui permet de rejoindre l’entreprise pour lire sa carte et voir ses heures.',
@@ -93,6 +94,8 @@ export default {
         duty: 'Une carte doit être téléchargée au moins tous les 28 jours. Lisez-la avec un lecteur de carte ou importez son fichier. Un conducteur déjà membre peut faire l’un ou l’autre sur son téléphone.',
         validUntil: 'Valable jusqu’au',
         renew: 'Le conducteur doit demander une nouvelle carte au moins 15 jours ouvrables avant l’expiration de celle-ci. Téléchargez l’ancienne une dernière fois.',
+        expired:
+            'Il est interdit de conduire avec une carte expirée. Lisez la nouvelle carte ou importez son fichier, et cet avertissement disparaîtra.',
     },
     timeLeft: {
         title: 'Temps restant',

@@ -21,7 +21,7 @@ export default {
     },
     tones: { bad: 'Działaj teraz', soon: 'Sprawdź wkrótce' },
     next: 'Najbliższe terminy',
-    showAll: 'Pokaż wszystko ({{number}})',
+    andMore: '{{names}} i jeszcze {{number}}',
     kinds: {
         card_download_overdue: 'Odczyty kart po terminie',
         vu_download_overdue: 'Odczyty tachografów po terminie',
@@ -32,7 +32,7 @@ export default {
         card_download_due_soon: 'Bliskie terminy odczytu kart',
         vu_download_due_soon: 'Bliskie terminy odczytu tachografów',
         calibration_due_soon: 'Bliskie terminy kalibracji',
-        card_expiry: 'Karty tracące wkrótce ważność',
+        card_expiry: 'Karty do wznowienia',
         missing_days: 'Pojazdy z brakującymi dniami',
         remote_silent: 'Nieaktywne źródła zdalne',
         files_failed: 'Nieczytelne pliki',

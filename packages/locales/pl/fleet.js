@@ -24,7 +24,7 @@ export default {
         due_soon: 'Wkrótce',
         infractions: 'Naruszenia',
         missing_days: 'Brakujące dni',
-        expiring: 'Karty tracące wkrótce ważność',
+        expiring: 'Karty do wznowienia',
         left: 'Byli kierowcy',
         deleted: 'Usunięte pojazdy',
     },
@@ -76,6 +76,7 @@ export default {
     invite: {
         title: 'Kod zaproszenia',
         create: 'Utwórz kod zaproszenia',
+        existing: 'Już w Twojej flocie',
         notJoined: 'Jeszcze bez konta',
         joined: '{{name}} ma już konto w firmie i nie potrzebuje kodu.',
         none: 'Ten kierowca nie ma ważnego kodu. Z kodem może dołączyć, samodzielnie odczytywać kartę i widzieć swoje godziny.',
@@ -95,6 +96,8 @@ export default {
         duty: 'Kartę trzeba odczytywać nie rzadziej niż co 28 dni. Użyj czytnika kart lub prześlij jej plik. Kierowca z kontem w firmie zrobi jedno i drugie na własnym telefonie.',
         validUntil: 'Ważna do',
         renew: 'Kierowca musi złożyć wniosek o nową kartę co najmniej 15 dni roboczych przed upływem ważności obecnej. Odczytaj starą kartę po raz ostatni.',
+        expired:
+            'Z nieważną kartą nie wolno prowadzić. Odczytaj nową kartę lub prześlij jej plik, a to ostrzeżenie zniknie.',
     },
     timeLeft: {
         title: 'Pozostały czas',

@@ -3,27 +3,29 @@ import { useOpenScreen } from '../../lib/navigation';
 import { Badge, Icon, ListRow, RowCard, TONES } from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
 import { DueBadge } from '../roster';
-import { countOf } from './count-of';
 import { KINDS } from './kinds';
 
-/** The most rows for one kind. A larger group gives its last row to a link to the rest. */
-const ROWS_A_KIND = 4;
+/** More of a kind than this share one row, so that a large fleet's morning still fits a screen. */
+const NAMED = 2;
 
 /** The groups of one tone, each row leading to its fix. `isSolo` says that the user is the only driver. */
-export function AttentionCard({ tone, groups, isSolo, className }) {
+export function AttentionCard({ tone, groups, isSolo, ...card }) {
     const { t } = useTranslation();
     const format = useCompanyFormat();
     const open = useOpenScreen();
+    const iconOf = (kind) => (
+        <Icon color={TONES[tone].color} name={KINDS[kind].icon} />
+    );
 
     function drawItem(kind, item) {
-        const { icon, describe, needsNoName } = KINDS[kind];
+        const { describe, needsNoName } = KINDS[kind];
         const { text, deadline, fix } = describe(item, { t, format, isSolo });
         const isOwn = isSolo && needsNoName;
 
         return (
             <ListRow
                 key={`${kind} ${item.subjectId}`}
-                leading={<Icon color={TONES[tone].color} name={icon} />}
+                leading={iconOf(kind)}
                 onPress={() => open(...fix)}
                 subtitle={!isOwn && text}
                 title={isOwn ? text : item.subjectName}
@@ -33,28 +35,27 @@ export function AttentionCard({ tone, groups, isSolo, className }) {
     }
 
     function drawGroup({ kind, count, items }) {
-        const rows = items.map((item) => drawItem(kind, item));
-        if (count <= ROWS_A_KIND) return rows;
+        if (count <= NAMED) return items.map((item) => drawItem(kind, item));
+        const names = items.slice(0, NAMED).map((item) => item.subjectName);
 
-        return [
-            ...rows.slice(0, ROWS_A_KIND - 1),
+        return (
             <ListRow
-                icon="ellipsis"
+                chevron
                 key={kind}
+                leading={iconOf(kind)}
                 onPress={() => open(...KINDS[kind].all)}
-                subtitle={t(`attention.kinds.${kind}`)}
-                title={t('attention.showAll', { number: format.number(count) })}
-                tone="brand"
-            />,
-        ];
+                subtitle={t('attention.andMore', {
+                    names: names.join(', '),
+                    number: format.number(count - NAMED),
+                })}
+                title={t(`attention.kinds.${kind}`)}
+                trailing={<Badge tone={tone}>{format.number(count)}</Badge>}
+            />
+        );
     }
 
     return (
-        <RowCard
-            action={<Badge tone={tone}>{format.number(countOf(groups))}</Badge>}
-            className={className}
-            title={t(`attention.tones.${tone}`)}
-        >
+        <RowCard title={t(`attention.tones.${tone}`)} {...card}>
             {groups.flatMap(drawGroup)}
         </RowCard>
     );

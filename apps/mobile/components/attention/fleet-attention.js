@@ -2,7 +2,7 @@ import { routes } from '@tachomira/contract';
 import { View } from 'react-native';
 import { useApiQuery } from '../../lib/api';
 import { useMembership } from '../../lib/session';
-import { QueryState, RowCard } from '../design-system';
+import { QueryState, RowCard, roomFor } from '../design-system';
 import { AttentionCard } from './attention-card';
 import { FirstSteps, StepRow } from './first-steps';
 import { NextDeadlines } from './next-deadlines';
@@ -19,10 +19,10 @@ function Concerns({ groups, isSolo }) {
         <View className="flex-row flex-wrap items-start gap-2.5">
             {tones.map((tone) => (
                 <AttentionCard
-                    className="shrink grow basis-[400px]"
                     groups={groups.filter((group) => group.tone === tone)}
                     isSolo={isSolo}
                     key={tone}
+                    style={roomFor(400)}
                     tone={tone}
                 />
             ))}

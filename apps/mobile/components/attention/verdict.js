@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Icon, Text, joinFacts } from '../design-system';
-import { countOf } from './count-of';
+import { Card, Icon, Text, joinFacts, roomFor } from '../design-system';
 
 function describeFleet(
     { groups, totals: { drivers, vehicles, openInfractions } },
     t,
 ) {
     const deadlinesIn = (state) =>
-        countOf(groups.filter(({ kind }) => kind.endsWith(state)));
+        groups
+            .filter(({ kind }) => kind.endsWith(state))
+            .reduce((sum, { count }) => sum + count, 0);
     const overdue = deadlinesIn('overdue');
     const dueSoon = deadlinesIn('due_soon');
     const isEmpty = drivers + vehicles === 0;
@@ -55,9 +56,12 @@ export function Verdict({ attention }) {
     const { tone, icon, title, text } = describeFleet(attention, t);
 
     return (
-        <Card className="flex-row items-center gap-x-4 px-5 py-5" tone={tone}>
+        <Card
+            className="flex-row flex-wrap items-center gap-x-4 px-5 py-5"
+            tone={tone}
+        >
             <Icon color={tone} name={icon} size={36} />
-            <View className="flex-1">
+            <View style={roomFor(160)}>
                 <Text level={2} tone={tone} variant="heading">
                     {title}
                 </Text>

@@ -1,7 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { Banner, FactRow, Rows, Text } from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
-import { DownloadSheet } from '../roster';
+import { DownloadSheet, dueText, expiryDeadline } from '../roster';
+
+function ExpiryBanner({ notice }) {
+    const { t } = useTranslation();
+    const format = useCompanyFormat();
+    const expiry = expiryDeadline(notice);
+    const hasExpired = expiry.state === 'overdue';
+
+    return (
+        <Banner
+            icon="calendar"
+            title={dueText(expiry, { t, format })}
+            tone={hasExpired ? 'bad' : 'soon'}
+        >
+            {t(hasExpired ? 'fleet.card.expired' : 'fleet.card.renew')}
+        </Banner>
+    );
+}
 
 export function CardSheet({ driver, onClose }) {
     const { t } = useTranslation();
@@ -15,6 +32,9 @@ export function CardSheet({ driver, onClose }) {
             onClose={onClose}
             title={t('fleet.card.title')}
         >
+            {driver.cardExpiryNotice && (
+                <ExpiryBanner notice={driver.cardExpiryNotice} />
+            )}
             <Text tone="muted">{t('fleet.card.duty')}</Text>
             <Rows>
                 {cardNumber && (
@@ -37,11 +57,6 @@ export function CardSheet({ driver, onClose }) {
                     />
                 )}
             </Rows>
-            {driver.cardExpiryNotice && (
-                <Banner icon="calendar" tone="soon">
-                    {t('fleet.card.renew')}
-                </Banner>
-            )}
         </DownloadSheet>
     );
 }

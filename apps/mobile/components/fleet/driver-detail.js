@@ -1,36 +1,22 @@
-import { routes } from '@tachomira/contract';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '../../lib/api';
 import { AnalysisView, useView } from '../analysis';
 import { useFormat } from '../design-system';
 import { useEventsTab } from '../events';
 import { OwnerFiles } from '../files/owner-files';
-import { RecordState } from '../roster';
 import { DriverActions } from './driver-actions';
 import { DriverStatus } from './driver-status';
 import { OlderInfractions } from './older-infractions';
+import { useRecordedDays } from './use-recorded-days';
 
-/** `params` are the address's: `driverId`, the open `sheet`, and the analysis's tab and days. */
-export function DriverDetail({ params, setParams, onBack }) {
+/** `chosen` is the address's `params` and `setParams`: the open `sheet`, and the analysis's tab and days. */
+export function DriverDetail({ record: driver, onBack, ...chosen }) {
     const { t } = useTranslation();
+    const { id, fullName, recordedUntil } = driver;
+    const address = useRecordedDays(driver, chosen);
+    const { params, setParams } = address;
     const { timeZone } = useView(params);
     const format = useFormat(timeZone);
-    const query = useApiQuery(routes.getDriver, {
-        params: { id: params.driverId },
-    });
-    const eventsTab = useEventsTab({ driverId: params.driverId }, params);
-    const driver = query.data;
-    if (!driver)
-        return (
-            <RecordState
-                onBack={onBack}
-                query={query}
-                title={t('fleet.driver')}
-            />
-        );
-
-    const { id, fullName, recordedUntil } = driver;
-    const address = { params, setParams };
+    const eventsTab = useEventsTab({ driverId: id }, params);
     const extraTabs = [
         eventsTab,
         {

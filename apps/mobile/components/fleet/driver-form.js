@@ -4,8 +4,9 @@ import { useApiMutation } from '../../lib/api';
 import { SheetForm, useForm } from '../../lib/form';
 import { Rows, SwitchRow, TextField, toast } from '../design-system';
 import { changedFields } from '../roster';
+import { Namesakes } from './namesakes';
 
-function DriverForm({ driver, onSubmit, ...sheet }) {
+function DriverForm({ driver, onSubmit, onNamesake, ...sheet }) {
     const { t } = useTranslation();
     const form = useForm({
         schema: routes.createDriver.body,
@@ -26,6 +27,9 @@ function DriverForm({ driver, onSubmit, ...sheet }) {
                 label={t('fleet.form.name')}
                 name="fullName"
             />
+            {onNamesake && (
+                <Namesakes name={form.values.fullName} onChoose={onNamesake} />
+            )}
             <TextField
                 autoCapitalize="characters"
                 autoComplete="off"
@@ -53,8 +57,7 @@ export function AddDriverSheet({ onAdded, onClose }) {
     const { t } = useTranslation();
     const create = useApiMutation(routes.createDriver);
 
-    async function add(body) {
-        const driver = await create.mutateAsync({ body });
+    function invite(driver) {
         onClose();
         onAdded(driver, { sheet: 'invite' });
     }
@@ -62,7 +65,10 @@ export function AddDriverSheet({ onAdded, onClose }) {
     return (
         <DriverForm
             onClose={onClose}
-            onSubmit={add}
+            onNamesake={invite}
+            onSubmit={async (body) =>
+                invite(await create.mutateAsync({ body }))
+            }
             submitLabel={t('fleet.invite.create')}
             title={t('fleet.add')}
         />

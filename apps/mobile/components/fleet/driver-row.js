@@ -1,16 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, ListRow, Text, inOnePiece } from '../design-system';
+import { Badge, ListRow, Text } from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
 import { DueBadge, dueText, expiryDeadline } from '../roster';
 
-/** A fact that calls for attention. */
+/** A fact that calls for attention, on a line of its own. */
 function Flag({ tone, text }) {
-    return (
-        <>
-            {'\u00a0· '}
-            <Text tone={tone}>{inOnePiece(text)}</Text>
-        </>
-    );
+    return <Text tone={tone}>{`\n${text}`}</Text>;
 }
 
 export function DriverRow({ record: driver, ...row }) {

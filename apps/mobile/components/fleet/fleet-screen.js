@@ -1,5 +1,4 @@
 import { routes } from '@tachomira/contract';
-import { Button } from '../design-system';
 import { useInspectionAction } from '../exports/use-inspection-action';
 import { Roster } from '../roster';
 import { DriverDetail } from './driver-detail';
@@ -9,8 +8,10 @@ import { infractionsSince } from './infraction-range';
 
 const DRIVERS = {
     area: 'fleet',
+    noun: 'fleet.driver',
     icon: 'users',
     listRoute: routes.listDrivers,
+    recordRoute: routes.getDriver,
     filters: ['overdue', 'due_soon', 'infractions'],
     retiredFilter: 'left',
     screen: 'Driver',
@@ -25,12 +26,7 @@ const DRIVERS = {
 };
 
 export default function FleetScreen(props) {
-    const { icon, title, onPress } = useInspectionAction();
-    const inspection = (
-        <Button icon={icon} onPress={onPress} size="sm" variant="secondary">
-            {title}
-        </Button>
+    return (
+        <Roster kind={DRIVERS} sideAction={useInspectionAction()} {...props} />
     );
-
-    return <Roster footer={inspection} kind={DRIVERS} {...props} />;
 }

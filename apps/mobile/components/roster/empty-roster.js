@@ -4,13 +4,13 @@ import { Button, EmptyState } from '../design-system';
 import { AssignAll } from '../files/assign-all';
 import { useUnassignedCount } from '../files/use-files';
 
-function NobodyYet({ area, icon }) {
+function NobodyYet({ area, icon, onAssigned }) {
     const { t } = useTranslation();
     const open = useOpenScreen();
 
     return (
         <>
-            <AssignAll count={useUnassignedCount()} />
+            <AssignAll count={useUnassignedCount()} onDone={onAssigned} />
             <EmptyState
                 icon={icon}
                 message={t(`${area}.empty.text`)}
@@ -31,7 +31,14 @@ function NobodyYet({ area, icon }) {
 export function EmptyRoster({ kind: { area, icon }, roster }) {
     const { t } = useTranslation();
 
-    if (roster.isEmpty) return <NobodyYet area={area} icon={icon} />;
+    if (roster.isEmpty)
+        return (
+            <NobodyYet
+                area={area}
+                icon={icon}
+                onAssigned={roster.onFilledFromFiles}
+            />
+        );
     if (roster.isSearch) {
         return (
             <EmptyState

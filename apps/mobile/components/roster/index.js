@@ -9,7 +9,6 @@ export {
     expiryDeadline,
 } from './deadline';
 export { DownloadSheet } from './download-sheet';
-export { RecordState } from './record-state';
 export { RetireSheet } from './retire-sheet';
 export { RetiredBanner } from './retired-banner';
 export { Roster } from './roster';

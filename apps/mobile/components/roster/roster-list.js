@@ -1,27 +1,51 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../lib/session';
-import { AsOfBanner, Button, CardList, QueryState } from '../design-system';
+import {
+    AsOfBanner,
+    Button,
+    CardList,
+    QueryState,
+    useRoom,
+} from '../design-system';
+import { TidyUp } from '../files/tidy-up';
 import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
 import { EmptyRoster } from './empty-roster';
 import { RosterFilters } from './roster-filters';
+import { useListPosition } from './use-list-position';
 import { ALL } from './use-roster';
+
+const PINS_FILTERS_FROM = 650;
 
 export function RosterList({ kind, roster, selectedId, onFilter, onOpen }) {
     const { t } = useTranslation();
     const { timeZone } = useMembership().company;
     const { area, retiredFilter, Row } = kind;
-    const { list, counts, filter, isSearch, isEmpty } = roster;
+    const { list, counts, filter, isEmpty, isFromFiles } = roster;
+    const position = useListPosition(roster, selectedId);
+    // On a short screen, pinned filters would leave no room for the rows.
+    const isPinned = useRoom().height >= PINS_FILTERS_FROM;
 
-    const rows = useRef(null);
-
-    // A link can choose a row that lies far down the list.
-    function revealSelected() {
-        const index = list.items.findIndex(({ id }) => id === selectedId);
-        if (index > 0)
-            rows.current?.scrollToIndex({ index, viewPosition: 0.5 });
-    }
-
+    const filters = (
+        <>
+            {!isEmpty && (
+                <RosterFilters
+                    kind={kind}
+                    onFilter={onFilter}
+                    roster={roster}
+                />
+            )}
+            <UploadQueueBanner />
+            {list.items.length > 0 && (
+                <AsOfBanner query={list} timeZone={timeZone} />
+            )}
+        </>
+    );
+    const header = (!isPinned || isFromFiles) && (
+        <>
+            {!isPinned && filters}
+            {isFromFiles && <TidyUp />}
+        </>
+    );
     const retiredButton = filter === ALL && counts[retiredFilter] > 0 && (
         <Button
             icon="archive"
@@ -35,17 +59,7 @@ export function RosterList({ kind, roster, selectedId, onFilter, onOpen }) {
 
     return (
         <>
-            {!isEmpty && (
-                <RosterFilters
-                    kind={kind}
-                    onFilter={onFilter}
-                    roster={roster}
-                />
-            )}
-            <UploadQueueBanner />
-            {list.items.length > 0 && (
-                <AsOfBanner query={list} timeZone={timeZone} />
-            )}
+            {isPinned && filters}
             <CardList
                 empty={
                     <QueryState query={list}>
@@ -57,12 +71,9 @@ export function RosterList({ kind, roster, selectedId, onFilter, onOpen }) {
                     </QueryState>
                 }
                 footer={retiredButton}
+                header={header}
                 items={list.items}
-                // Another filter or search starts from the top.
-                key={`${filter} ${isSearch}`}
-                onLoad={revealSelected}
                 query={list}
-                ref={rows}
                 renderItem={(record) => (
                     <Row
                         onPress={() => onOpen(record)}
@@ -70,6 +81,7 @@ export function RosterList({ kind, roster, selectedId, onFilter, onOpen }) {
                         selected={record.id === selectedId}
                     />
                 )}
+                {...position}
             />
         </>
     );

@@ -1,70 +1,50 @@
-import { useTranslation } from 'react-i18next';
-import { useMembership } from '../../lib/session';
-import {
-    Button,
-    IconButton,
-    Screen,
-    SplitView,
-    useIsCramped,
-    useIsWide,
-} from '../design-system';
+import { useState } from 'react';
+import { SplitView, useIsWide } from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
 import { useFirstRow } from '../navigation/use-first-row';
 import { useSelection } from '../navigation/use-selection';
+import { RosterDetail } from './roster-detail';
 import { RosterList } from './roster-list';
+import { RosterScreen } from './roster-screen';
 import { useRoster } from './use-roster';
 
-function AddButton({ label, onPress }) {
-    return useIsCramped() ? (
-        <IconButton
-            icon="plus"
-            label={label}
-            onPress={onPress}
-            variant="primary"
-        />
-    ) : (
-        <Button icon="plus" onPress={onPress} size="sm">
-            {label}
-        </Button>
-    );
-}
-
-/**
- * The Fleet and Vehicles tabs: a list, with the chosen record beside it where there is room.
- * `kind` says what is listed, and `footer` stays under the list.
- */
-export function Roster({ kind, footer, route: { params = {} }, navigation }) {
-    const { area, screen, idParam, paramsFor, AddSheet, Detail } = kind;
-    const { t } = useTranslation();
-    const { company } = useMembership();
+/** The Fleet and Vehicles tabs: a list of one `kind`, with the chosen record beside it where there is room. */
+export function Roster({
+    kind,
+    sideAction,
+    route: { params = {} },
+    navigation,
+}) {
+    const { area, screen, idParam, paramsFor, AddSheet } = kind;
     const { id: selectedId, select, onBack } = useSelection(screen, idParam);
     const isWide = useIsWide();
     const format = useCompanyFormat();
     const roster = useRoster(kind.listRoute, params.filter, {
         enabled: isWide || !selectedId,
     });
+    const [chosenUnder, setChosenUnder] = useState(roster.filter);
 
     function show({ id }, detailParams) {
         const { tab, from, to } = params;
+        setChosenUnder(roster.filter);
         select(id, { tab, from, to, ...detailParams });
     }
 
     const onOpen = (record) =>
         show(record, paramsFor?.[roster.filter]?.(record, format));
-    useFirstRow({ list: roster.list, selectedId, onOpen });
+
+    // Another filter is another pile of work, which starts at its first row.
+    useFirstRow({
+        list: roster.list,
+        selectedId: chosenUnder === roster.filter && selectedId,
+        onOpen,
+    });
 
     const list = (
-        <Screen
-            action={
-                <AddButton
-                    label={t(`${area}.add`)}
-                    onPress={() => navigation.setParams({ sheet: 'add' })}
-                />
-            }
-            eyebrow={company.name}
-            footer={footer}
-            scroll={false}
-            title={t(`common.tabs.${area}`)}
+        <RosterScreen
+            area={area}
+            onAdd={() => navigation.setParams({ sheet: 'add' })}
+            sideAction={roster.hasRecords && sideAction}
         >
             <RosterList
                 kind={kind}
@@ -73,12 +53,13 @@ export function Roster({ kind, footer, route: { params = {} }, navigation }) {
                 roster={roster}
                 selectedId={selectedId}
             />
-        </Screen>
+        </RosterScreen>
     );
-
     const detail = selectedId ? (
-        <Detail
+        <RosterDetail
+            id={selectedId}
             key={selectedId}
+            kind={kind}
             onBack={onBack}
             params={params}
             setParams={navigation.setParams}

@@ -1,4 +1,4 @@
-import { routes } from '@tachomira/contract';
+import { needsReason, routes } from '@tachomira/contract';
 import { View } from 'react-native';
 import { errorMessage, useApiMutation } from '../../lib/api';
 import {
@@ -10,7 +10,6 @@ import {
     toast,
 } from '../design-system';
 import { useWords } from './use-words';
-import { needsReason } from './vehicle-report';
 
 const ICONS = {
     driving: 'truck',

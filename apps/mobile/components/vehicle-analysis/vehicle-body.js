@@ -1,3 +1,4 @@
+import { needsReason } from '@tachomira/contract';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AnalysisRow, TabbedList, chooseTab } from '../analysis';
@@ -6,7 +7,7 @@ import { EmptyVehicleTab } from './empty-vehicle-tab';
 import { QuestionHeading, QuestionRow, YardMoves } from './question-rows';
 import { QuestionSheet } from './question-sheet';
 import { VehicleDay, VehicleDaySheet } from './vehicle-day';
-import { needsReason, questionItems } from './vehicle-report';
+import { questionItems } from './vehicle-report';
 import { VehicleTotals } from './vehicle-totals';
 
 export function VehicleBody({

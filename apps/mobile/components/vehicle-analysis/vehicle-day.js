@@ -1,9 +1,9 @@
+import { needsReason } from '@tachomira/contract';
 import { clipActivities, sumActivities } from '@tachomira/hours';
 import { DaySheet, UnverifiedMark } from '../analysis';
 import { Badge, RowCard, Text, joinFacts } from '../design-system';
 import { DayRow, PeriodRow } from '../timeline';
 import { useWords } from './use-words';
-import { needsReason } from './vehicle-report';
 
 /** A day's chart, with its distance and who drove. Driving without a card is red. */
 export function VehicleDay({ day, timeZone, onPress }) {

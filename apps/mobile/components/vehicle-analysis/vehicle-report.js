@@ -7,10 +7,6 @@ import {
 } from '@tachomira/hours';
 import { dayItems, recordedDays } from '../analysis/report';
 
-/** Shunting and out-of-scope driving can be given a reason, but do not ask for one. */
-export const needsReason = ({ isYardMove, out, notes }) =>
-    !isYardMove && !out && notes.length === 0;
-
 /** A vehicle's analysis from the API, in the form and order in which the screen shows it. */
 export function buildVehicleReport(analysis) {
     const activities = fillGaps(unpackActivities(analysis.activities));

@@ -1,31 +1,15 @@
-import { routes } from '@tachomira/contract';
 import { useTranslation } from 'react-i18next';
-import { useApiQuery } from '../../lib/api';
 import { useView } from '../analysis';
 import { useFormat } from '../design-system';
 import { OwnerFiles } from '../files/owner-files';
-import { RecordState } from '../roster';
 import { VehicleAnalysisView } from '../vehicle-analysis';
 import { VehicleActions } from './vehicle-actions';
 import { VehicleStatus } from './vehicle-status';
 
-/** `params` are the address's: `vehicleId`, the open `sheet`, and the analysis's tab and days. */
-export function VehicleDetail({ params, setParams, onBack }) {
+/** `params` are the address's: the open `sheet`, and the analysis's tab and days. */
+export function VehicleDetail({ record: vehicle, params, setParams, onBack }) {
     const { t } = useTranslation();
     const format = useFormat(useView(params).timeZone);
-    const query = useApiQuery(routes.getVehicle, {
-        params: { id: params.vehicleId },
-    });
-    const vehicle = query.data;
-    if (!vehicle)
-        return (
-            <RecordState
-                onBack={onBack}
-                query={query}
-                title={t('vehicles.vehicle')}
-            />
-        );
-
     const { id, plate, recordedUntil } = vehicle;
     const extraTabs = [
         {
@@ -54,7 +38,6 @@ export function VehicleDetail({ params, setParams, onBack }) {
             }
             extraTabs={extraTabs}
             header={<VehicleStatus setParams={setParams} vehicle={vehicle} />}
-            key={id}
             onBack={onBack}
             params={{ ...params, tab }}
             setParams={setParams}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, ListRow, Text } from '../design-system';
+import { Badge, ListRow, Text, roomFor } from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
 import { DueBadge, dueFacts } from '../roster';
 
@@ -20,6 +20,10 @@ export function VehicleRow({ record: vehicle, ...row }) {
         );
     }
 
+    // In a long list, a green badge for every far date would drown the few that matter.
+    const nearest = Math.min(...deadlines.map(({ daysLeft }) => daysLeft ?? 0));
+    const hasBadge = ({ state, daysLeft }) =>
+        state !== 'ok' || daysLeft === nearest;
     const states = (
         <>
             {missingDays > 0 && (
@@ -29,13 +33,13 @@ export function VehicleRow({ record: vehicle, ...row }) {
             )}
             {deadlines.map((deadline) => (
                 <View
-                    className="w-full flex-row items-center gap-2.5"
+                    className="w-full flex-row flex-wrap items-center gap-x-2.5 gap-y-1"
                     key={deadline.kind}
                 >
-                    <Text className="flex-1" variant="caption">
+                    <Text style={roomFor(104)} variant="caption">
                         {dueFacts(deadline, { t, format })}
                     </Text>
-                    <DueBadge deadline={deadline} />
+                    {hasBadge(deadline) && <DueBadge deadline={deadline} />}
                 </View>
             ))}
         </>

@@ -6,8 +6,10 @@ import { VehicleRow } from './vehicle-row';
 
 const VEHICLES = {
     area: 'vehicles',
+    noun: 'vehicles.vehicle',
     icon: 'truck',
     listRoute: routes.listVehicles,
+    recordRoute: routes.getVehicle,
     filters: ['overdue', 'due_soon', 'missing_days'],
     retiredFilter: 'deleted',
     screen: 'Vehicle',

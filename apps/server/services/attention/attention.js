@@ -11,6 +11,7 @@ import {
 } from './file-checks.js';
 import {
     deadlines,
+    expiredCards,
     expiringCards,
     missingDays,
     openInfractions,
@@ -22,6 +23,7 @@ const CHECKS = {
         card_download_overdue: deadlines('card_download', 'overdue'),
         vu_download_overdue: deadlines('vu_download', 'overdue'),
         calibration_overdue: deadlines('calibration', 'overdue'),
+        card_expiry: expiredCards,
         open_infractions: openInfractions,
         files_not_valid: notValidFiles,
         files_deleted: filesDeletedByDrivers,

@@ -17,15 +17,22 @@ export const deadlines = (kind, state) => (context, caller, calendar) =>
         (row) => toDeadline(kind, row, calendar),
     );
 
-export const expiringCards = (context, { companyId }, { today }) =>
-    firstFew(
-        selectSubjects(context, companyId, 'driver')
-            .select('cardExpiry')
-            .where(cardIsExpiring({ today }))
-            .orderBy('cardExpiry')
-            .orderBy('id'),
-        (row) => ({ ...row, ...cardExpiryNotice(row.cardExpiry, today) }),
-    );
+const cardsValidUntil =
+    (comparison) =>
+    (context, { companyId }, { today }) =>
+        firstFew(
+            selectSubjects(context, companyId, 'driver')
+                .select('cardExpiry')
+                .where(cardIsExpiring({ today }))
+                .where('cardExpiry', comparison, today)
+                .orderBy('cardExpiry')
+                .orderBy('id'),
+            (row) => ({ ...row, ...cardExpiryNotice(row.cardExpiry, today) }),
+        );
+
+export const expiredCards = cardsValidUntil('<');
+
+export const expiringCards = cardsValidUntil('>=');
 
 const withMost =
     (subjectType, column, ...selections) =>

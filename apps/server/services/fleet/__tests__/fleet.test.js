@@ -228,6 +228,26 @@ test('attention lists each kind of trouble, most urgent first', async () => {
     assert.ok(!(await attention()).includes('1 files_not_valid'));
 });
 
+test('an expired card is urgent, and one that expires is not yet', async () => {
+    const manager = await signUpManager(server);
+    const work = shift('2026-12-28');
+    await addDriverWith(manager, 'A', work, { cardExpiry: '2027-02-01' });
+    await addDriverWith(manager, 'B', work, { cardExpiry: '2026-12-31' });
+
+    const { groups } = await manager.call(routes.getAttention);
+    assert.deepEqual(
+        groups.map(({ kind, tone, items }) => [
+            kind,
+            tone,
+            ...items.map(({ subjectName }) => subjectName),
+        ]),
+        [
+            ['card_expiry', 'bad', 'B'],
+            ['card_expiry', 'soon', 'A'],
+        ],
+    );
+});
+
 test('a file that is not valid needs attention until a later valid one is kept', async () => {
     const manager = await signUpManager(server);
     async function countNotValid() {

@@ -1,2 +1,0 @@
-export const countOf = (groups) =>
-    groups.reduce((sum, { count }) => sum + count, 0);
