@@ -127,7 +127,7 @@ test('acceptance check 10: a card read offline is queued, outlives a reload and 
     assert.ok(downloadedAt >= startedAt && downloadedAt <= readAt);
 });
 
-test('a manager analyses a colleague’s card offline, and the screen follows it to the server', async (t) => {
+test('a manager analyses a colleague’s card offline, follows it to the server, and goes back for the next', async (t) => {
     const manager = await signUpManager(app.server);
     const page = await app.open(t, { as: manager, path: '/read-card' });
 
@@ -141,4 +141,8 @@ test('a manager analyses a colleague’s card offline, and the screen follows it
     await page.waitForURL(/fileId=/);
     await seeDays(page);
     assert.equal((await filesOf(manager))[0].driverId, null);
+
+    await press(page, 'Back');
+    await seeHeading(page, 'Ready for the next card');
+    await page.getByText(/^Test Colleague.*Sent$/).waitFor();
 });

@@ -3,6 +3,9 @@ import which from 'which';
 
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** Another name for this machine. Unlike localhost, it gives a page no secure context. */
+export const PLAIN_HTTP_HOST = 'tachomira.test';
+
 /** Starts the system's Chromium: the one that CHROMIUM names, or else the one on the PATH. */
 export function launchChromium() {
     const executablePath =
@@ -15,5 +18,11 @@ export function launchChromium() {
             'Chromium is not on the PATH. Set CHROMIUM to its executable.',
         );
     }
-    return chromium.launch({ executablePath });
+    return chromium.launch({
+        executablePath,
+        args: [
+            '--no-proxy-server',
+            `--host-resolver-rules=MAP ${PLAIN_HTTP_HOST} 127.0.0.1`,
+        ],
+    });
 }

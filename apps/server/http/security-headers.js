@@ -8,8 +8,12 @@ export function securityHeaders({
     contentSecurityPolicy,
 }) {
     const crashReports = sentryDsn ? [new URL(sentryDsn).origin] : [];
+    const isHttps = publicUrl.startsWith('https:');
     return {
-        strictTransportSecurity: publicUrl.startsWith('https:'),
+        // Over plain HTTP a browser ignores these three, and complains of the last two.
+        strictTransportSecurity: isHttps,
+        crossOriginOpenerPolicy: isHttps,
+        originAgentCluster: isHttps,
         xFrameOptions: { action: 'deny' },
         contentSecurityPolicy: contentSecurityPolicy ?? {
             useDefaults: false,

@@ -8,6 +8,7 @@ import {
     listOf,
     orNull,
     page,
+    search,
 } from '../fields.js';
 import {
     FILE_KINDS,
@@ -39,6 +40,7 @@ export const listFiles = {
     path: '/files',
     summary: 'Files, newest upload first',
     query: z.object({
+        q: search,
         driverId: id.optional(),
         vehicleId: id.optional(),
         unassigned: flag.optional(),

@@ -36,10 +36,7 @@ export default {
         title: 'Noch keine Dateien',
         text: 'Jeder Karten- und Fahrzeug-Download wird hier unverändert aufbewahrt.',
     },
-    choose: {
-        title: 'Datei wählen',
-        text: 'Hier erscheinen Details, Signatur und Original.',
-    },
+    search: 'Fahrer, Kennzeichen, Datei',
     facts: {
         contents: 'Inhalt',
         holder: 'Ausgestellt auf',
@@ -174,6 +171,7 @@ export default {
         progress: '{{done}} von {{total}}',
         keepOpen:
             'Lassen Sie die App geöffnet, bis alle Dateien gesendet sind.',
+        busy: 'Legen Sie diese Dateien erneut ab, wenn dieser Upload beendet ist.',
         underWay: 'Ein Upload läuft.',
         summaryReady: 'Die Übersicht zu Ihrem Upload ist fertig.',
         stop: 'Stoppen',
@@ -183,8 +181,6 @@ export default {
         notAllowed: 'Nicht erlaubt',
         notUploaded: 'Nicht hochgeladen',
         waiting: 'Auf diesem Gerät gespeichert',
-        waitingText:
-            'Die Datei wird gesendet, sobald der Server erreichbar ist.',
         showFile: 'Datei anzeigen',
         openFleet: 'Zur Flotte',
         openFiles: 'Zu den Dateien',
@@ -207,10 +203,6 @@ export default {
             finished: 'Upload beendet',
             stopped: 'Upload unterbrochen',
             failures: 'Dateien mit Fehlern',
-            waiting_one:
-                '{{count}} Datei wurde zum automatischen Senden vorgemerkt.',
-            waiting_other:
-                '{{count}} Dateien wurden zum automatischen Senden vorgemerkt.',
             added: 'Neu',
             duplicate: 'Schon da',
             unassigned: 'Zuzuordnen',

@@ -13,6 +13,7 @@ export default {
         'Karten lesen Sie mit einem USB-Kartenleser in der Tachomira-App für Android und iPhone aus. Hier können Sie eine Datei aus einem anderen Auslesegerät hochladen.',
     intro: {
         title: 'In drei Schritten zu Ihren Zeiten',
+        next: 'Bereit für die nächste Karte',
         ready: 'Bereit zum Lesen',
         text: 'Nehmen Sie die Karte nur bei geparktem Fahrzeug aus dem Fahrtenschreiber. Das Auslesen geht auch ohne Empfang.',
     },
@@ -58,6 +59,12 @@ export default {
         duplicate: 'Bereits hochgeladen',
         dateMoved:
             'Bereits hochgeladen. Das Download-Datum wurde auf heute gesetzt.',
+    },
+    soFar: {
+        title: 'Bisher gelesen',
+        sent: 'Gesendet',
+        waiting: 'Wartet',
+        refused: 'Abgelehnt',
     },
     warnings: {
         not_marked:
@@ -127,6 +134,7 @@ export default {
             '{{count}} Dateien warten und werden gesendet, sobald der Server antwortet.',
         refused_one: '{{count}} Datei wurde abgelehnt.',
         refused_other: '{{count}} Dateien wurden abgelehnt.',
+        note: 'Gesendet wird automatisch, sobald die App geöffnet und der Server erreichbar ist.',
         since: 'Wartet seit {{time}}',
         forCompany: 'Für {{name}}',
         sendNow: 'Jetzt senden',

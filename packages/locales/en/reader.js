@@ -13,6 +13,7 @@ export default {
         'Cards are read in the Tachomira app for Android and iPhone, through a USB reader. Here you can upload a file from another download tool.',
     intro: {
         title: 'Three steps to your hours',
+        next: 'Ready for the next card',
         ready: 'Ready to read',
         text: 'Take the card out of the tachograph only when parked. Reading works without a signal.',
     },
@@ -57,6 +58,12 @@ export default {
         waiting: 'Card read and saved on this device',
         duplicate: 'Already uploaded',
         dateMoved: 'Already uploaded. The download date has moved to today.',
+    },
+    soFar: {
+        title: 'Read so far',
+        sent: 'Sent',
+        waiting: 'Queued',
+        refused: 'Refused',
     },
     warnings: {
         not_marked:
@@ -125,6 +132,7 @@ export default {
             '{{count}} files are queued. They are sent as soon as the server answers.',
         refused_one: '{{count}} file was refused.',
         refused_other: '{{count}} files were refused.',
+        note: 'Sending carries on by itself whenever the app is open and can reach the server.',
         since: 'Queued since {{time}}',
         forCompany: 'For {{name}}',
         sendNow: 'Send now',

@@ -36,10 +36,7 @@ export default {
         title: 'Aún no hay archivos',
         text: 'Aquí se guarda cada descarga de tarjeta y de vehículo, tal como llegó.',
     },
-    choose: {
-        title: 'Elige un archivo',
-        text: 'Aquí verás sus detalles, su firma y el original.',
-    },
+    search: 'Conductor, matrícula o archivo',
     facts: {
         contents: 'Contenido',
         holder: 'Titular',
@@ -173,6 +170,7 @@ export default {
         sending: 'Subiendo',
         progress: '{{done}} de {{total}}',
         keepOpen: 'No cierres la app hasta que se envíen todos los archivos.',
+        busy: 'Vuelve a soltar estos archivos cuando termine esta subida.',
         underWay: 'Hay una subida en curso.',
         summaryReady: 'El resumen de la subida está listo.',
         stop: 'Detener',
@@ -182,7 +180,6 @@ export default {
         notAllowed: 'No permitido',
         notUploaded: 'No se ha subido',
         waiting: 'Guardado en este dispositivo',
-        waitingText: 'Se enviará en cuanto haya conexión con el servidor.',
         showFile: 'Ver el archivo',
         openFleet: 'Ir a Flota',
         openFiles: 'Ir a Archivos',
@@ -206,10 +203,6 @@ export default {
             finished: 'Subida terminada',
             stopped: 'Subida interrumpida',
             failures: 'Archivos con error',
-            waiting_one:
-                '{{count}} archivo ha quedado en cola y se enviará automáticamente.',
-            waiting_other:
-                '{{count}} archivos han quedado en cola y se enviarán automáticamente.',
             added: 'Añadidos',
             duplicate: 'Ya estaban',
             unassigned: 'Sin asignar',

@@ -13,6 +13,7 @@ export default {
         'Las tarjetas se leen con un lector USB en la app de Tachomira para Android y iPhone. Aquí puedes subir un archivo de otra herramienta de descarga.',
     intro: {
         title: 'Tus horas en tres pasos',
+        next: 'Todo listo para la siguiente tarjeta',
         ready: 'Todo listo para leer',
         text: 'Saca la tarjeta del tacógrafo solo con el vehículo estacionado. La lectura funciona sin cobertura.',
     },
@@ -57,6 +58,12 @@ export default {
         waiting: 'Tarjeta leída y guardada en este dispositivo',
         duplicate: 'Ya estaba subida',
         dateMoved: 'Ya estaba subida. La fecha de descarga pasa a ser hoy.',
+    },
+    soFar: {
+        title: 'Leídas hasta ahora',
+        sent: 'Enviada',
+        waiting: 'En cola',
+        refused: 'Rechazada',
     },
     warnings: {
         not_marked:
@@ -126,6 +133,7 @@ export default {
             '{{count}} archivos en cola. Se enviarán en cuanto responda el servidor.',
         refused_one: '{{count}} archivo rechazado.',
         refused_other: '{{count}} archivos rechazados.',
+        note: 'El envío se reanuda automáticamente cuando la app está abierta y conecta con el servidor.',
         since: 'En cola desde el {{time}}',
         forCompany: 'Para {{name}}',
         sendNow: 'Enviar ahora',

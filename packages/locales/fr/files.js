@@ -36,10 +36,7 @@ export default {
         title: 'Pas encore de fichiers',
         text: 'Chaque téléchargement de carte ou de véhicule est conservé ici, tel qu’il est arrivé.',
     },
-    choose: {
-        title: 'Choisissez un fichier',
-        text: 'Ses détails, sa signature et l’original s’affichent ici.',
-    },
+    search: 'Conducteur, plaque ou fichier',
     facts: {
         contents: 'Contenu',
         holder: 'Titulaire',
@@ -175,6 +172,7 @@ export default {
         progress: '{{done}} sur {{total}}',
         keepOpen:
             'Laissez l’application ouverte jusqu’à l’envoi du dernier fichier.',
+        busy: 'Déposez à nouveau ces fichiers une fois cet import terminé.',
         underWay: 'Un import est en cours.',
         summaryReady: 'Le résumé de votre import est prêt.',
         stop: 'Arrêter',
@@ -184,7 +182,6 @@ export default {
         notAllowed: 'Action non autorisée',
         notUploaded: 'Non importé',
         waiting: 'Enregistré sur cet appareil',
-        waitingText: 'Il sera envoyé dès que le serveur sera joignable.',
         showFile: 'Voir le fichier',
         openFleet: 'Voir la flotte',
         openFiles: 'Voir les fichiers',
@@ -207,10 +204,6 @@ export default {
             finished: 'Import terminé',
             stopped: 'Import interrompu',
             failures: 'Fichiers en échec',
-            waiting_one:
-                '{{count}} fichier en attente sera envoyé automatiquement.',
-            waiting_other:
-                '{{count}} fichiers en attente seront envoyés automatiquement.',
             added: 'Ajoutés',
             duplicate: 'Déjà là',
             unassigned: 'Non attribués',

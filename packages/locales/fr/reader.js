@@ -13,6 +13,7 @@ export default {
         'Les cartes se lisent avec un lecteur USB dans l’application Tachomira pour Android et iPhone. Ici, vous pouvez importer un fichier issu d’un autre outil de téléchargement.',
     intro: {
         title: 'Vos heures en trois étapes',
+        next: 'Prêt pour la carte suivante',
         ready: 'Tout est prêt',
         text: 'Ne retirez la carte du tachygraphe qu’une fois le véhicule garé. La lecture fonctionne sans réseau.',
     },
@@ -59,6 +60,12 @@ export default {
         duplicate: 'Déjà importée',
         dateMoved:
             'Déjà importée. La date de téléchargement passe à aujourd’hui.',
+    },
+    soFar: {
+        title: 'Déjà lues',
+        sent: 'Envoyée',
+        waiting: 'En attente',
+        refused: 'Refusée',
     },
     warnings: {
         not_marked:
@@ -128,6 +135,7 @@ export default {
             '{{count}} fichiers en attente. Ils seront envoyés dès que le serveur répondra.',
         refused_one: '{{count}} fichier a été refusé.',
         refused_other: '{{count}} fichiers ont été refusés.',
+        note: 'L’envoi reprend tout seul dès que l’application est ouverte et que le serveur est joignable.',
         since: 'En attente depuis le {{time}}',
         forCompany: 'Pour {{name}}',
         sendNow: 'Envoyer',

@@ -36,10 +36,7 @@ export default {
         title: 'Nie ma jeszcze plików',
         text: 'Każdy odczyt karty i tachografu jest tu przechowywany w niezmienionej postaci.',
     },
-    choose: {
-        title: 'Wybierz plik',
-        text: 'Tu pojawią się jego szczegóły, podpis i oryginał.',
-    },
+    search: 'Kierowca, pojazd lub plik',
     facts: {
         contents: 'Zawartość',
         holder: 'Posiadacz karty',
@@ -179,6 +176,7 @@ export default {
         progress: '{{done}} z {{total}}',
         keepOpen:
             'Nie zamykaj aplikacji, dopóki nie prześle wszystkich plików.',
+        busy: 'Upuść te pliki ponownie, gdy to przesyłanie się zakończy.',
         underWay: 'Trwa przesyłanie.',
         summaryReady: 'Podsumowanie przesyłania jest gotowe.',
         stop: 'Zatrzymaj',
@@ -187,8 +185,6 @@ export default {
         notAllowed: 'Brak uprawnień',
         notUploaded: 'Nie przesłano',
         waiting: 'Zapisano na tym urządzeniu',
-        waitingText:
-            'Plik zostanie przesłany, gdy tylko serwer będzie dostępny.',
         showFile: 'Pokaż plik',
         openFleet: 'Otwórz Flotę',
         openFiles: 'Otwórz Pliki',
@@ -211,14 +207,6 @@ export default {
             finished: 'Przesyłanie zakończone',
             stopped: 'Przesyłanie przerwane',
             failures: 'Pliki z błędem',
-            waiting_one:
-                '{{count}} plik dodano do kolejki automatycznego przesyłania.',
-            waiting_few:
-                '{{count}} pliki dodano do kolejki automatycznego przesyłania.',
-            waiting_many:
-                '{{count}} plików dodano do kolejki automatycznego przesyłania.',
-            waiting_other:
-                '{{count}} pliku dodano do kolejki automatycznego przesyłania.',
             added: 'Dodane',
             duplicate: 'Już były',
             unassigned: 'Nieprzypisane',

@@ -13,6 +13,7 @@ export default {
         'Karty odczytuje się czytnikiem USB w aplikacji Tachomira na Androida i iPhone’a. Tutaj możesz przesłać plik z innego urządzenia do odczytu.',
     intro: {
         title: 'Twoje godziny w trzech krokach',
+        next: 'Gotowe na następną kartę',
         ready: 'Gotowe do odczytu',
         text: 'Wyjmuj kartę z tachografu tylko na postoju. Odczyt działa bez zasięgu.',
     },
@@ -57,6 +58,12 @@ export default {
         waiting: 'Karta odczytana, plik zapisany na tym urządzeniu',
         duplicate: 'Już przesłano',
         dateMoved: 'Już przesłano. Datę odczytu zmieniono na dzisiejszą.',
+    },
+    soFar: {
+        title: 'Odczytane do tej pory',
+        sent: 'Przesłano',
+        waiting: 'W kolejce',
+        refused: 'Odrzucono',
     },
     warnings: {
         not_marked:
@@ -140,6 +147,7 @@ export default {
         refused_few: 'Nie przyjęto {{count}} plików.',
         refused_many: 'Nie przyjęto {{count}} plików.',
         refused_other: 'Nie przyjęto {{count}} pliku.',
+        note: 'Przesyłanie wznawia się samo, gdy aplikacja jest otwarta, a serwer dostępny.',
         since: 'W kolejce od {{time}}',
         forCompany: 'Dla firmy {{name}}',
         sendNow: 'Prześlij teraz',

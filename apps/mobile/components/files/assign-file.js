@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { errorMessage, useApiMutation } from '../../lib/api';
 import { useMembership } from '../../lib/session';
 import {
+    Banner,
     Button,
     ButtonRow,
     Card,
@@ -12,6 +13,7 @@ import {
     ListRow,
     RowCard,
     Sheet,
+    Spinner,
     Text,
     toast,
 } from '../design-system';
@@ -23,28 +25,41 @@ function useAssignment(file) {
     const { id, kind } = file;
     const { t } = useTranslation();
     const [isChoosing, setIsChoosing] = useState(false);
-    const { mutate, isPending } = useApiMutation(routes.assignFile, {
-        onSuccess: (assigned) =>
-            toast(t('files.assign.done', { name: subjectOf(assigned) })),
-        onError: (error) => toast(errorMessage(error, t), { tone: 'bad' }),
-    });
+    const { mutate, isPending, error, reset } = useApiMutation(
+        routes.assignFile,
+        {
+            onSuccess(assigned) {
+                setIsChoosing(false);
+                toast(t('files.assign.done', { name: subjectOf(assigned) }));
+            },
+        },
+    );
+    const failure = error && (
+        <Banner tone="bad">{errorMessage(error, t)}</Banner>
+    );
 
     function assign(body) {
-        setIsChoosing(false);
-        mutate({ params: { id }, body });
+        if (!isPending) mutate({ params: { id }, body });
+    }
+
+    function showSheet(isOpen) {
+        if (error) reset();
+        setIsChoosing(isOpen);
     }
 
     const create = () => assign({ create: true });
 
     return {
         isPending,
+        failure: !isChoosing && failure,
         create,
-        choose: () => setIsChoosing(true),
+        choose: () => showSheet(true),
         sheet: (
             <Sheet
                 open={isChoosing}
-                onClose={() => setIsChoosing(false)}
+                onClose={() => showSheet(false)}
                 title={t(`files.assign.${kind}.choose`)}
+                footer={isPending ? <Spinner /> : failure}
             >
                 {!isUnassigned(file) && (
                     <RowCard>
@@ -66,7 +81,7 @@ function useAssignment(file) {
 export function AssignFile({ file }) {
     const { t } = useTranslation();
     const { isManager } = useMembership();
-    const { create, choose, isPending, sheet } = useAssignment(file);
+    const { create, choose, isPending, failure, sheet } = useAssignment(file);
     if (!isUnassigned(file)) return null;
 
     return (
@@ -77,6 +92,7 @@ export function AssignFile({ file }) {
                 </Text>
                 <Text variant="caption">{t('files.assign.text')}</Text>
             </View>
+            {failure}
             {isManager && (
                 <ButtonRow>
                     <Button

@@ -2,6 +2,19 @@ import { toMinutes } from '@tachomira/hours';
 
 const KIND_ICONS = { card: 'id-card', vehicle: 'truck' };
 
+/** Room for the names that download tools give. */
+const NAME_LENGTH = 48;
+
+/** A file's name as a title: it may wrap at its underscores, and a very long one loses its middle. */
+export function shortName(name) {
+    const letters = [...name];
+    if (letters.length > NAME_LENGTH) {
+        letters.splice(NAME_LENGTH / 2, letters.length - NAME_LENGTH, '…');
+    }
+
+    return letters.join('').replace(/[_…]/g, '$&\u200b');
+}
+
 export const iconOf = ({ kind }) => KIND_ICONS[kind] ?? 'file-text';
 
 export const isUnassigned = ({ status, driverId, vehicleId }) =>
@@ -14,7 +27,7 @@ export const subjectOf = (file) =>
     file.holderName ||
     file.plate ||
     file.vin ||
-    file.name;
+    shortName(file.name);
 
 /** The one thing that most needs saying about a file. */
 export function statusOf(file) {

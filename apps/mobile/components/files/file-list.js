@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useMembership } from '../../lib/session';
 import { useUploads } from '../../lib/upload-queue';
 import {
     AsOfBanner,
@@ -8,6 +9,7 @@ import {
     EmptyState,
     QueryState,
 } from '../design-system';
+import { useFirstRow } from '../navigation/use-first-row';
 import { BulkBanner } from '../upload/bulk-banner';
 import { useBulkPhase } from '../upload/bulk-runs';
 import { UploadQueueList } from '../upload-queue/upload-queue-list';
@@ -41,6 +43,7 @@ export function FileList({
     onOpen,
     onClearFilters,
 }) {
+    const timeZone = useMembership().company?.timeZone;
     const bulkPhase = useBulkPhase();
     // A bulk upload's files pass through the queue too fast to be listed.
     const hasQueue = useUploads(() => bulkPhase !== 'sending').length > 0;
@@ -49,9 +52,10 @@ export function FileList({
     const hasRows = files.items.length > 0;
     const list = useRef(null);
 
+    useFirstRow({ list: files, selectedId, onOpen });
     useEffect(() => {
         list.current?.scrollToOffset({ offset: 0, animated: false });
-    }, [filters.filter, filters.kind, filters.source]);
+    }, [filters.filter, filters.kind, filters.source, filters.q]);
 
     // The queue shows even when the server's list cannot be loaded.
     const header = (bulkPhase ||
@@ -71,7 +75,7 @@ export function FileList({
 
     return (
         <>
-            {hasRows && <AsOfBanner query={files} />}
+            {hasRows && <AsOfBanner query={files} timeZone={timeZone} />}
             <CardList
                 ref={list}
                 query={files}
@@ -81,19 +85,16 @@ export function FileList({
                     <FileRow
                         file={file}
                         selected={file.id === selectedId}
-                        onPress={() => {
-                            files.prepareDetail(file);
-                            onOpen(file.id);
-                        }}
+                        onPress={() => onOpen(file)}
                     />
                 )}
                 empty={
-                    <QueryState query={files}>
+                    <QueryState query={files} timeZone={timeZone}>
                         {() =>
                             isFiltered(filters) ? (
                                 <NoMatches onClear={onClearFilters} />
                             ) : (
-                                <NoFiles />
+                                !hasQueue && <NoFiles />
                             )
                         }
                     </QueryState>

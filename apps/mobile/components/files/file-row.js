@@ -1,7 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, ListRow, Text, joinFacts } from '../design-system';
-import { iconOf, periodOf, statusOf, subjectOf } from './describe-file';
+import {
+    iconOf,
+    periodOf,
+    shortName,
+    statusOf,
+    subjectOf,
+} from './describe-file';
 import { useCompanyFormat } from './use-company-format';
 
 const BADGES = {
@@ -28,7 +34,9 @@ export function FileRow({ file, ownerIsKnown = false, ...row }) {
     return (
         <ListRow
             icon={iconOf(file)}
-            title={ownerIsKnown ? period || file.name : subjectOf(file)}
+            title={
+                ownerIsKnown ? period || shortName(file.name) : subjectOf(file)
+            }
             trailing={
                 <>
                     <Badge {...BADGES[status]}>

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { downloadFile, errorMessage } from '../../lib/api';
 import { useOpenScreen } from '../../lib/navigation';
+import { useMembership } from '../../lib/session';
 import { Button, ButtonRow, QueryState, Screen, toast } from '../design-system';
 import { AssignFile } from './assign-file';
 import { DeleteFile } from './delete-file';
@@ -38,12 +39,13 @@ function SaveOriginal({ file: { id, name } }) {
 export function FileView({ fileId, onBack, onDeleted }) {
     const { t } = useTranslation();
     const open = useOpenScreen();
+    const timeZone = useMembership().company?.timeZone;
     const query = useFile(fileId);
     const file = query.data;
 
     return (
         <Screen
-            eyebrow={file?.kind && t(`files.kind.${file.kind}`)}
+            eyebrow={file && t([`files.kind.${file.kind}`, 'files.file'])}
             title={file ? subjectOf(file) : t('files.file')}
             onBack={onBack}
             footer={
@@ -59,7 +61,7 @@ export function FileView({ fileId, onBack, onDeleted }) {
                 )
             }
         >
-            <QueryState query={query}>
+            <QueryState query={query} timeZone={timeZone}>
                 {() => (
                     <>
                         <AssignFile file={file} />

@@ -1,16 +1,19 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenScreen } from '../../lib/navigation';
 import { useMembership } from '../../lib/session';
 import {
     Button,
-    EmptyState,
     IconButton,
     Screen,
+    SearchField,
     SplitView,
     useIsCramped,
     useIsWide,
 } from '../design-system';
 import { useSelection } from '../navigation/use-selection';
+import { DropTarget } from '../upload/drop-target';
+import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
 import { DeletionLog } from './deletion-log';
 import { FileList } from './file-list';
 import { FileView } from './file-view';
@@ -48,7 +51,11 @@ export default function FilesScreen({ route, navigation }) {
     } = useSelection('File', 'fileId');
 
     const choices = filterChoices(isManager);
-    const filters = readFilters(route.params, choices);
+    const [search, setSearch] = useState('');
+    const filters = {
+        ...readFilters(route.params, choices),
+        q: search.trim() || undefined,
+    };
     const showsDeletions = filters.filter === 'deleted';
     const showsList = useIsWide() || !selectedId;
     const files = useFiles(toFileQuery(filters), showsList && !showsDeletions);
@@ -56,6 +63,16 @@ export default function FilesScreen({ route, navigation }) {
         !isFiltered(filters) &&
         !files.isPlaceholderData &&
         files.firstPage?.items.length === 0;
+
+    function openFile(file) {
+        files.prepareDetail(file);
+        select(file.id);
+    }
+
+    function clearFilters() {
+        setSearch('');
+        navigation.setParams(readFilters({}, choices));
+    }
 
     const list = (
         <Screen
@@ -73,50 +90,56 @@ export default function FilesScreen({ route, navigation }) {
                 </>
             }
         >
-            <FilterBar
-                choices={showsDeletions ? { filter: choices.filter } : choices}
-                filters={filters}
-                onChange={(change) => navigation.setParams(change)}
-            />
+            {isManager && !isEmpty && !showsDeletions && (
+                <SearchField
+                    value={search}
+                    onChangeText={setSearch}
+                    placeholder={t('files.search')}
+                />
+            )}
+            {!isEmpty && (
+                <FilterBar
+                    choices={
+                        showsDeletions ? { filter: choices.filter } : choices
+                    }
+                    filters={filters}
+                    onChange={(change) => navigation.setParams(change)}
+                />
+            )}
             {showsDeletions ? (
-                <DeletionLog />
+                <>
+                    <UploadQueueBanner />
+                    <DeletionLog />
+                </>
             ) : (
                 <FileList
                     files={files}
                     filters={filters}
                     selectedId={selectedId}
-                    onOpen={select}
-                    onClearFilters={() =>
-                        navigation.setParams(readFilters({}, choices))
-                    }
+                    onOpen={openFile}
+                    onClearFilters={clearFilters}
                 />
             )}
         </Screen>
     );
 
-    if (isEmpty && !selectedId) return list;
+    const detail = selectedId ? (
+        <FileView
+            key={selectedId}
+            fileId={selectedId}
+            onBack={onBack}
+            onDeleted={forget}
+        />
+    ) : null;
 
     return (
-        <SplitView
-            list={list}
-            detail={
-                selectedId ? (
-                    <FileView
-                        key={selectedId}
-                        fileId={selectedId}
-                        onBack={onBack}
-                        onDeleted={forget}
-                    />
-                ) : null
-            }
-            placeholder={
-                <EmptyState
-                    icon="file-text"
-                    tone="neutral"
-                    title={t('files.choose.title')}
-                    message={t('files.choose.text')}
-                />
-            }
-        />
+        <>
+            {showsDeletions || (isEmpty && !detail) ? (
+                list
+            ) : (
+                <SplitView list={list} detail={detail} />
+            )}
+            <DropTarget />
+        </>
     );
 }

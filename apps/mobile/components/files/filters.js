@@ -24,8 +24,7 @@ export const readFilters = (params, choices) =>
 
 export const isFiltered = (filters) => Object.values(filters).some(Boolean);
 
-export const toFileQuery = ({ filter, kind, source }) => ({
+export const toFileQuery = ({ filter, ...others }) => ({
     ...STATUS_QUERIES[filter],
-    kind,
-    source,
+    ...others,
 });

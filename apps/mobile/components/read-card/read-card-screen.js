@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCardReader } from '../../lib/card-reader/context';
 import { useIsOnline } from '../../lib/connection';
 import { useOpenScreen } from '../../lib/navigation';
 import { Banner, EmptyState, Screen, toast } from '../design-system';
 import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
+import { CardsRead } from './cards-read';
 import { ReadActions, UploadInsteadButton } from './read-actions';
 import { ReadStatus } from './read-status';
 import { ReadSteps } from './read-steps';
@@ -25,15 +27,22 @@ function CardRead(header) {
     const { t } = useTranslation();
     const open = useOpenScreen();
     const isOnline = useIsOnline();
-    const { state, start, cancel } = useCardRead();
+    const { state, start, reset } = useCardRead();
+    const [cardsRead, setCardsRead] = useState([]);
     const isBusy = state.phase !== 'idle' && state.phase !== 'failed';
     const reader = useReaderStatus({ isBusy });
 
     function finish(read) {
         const { result, downloadMoved } = read.outcome;
+        const { isOwnCard } = read.upload;
 
         toast(t(`reader.done.${downloadMoved ? 'dateMoved' : result}`));
-        open('Analysis', analysisParams(read), { replace: true });
+        // After a colleague's card, Back leads here again for the next one.
+        open('Analysis', analysisParams(read), { replace: isOwnCard });
+        if (!isOwnCard) {
+            setCardsRead((earlier) => [read.upload, ...earlier]);
+            reset();
+        }
     }
 
     async function readCard() {
@@ -50,7 +59,7 @@ function CardRead(header) {
             {...header}
             footer={
                 <ReadActions
-                    onCancel={cancel}
+                    onCancel={reset}
                     onFinish={() => finish(state)}
                     onStart={readCard}
                     state={state}
@@ -64,12 +73,17 @@ function CardRead(header) {
                     {t('reader.offline')}
                 </Banner>
             )}
-            <ReadStatus hasCard={reader?.hasCard} state={state} />
+            <ReadStatus
+                hasCard={reader?.hasCard}
+                isNext={cardsRead.length > 0}
+                state={state}
+            />
             <ReadSteps
                 generation={isBusy && state.block?.generation}
                 isRead={state.phase === 'done'}
                 reader={reader}
             />
+            <CardsRead uploads={cardsRead} />
         </Screen>
     );
 }

@@ -123,7 +123,12 @@ function Failure({ error }) {
     );
 }
 
-export function ReadStatus({ state, hasCard }) {
+function introTitle({ hasCard, isNext }) {
+    if (isNext) return 'reader.intro.next';
+    return hasCard ? 'reader.intro.ready' : 'reader.intro.title';
+}
+
+export function ReadStatus({ state, ...slot }) {
     const { t } = useTranslation();
 
     switch (state.phase) {
@@ -131,9 +136,7 @@ export function ReadStatus({ state, hasCard }) {
             return (
                 <Message
                     lines={[t('reader.intro.text')]}
-                    title={t(
-                        hasCard ? 'reader.intro.ready' : 'reader.intro.title',
-                    )}
+                    title={t(introTitle(slot))}
                 />
             );
         case 'failed':

@@ -94,10 +94,11 @@ export function useCardRead() {
         return end;
     }
 
-    function cancel() {
+    /** Also cancels a read that is under way. */
+    function reset() {
         running.current.abort();
         setState(IDLE);
     }
 
-    return { state, start, cancel };
+    return { state, start, reset };
 }

@@ -3,9 +3,10 @@ import { useIsOnline } from '../../lib/connection';
 import { useOpenScreen } from '../../lib/navigation';
 import { useUploads } from '../../lib/upload-queue';
 import { Banner } from '../design-system';
+import { BulkBanner } from '../upload/bulk-banner';
+import { useBulkPhase } from '../upload/bulk-runs';
 
-/** Shows for as long as the upload queue holds anything. */
-export function UploadQueueBanner() {
+export function QueuedFilesBanner() {
     const { t } = useTranslation();
     const open = useOpenScreen();
     const isOnline = useIsOnline();
@@ -39,6 +40,18 @@ export function UploadQueueBanner() {
                     {t('reader.queue.refused', { count: refused.length })}
                 </Banner>
             )}
+        </>
+    );
+}
+
+/** Shows for as long as anything is unsent. A bulk upload's files pass too fast to be counted. */
+export function UploadQueueBanner() {
+    const isSendingMany = useBulkPhase() === 'sending';
+
+    return (
+        <>
+            <BulkBanner />
+            {!isSendingMany && <QueuedFilesBanner />}
         </>
     );
 }

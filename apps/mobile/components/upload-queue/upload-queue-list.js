@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useIsOnline } from '../../lib/connection';
 import {
     discardUpload,
     retryUploads,
+    useIsSending,
     useUploads,
 } from '../../lib/upload-queue';
 import {
@@ -18,10 +20,39 @@ import { titleOf, UploadRow } from './upload-row';
 const FIRST_ROWS = 3;
 const MORE_ROWS = 25;
 
+function Footer({ actions, isWaiting }) {
+    const { t } = useTranslation();
+
+    return (
+        <View className="gap-2.5 p-3.5">
+            {isWaiting && (
+                <Text role="status" tone="soon" variant="caption">
+                    {t('reader.queue.note')}
+                </Text>
+            )}
+            {actions.length > 0 && (
+                <ButtonRow>
+                    {actions.map(({ label, ...button }) => (
+                        <Button
+                            key={label}
+                            size="sm"
+                            variant="secondary"
+                            {...button}
+                        >
+                            {label}
+                        </Button>
+                    ))}
+                </ButtonRow>
+            )}
+        </View>
+    );
+}
+
 /** The files that are only on this device, refused ones first. */
 export function UploadQueueList() {
     const { t } = useTranslation();
     const isOnline = useIsOnline();
+    const isSending = useIsSending();
     const refused = useUploads((upload) => upload.refusal);
     const waiting = useUploads((upload) => !upload.refusal);
     const [rowCount, setRowCount] = useState(FIRST_ROWS);
@@ -41,6 +72,7 @@ export function UploadQueueList() {
             waiting.length > 0 && {
                 label: t('reader.queue.sendNow'),
                 onPress: retryUploads,
+                loading: isSending,
             },
         uploads.length > 1 && {
             label: t(
@@ -63,19 +95,8 @@ export function UploadQueueList() {
                         upload={upload}
                     />
                 ))}
-                {actions.length > 0 && (
-                    <ButtonRow className="p-3.5">
-                        {actions.map(({ label, ...button }) => (
-                            <Button
-                                key={label}
-                                size="sm"
-                                variant="secondary"
-                                {...button}
-                            >
-                                {label}
-                            </Button>
-                        ))}
-                    </ButtonRow>
+                {waiting.length + actions.length > 0 && (
+                    <Footer actions={actions} isWaiting={waiting.length > 0} />
                 )}
             </RowCard>
             <ConfirmSheet

@@ -3,13 +3,15 @@ import { View } from 'react-native';
 import { errorMessage } from '../../lib/api';
 import { useMembership } from '../../lib/session';
 import { resendUpload } from '../../lib/upload-queue';
-import { Icon, IconButton, Text, useFormat } from '../design-system';
+import { Icon, IconButton, Text } from '../design-system';
+import { shortName } from '../files/describe-file';
+import { useCompanyFormat } from '../files/use-company-format';
 
-export const titleOf = (upload) => upload.holderName || upload.name;
+export const titleOf = (upload) => upload.holderName || shortName(upload.name);
 
 export function UploadRow({ upload, onDiscard }) {
     const { t } = useTranslation();
-    const format = useFormat();
+    const format = useCompanyFormat();
     const { memberships } = useMembership();
     const { refusal, companyId, createdAt } = upload;
     const name = titleOf(upload);

@@ -12,6 +12,7 @@ import { useBulkRun } from './bulk-runs';
 import { FailedFiles } from './failed-files';
 import { UploadOutcome } from './upload-outcome';
 
+const ALL_WAITING = { result: 'waiting' };
 const NOTHING_FOUND = { result: 'refused', code: 'no_tachograph_files' };
 
 /** Tiles go in pairs, so that a phone shows two by two and not three and one. */
@@ -38,20 +39,26 @@ function TilePair({ counts }) {
 
 function Headline({ unsent, skipped, waiting, untrusted, hasFailures }) {
     const { t } = useTranslation();
-    const notes = Object.entries({ unsent, waiting, untrusted, skipped })
+    const notes = Object.entries({ unsent, untrusted, skipped })
         .filter(([, count]) => count > 0)
         .map(([name, count]) => t(`files.upload.summary.${name}`, { count }));
     const isComplete = unsent + waiting === 0;
 
     return (
-        <Banner
-            tone={isComplete && !hasFailures && untrusted === 0 ? 'ok' : 'soon'}
-            title={t(
-                `files.upload.summary.${isComplete ? 'finished' : 'stopped'}`,
-            )}
-        >
-            {notes.join(' ')}
-        </Banner>
+        <View role="alert">
+            <Banner
+                tone={
+                    isComplete && !hasFailures && untrusted === 0
+                        ? 'ok'
+                        : 'soon'
+                }
+                title={t(
+                    `files.upload.summary.${isComplete ? 'finished' : 'stopped'}`,
+                )}
+            >
+                {notes.join(' ')}
+            </Banner>
+        </View>
     );
 }
 
@@ -69,6 +76,7 @@ export function BulkSummary() {
     const added = having('added');
     const refused = having('refused');
     const skipped = having('skipped').length;
+    const waiting = having('waiting').length;
     const unassigned = isAssigned
         ? 0
         : new Set(
@@ -78,6 +86,8 @@ export function BulkSummary() {
           ).size;
 
     if (skipped === total) return <UploadOutcome outcome={NOTHING_FOUND} />;
+    if (skipped + waiting === total)
+        return <UploadOutcome outcome={ALL_WAITING} />;
     if (total === 1 && refused.length === 1)
         return <UploadOutcome name={refused[0].name} outcome={refused[0]} />;
 
@@ -85,7 +95,7 @@ export function BulkSummary() {
         <>
             <Headline
                 unsent={total - outcomes.length}
-                waiting={having('waiting').length}
+                waiting={waiting}
                 untrusted={
                     added.filter(({ file }) => file.signature !== 'valid')
                         .length

@@ -12,36 +12,38 @@ const judge = (outcome) =>
         : outcome;
 
 /** Sends the tachograph files among the chosen ones, and in their ZIPs. A bad one stops nothing. */
-export async function startBulkUpload(companyId, chosen) {
+export async function startBulkUpload(membershipId, chosen) {
     const stopper = new AbortController();
-    const update = addRun(companyId, {
+    const update = addRun(membershipId, {
         total: chosen.length,
         stop() {
             stopper.abort();
             update({ isStopping: true });
         },
     });
-    const release = stayOpen(`upload/${companyId}`);
-    const outcomes = [];
+    const release = stayOpen(`upload/${membershipId}`);
+    const names = [];
+    const outcomes = new Map();
 
-    function report({ name }, outcome) {
-        outcomes.push({ name, ...judge(outcome) });
-        update({ done: outcomes.length });
+    function report(id, outcome) {
+        outcomes.set(id, { name: names[id], ...judge(outcome) });
+        update({ done: outcomes.size, outcomes: [...outcomes.values()] });
     }
 
     async function* filesToSend() {
         const files = await openArchives(chosen);
         update({ total: files.length });
 
-        for (const unread of files) {
+        for (const [id, unread] of files.entries()) {
             const file = await loadFile(unread);
+            names[id] = file.name;
 
             if (isUnrelated(file)) {
-                report(file, { result: 'skipped' });
+                report(id, { result: 'skipped' });
             } else if (file.problem) {
-                report(file, { result: 'refused', code: file.problem });
+                report(id, { result: 'refused', code: file.problem });
             } else {
-                yield file;
+                yield { ...file, id };
             }
         }
     }
@@ -51,5 +53,5 @@ export async function startBulkUpload(companyId, chosen) {
         signal: stopper.signal,
     }).finally(release);
     await refreshQueries();
-    update({ outcomes, phase: 'finished' });
+    update({ phase: 'finished' });
 }

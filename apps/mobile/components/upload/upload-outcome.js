@@ -1,12 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { useOpenScreen } from '../../lib/navigation';
 import { Button, Card, EmptyState, Text } from '../design-system';
+import { shortName } from '../files/describe-file';
 import { useRefusalText } from './use-refusal-text';
 
 const LOOKS = {
     duplicate: { icon: 'check-check', tone: 'brand' },
     waiting: { icon: 'clock', tone: 'soon' },
     refused: { icon: 'circle-alert', tone: 'bad' },
+};
+
+const MESSAGES = {
+    duplicate: 'files.upload.duplicateText',
+    waiting: 'reader.queue.note',
 };
 
 function titleKey({ result, code, file }) {
@@ -26,15 +32,15 @@ export function UploadOutcome({ name, outcome }) {
     return (
         <Card className="grow" role="alert">
             <EmptyState
-                {...LOOKS[result]}
+                {...LOOKS[code ? 'refused' : result]}
                 title={t(titleKey(outcome))}
-                message={
-                    code ? refusalText(code) : t(`files.upload.${result}Text`)
-                }
+                message={code ? refusalText(code) : t(MESSAGES[result])}
             >
-                <Text variant="mono" className="mb-2 text-center">
-                    {name}
-                </Text>
+                {name && (
+                    <Text variant="mono" className="mb-2 text-center">
+                        {shortName(name)}
+                    </Text>
+                )}
                 {file && (
                     <Button
                         variant="secondary"

@@ -8,6 +8,7 @@ import {
     Text,
     useFormat,
 } from '../design-system';
+import { shortName } from '../files/describe-file';
 import { useBulkRun } from './bulk-runs';
 
 export function SingleProgress({ name }) {
@@ -18,7 +19,7 @@ export function SingleProgress({ name }) {
             <EmptyState
                 icon="upload"
                 title={t('files.upload.sending')}
-                message={name}
+                message={shortName(name)}
             >
                 <Spinner />
             </EmptyState>
@@ -40,7 +41,7 @@ export function BulkProgress() {
                     total: format.number(total),
                 })}
             </Text>
-            <Text variant="caption" className="text-center">
+            <Text role="alert" variant="caption" className="text-center">
                 {t('files.upload.keepOpen')}
             </Text>
             <ProgressBar

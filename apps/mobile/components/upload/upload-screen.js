@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../lib/session';
-import { Button, Screen } from '../design-system';
+import { Button, Screen, toast } from '../design-system';
 import { Recipients } from '../upload-queue/recipients';
-import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
+import { QueuedFilesBanner } from '../upload-queue/upload-queue-banner';
 import { forgetFinishedRun, useBulkPhase, useBulkRun } from './bulk-runs';
 import { BulkSummary } from './bulk-summary';
 import { startBulkUpload } from './bulk-upload';
@@ -26,7 +26,7 @@ function Stage({ file, bulkPhase, idle }) {
 
 export default function UploadScreen({ navigation }) {
     const { t } = useTranslation();
-    const { companyId, driverId } = useMembership().membership;
+    const { id: membershipId, driverId } = useMembership().membership;
     const bulkPhase = useBulkPhase();
     const stop = useBulkRun((run) => run?.stop);
     const isStopping = useBulkRun((run) => run?.isStopping);
@@ -35,15 +35,16 @@ export default function UploadScreen({ navigation }) {
     const isBusy = isSendingMany || Boolean(file?.isSending);
 
     // A summary that has been seen does not greet the next visit.
-    useEffect(() => () => forgetFinishedRun(companyId), [companyId]);
+    useEffect(() => () => forgetFinishedRun(membershipId), [membershipId]);
 
     function take(files) {
-        if (isBusy || files.length === 0) return;
-        forgetFinishedRun(companyId);
+        if (files.length === 0) return;
+        if (isBusy) return toast(t('files.upload.busy'), { tone: 'soon' });
+        forgetFinishedRun(membershipId);
         single.reset();
 
         const isMany = files.length > 1 || isZipName(files[0].name);
-        if (isMany) startBulkUpload(companyId, files);
+        if (isMany) startBulkUpload(membershipId, files);
         else single.start(files[0]);
     }
 
@@ -84,7 +85,7 @@ export default function UploadScreen({ navigation }) {
                 </>
             }
         >
-            {!isBusy && <UploadQueueBanner />}
+            {!isBusy && <QueuedFilesBanner />}
             <Stage
                 file={file}
                 bulkPhase={bulkPhase}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useOpenScreen } from '../../lib/navigation';
-import { onDelivery, sendFile } from '../../lib/upload-queue';
+import { sendFile } from '../../lib/upload-queue';
 import { loadFile } from './load-file';
 
 /**
@@ -12,38 +12,28 @@ export function useSingleUpload() {
     const navigation = useNavigation();
     const open = useOpenScreen();
     const [file, setFile] = useState(null);
+    const followed = useRef(null);
 
-    const settle = useCallback(
-        (name, outcome) => {
-            if (outcome.result !== 'added') {
-                setFile({ name, outcome });
-            } else if (navigation.isFocused()) {
-                open(
-                    'Analysis',
-                    { fileId: outcome.file.id },
-                    { replace: true },
-                );
-            } else {
-                setFile(null);
-            }
-        },
-        [navigation, open],
-    );
+    function settle(name, outcome) {
+        if (outcome.result !== 'added') {
+            setFile({ name, outcome });
+        } else if (navigation.isFocused()) {
+            open('Analysis', { fileId: outcome.file.id }, { replace: true });
+        } else {
+            setFile(null);
+        }
+    }
+
     const refuse = (code, name) => settle(name, { result: 'refused', code });
 
-    // A file that had to wait in the queue may go out while the screen is still open.
-    const waitingName = file?.outcome?.result === 'waiting' && file.name;
-    useEffect(
-        () =>
-            onDelivery(({ name }, outcome) => {
-                if (name === waitingName) settle(name, outcome);
-            }),
-        [waitingName, settle],
-    );
-
     async function send({ name, bytes, kind }) {
+        // A file that had to wait may go out while it is still the one on screen.
+        const follow = (outcome) =>
+            followed.current === follow && settle(name, outcome);
+
+        followed.current = follow;
         setFile({ name, isSending: true });
-        settle(name, await sendFile({ name, bytes, kind }));
+        follow(await sendFile({ name, bytes, kind }, follow));
     }
 
     async function start(chosen) {
@@ -54,11 +44,16 @@ export function useSingleUpload() {
         else setFile({ ...loaded, needsKind: true });
     }
 
+    function reset() {
+        followed.current = null;
+        setFile(null);
+    }
+
     return {
         file,
         start,
         refuse,
-        reset: () => setFile(null),
+        reset,
         chooseKind: (kind) => send({ ...file, kind }),
         declineKind: () => setFile((now) => (now?.needsKind ? null : now)),
     };

@@ -11,6 +11,7 @@ export function describeReminder({ date, count, first }, t, format) {
 
     return {
         at: new Date(`${date}T${REMINDER_TIME}`),
+        until: new Date(`${date}T23:59:59`),
         title: first.subjectName,
         body: lines.join('\n'),
     };

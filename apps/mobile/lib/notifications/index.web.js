@@ -3,6 +3,11 @@
 /** Timers stand still while a computer sleeps, so the clock is checked instead. */
 const CHECK_EVERY_MS = 10_000;
 
+/** A hidden tab checks about once a minute. Any later, "due in 5 min" would be untrue. */
+const LATEST_MS = 2 * 60_000;
+
+const SHOWN_KEY = 'notifications/shown';
+
 const groups = new Map();
 let timer;
 
@@ -13,9 +18,9 @@ function permission() {
 
 async function show(group, { title, body }) {
     // With one tag, several open tabs show one notification.
-    const options = { body, tag: `${group}/${title}` };
+    const options = { body, icon: '/icon-192.png', tag: `${group}/${title}` };
     try {
-        new Notification(title, options);
+        new Notification(title, options).onclick = () => window.focus();
     } catch {
         // Browsers on phones allow notifications only from a service worker.
         const worker = await navigator.serviceWorker.ready;
@@ -23,15 +28,22 @@ async function show(group, { title, body }) {
     }
 }
 
+const isDue = ({ at, until = Number(at) + LATEST_MS }, now) =>
+    at <= now && now < until;
+
+/** The last one shown of each group is kept on disk, so that no reload or other tab repeats it. */
 function showDue() {
+    if (permission() !== 'granted') return;
     const now = Date.now();
-    for (const [group, waiting] of groups) {
-        const latest = waiting.findLast(({ at }) => at <= now);
-        if (latest && permission() === 'granted') show(group, latest);
-        groups.set(
-            group,
-            waiting.filter(({ at }) => at > now),
-        );
+    const shown = JSON.parse(localStorage.getItem(SHOWN_KEY)) ?? {};
+
+    for (const [group, notifications] of groups) {
+        const due = notifications.findLast((each) => isDue(each, now));
+        if (!due || shown[group] === Number(due.at)) continue;
+
+        shown[group] = Number(due.at);
+        localStorage.setItem(SHOWN_KEY, JSON.stringify(shown));
+        show(group, due);
     }
 }
 
@@ -42,17 +54,23 @@ export async function askNotificationPermission() {
     return permission();
 }
 
-/** Makes `[{ at, title, body }]` the group's only scheduled notifications. */
+/**
+ * Makes `[{ at, until?, title, body }]` the group's only scheduled notifications. One with `until`
+ * also shows if the app is first opened after its time.
+ */
 export async function replaceNotifications(group, notifications) {
+    // The old plan may hold one that fell due since the last check.
     showDue();
-    const coming = notifications.filter(({ at }) => at > Date.now());
     groups.set(
         group,
-        coming.sort((a, b) => a.at - b.at),
+        notifications
+            .filter(({ at, until = at }) => until > Date.now())
+            .sort((a, b) => a.at - b.at),
     );
     timer ??= setInterval(showDue, CHECK_EVERY_MS);
 }
 
 export async function clearNotifications() {
     groups.clear();
+    localStorage.removeItem(SHOWN_KEY);
 }

@@ -11,7 +11,7 @@ function currentOwner() {
     return { userId: user?.id, companyId };
 }
 
-async function sendPicked({ name, bytes, kind = null }, owner) {
+async function sendPicked({ name, bytes, kind = null }, owner, onLater) {
     if (!owner.userId) {
         return refused('unauthorized');
     }
@@ -20,29 +20,33 @@ async function sendPicked({ name, bytes, kind = null }, owner) {
     }
 
     return addUpload({ ...owner, name, kind, source: 'manual' }, bytes).then(
-        awaitOutcome,
+        (upload) => awaitOutcome(upload, onLater),
         (error) => refused(error.code),
     );
 }
 
 /**
  * Queues a picked file and resolves to its first outcome, whose `result` is
- * `added`, `duplicate`, `refused` or `waiting`.
+ * `added`, `duplicate`, `refused` or `waiting`. After a wait, `onLater` gets the last.
  */
-export function sendFile(file) {
+export function sendFile(file, onLater) {
     retryUploads();
 
-    return sendPicked(file, currentOwner());
+    return sendPicked(file, currentOwner(), onLater);
 }
 
 /**
  * Sends many files, taking them from an iterable or async iterable only as
  * fast as they go out. All go to the company that is open at the start.
+ * `onOutcome(id, outcome)` names a file by its `id`, and comes twice for one that had to wait.
  */
 export async function sendFiles(files, { onOutcome, signal } = {}) {
     const owner = currentOwner();
     const iterator =
         files[Symbol.asyncIterator]?.() ?? files[Symbol.iterator]();
+
+    // Holds the id alone, so that the bytes of waiting files do not stay in memory.
+    const reporterOf = (id) => (outcome) => onOutcome?.(id, outcome);
 
     async function work() {
         while (!signal?.aborted) {
@@ -52,9 +56,9 @@ export async function sendFiles(files, { onOutcome, signal } = {}) {
                 return;
             }
 
-            const outcome = await sendPicked(file, owner);
+            const report = reporterOf(file.id);
 
-            onOutcome?.(file, outcome);
+            report(await sendPicked(file, owner, report));
         }
     }
 

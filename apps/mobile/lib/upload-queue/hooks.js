@@ -1,4 +1,4 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { refreshQueries } from '../api';
@@ -32,14 +32,18 @@ function refreshAfterDeliveries() {
     });
 }
 
-/** Runs the queue: at each sign-in, and whenever the connection comes back. */
+/** Reads the disk again, since a browser tab that is now closed may have left files there. */
+const resume = () => restoreUploads().then(retryUploads);
+
+/** Runs the queue: at each sign-in, and whenever the connection or the app comes back. */
 export function useUploadQueue() {
     const token = useSession((session) => session.token);
 
     useEffect(() => {
-        restoreUploads().then(retryUploads);
+        resume();
     }, [token]);
-    useEffect(() => onlineManager.subscribe(retryUploads), []);
+    useEffect(() => onlineManager.subscribe(resume), []);
+    useEffect(() => focusManager.subscribe((isBack) => isBack && resume()), []);
     useEffect(() => refreshAfterDeliveries(), []);
     useEffect(() => onDelivery(passOnOwnCard), []);
 }
@@ -59,3 +63,5 @@ export function useUploads(isWanted = () => true) {
 
 export const useIsQueueRestored = () =>
     useUploadStore((store) => store.isRestored);
+
+export const useIsSending = () => useUploadStore((store) => store.isSending);

@@ -6,6 +6,11 @@ export {
     sendFiles,
 } from './actions';
 export { readBytes } from './file-store';
-export { useIsQueueRestored, useUploadQueue, useUploads } from './hooks';
+export {
+    useIsQueueRestored,
+    useIsSending,
+    useUploadQueue,
+    useUploads,
+} from './hooks';
 export { onDelivery, retryUploads } from './sender';
 export { removeUpload as discardUpload } from './store';

@@ -10,9 +10,10 @@ const MAX_DELAY_MS = 15 * 60_000;
 const WAITING = { result: 'waiting' };
 
 const inFlight = new Set();
-/** By upload id: when it may be tried again, and who awaits its first outcome. */
+/** By upload id: when it may be tried again, who awaits its first outcome, and who its last. */
 const retryTimes = new Map();
 const watchers = new Map();
+const followers = new Map();
 const deliveryListeners = new Set();
 
 /** While the server cannot be reached, the whole queue backs off as one. */
@@ -52,8 +53,12 @@ async function record(upload, outcome) {
 }
 
 function report(id, outcome) {
-    watchers.get(id)?.(outcome);
-    watchers.delete(id);
+    const audiences = outcome === WAITING ? [watchers] : [watchers, followers];
+
+    for (const audience of audiences) {
+        audience.get(id)?.(outcome);
+        audience.delete(id);
+    }
 }
 
 async function send(upload, token) {
@@ -102,18 +107,26 @@ function sendDue() {
         }
     }
 
+    useUploadStore.setState({ isSending: inFlight.size > 0 });
     clearTimeout(timer);
     if (later.length > 0) {
         timer = setTimeout(sendDue, Math.min(...later) - now);
     }
 }
 
-/** Resolves to a newly queued upload's first outcome, which may be `waiting`. */
-export const awaitOutcome = ({ id }) =>
-    new Promise((resolve) => {
+/** Resolves to a newly queued upload's first outcome. If that is `waiting`, `onLater` gets its last. */
+export async function awaitOutcome({ id }, onLater) {
+    const outcome = await new Promise((resolve) => {
         watchers.set(id, resolve);
         sendDue();
     });
+
+    if (outcome === WAITING) {
+        followers.set(id, onLater);
+    }
+
+    return outcome;
+}
 
 /** Ends every wait, as when the connection comes back. */
 export function retryUploads() {

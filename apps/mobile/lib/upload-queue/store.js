@@ -12,6 +12,7 @@ const FOLDER = 'upload-queue/';
 export const useUploadStore = create(() => ({
     uploads: [],
     isRestored: false,
+    isSending: false,
 }));
 
 const change = (update) =>

@@ -1,5 +1,6 @@
 import { isSameCard } from '@tachomira/tachograph';
 import { sql } from 'kysely';
+import { matchesSearch } from '../../database/expressions.js';
 import { paginate } from '../../database/paging.js';
 import { mayDeleteFile, visibleFiles } from '../../policies/files.js';
 import { isManager } from '../../policies/roles.js';
@@ -14,6 +15,16 @@ const CARDS = sql`(
     from file_cards as card where card.file_id = files.id)`;
 
 const IS_NOT_VALID = sql`(files.signature <> 'valid')`;
+
+const SEARCHED = [
+    'drivers.fullName',
+    'vehicles.plate',
+    'files.holderName',
+    'files.cardNumber',
+    'files.plate',
+    'files.vin',
+    'files.name',
+];
 
 const selectFiles = (context, caller) =>
     visibleFiles(context, caller)
@@ -65,6 +76,7 @@ const whereHolds = (condition, wanted) => (query) =>
 
 export async function listFiles(context, caller, filters) {
     const query = selectFiles(context, caller)
+        .where(matchesSearch(SEARCHED, filters.q))
         .$call(whereEqual('driverId', filters.driverId))
         .$call(whereEqual('vehicleId', filters.vehicleId))
         .$call(whereEqual('kind', filters.kind))

@@ -344,6 +344,9 @@ test('the list filters and pages, newest first', async () => {
         [{ kind: 'vehicle' }, [vehicle]],
         [{ source: 'reader' }, [read]],
         [{ status: 'failed' }, [failed]],
+        [{ q: OTHER_CARD.toLowerCase() }, [edited]],
+        [{ q: `${vehicle.plate} .ddd` }, [vehicle]],
+        [{ q: vehicle.vin, kind: 'card' }, []],
     ];
     for (const [query, files] of cases) {
         assert.deepEqual(
