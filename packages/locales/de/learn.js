@@ -66,7 +66,7 @@ export default {
         },
         breaks: {
             title: 'Pausen',
-            summary: 'Wann fällig, wie teilbar',
+            summary: 'Wann fällig und wie aufzuteilen',
             figures: { driving: 'Lenkzeit', whole: 'Pause' },
             sections: {
                 whole: {
@@ -94,7 +94,7 @@ export default {
         },
         rest: {
             title: 'Tägliche und wöchentliche Ruhezeit',
-            summary: 'Wie lange, und ab wann',
+            summary: 'Wie lange und ab wann',
             figures: { daily: 'Täglich', weekly: 'Wöchentlich' },
             sections: {
                 daily: {
@@ -160,7 +160,7 @@ export default {
                 lost: {
                     text: 'Ihre Karte fällt unterwegs aus. Dürfen Sie weiterfahren?',
                     a: 'Nein, erst mit einer neuen Karte',
-                    b: 'Ja, 15 Tage lang, mit unterschriebenen Ausdrucken',
+                    b: 'Ja, 15 Tage lang, mit Ausdrucken samt Unterschrift',
                     c: 'Ja, mit der Karte eines Kollegen',
                     why: 'Die Ausdrucke ersetzen die Karte. Beantragen Sie innerhalb von 7 Tagen eine neue.',
                 },
@@ -179,7 +179,7 @@ export default {
                     text: 'Laden, Kontrollen, Tanken, Papiere und jede Arbeit für einen anderen Arbeitgeber. Der Fahrtenschreiber schaltet darauf um, wenn das Fahrzeug hält.',
                 },
                 available: {
-                    title: 'Bereitschaftszeit',
+                    title: 'Bereitschafts\u00adzeit',
                     text: 'Wartezeit, deren Dauer Sie vorher kennen, oder Zeit neben dem Fahrer während der Fahrt. Warten auf unbestimmte Zeit ist Arbeit.\nWenn Sie allein fahren, zählt Tachomira Bereitschaft nie als Pause.',
                 },
                 rest: {

@@ -126,7 +126,8 @@ export default {
         counted_for_other_week: 'Zählt für eine andere Woche',
         regular_weekly_rest:
             'Zählt, aber zwei Wochen erfordern zwei wöchentliche Ruhezeiten',
-        too_short_to_compensate: 'Zu kurz, um die fehlende Zeit auszugleichen',
+        too_short_to_compensate:
+            'Zu wenig Zeit über die ohnehin nötige Ruhezeit hinaus',
     },
     notes: {
         no_extension_left:

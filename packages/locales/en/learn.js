@@ -15,7 +15,7 @@ export default {
         cardPeriod: 'Every 28 days',
         vehiclePeriod: 'Every 3 months',
         penalty:
-            'Missing either deadline brings a serious penalty. The legal maximum for a vehicle is 90\u00a0days.',
+            'Missing either deadline brings a serious penalty. The legal maximum for a vehicle is 90 days.',
     },
     verdicts: {
         lawful: 'Within the rules',
@@ -39,7 +39,7 @@ export default {
         'driving-limits': {
             title: 'The rules on driving time',
             summary: 'Limits for a day, a week and two weeks',
-            figures: { day: 'A day', week: 'A week', fortnight: 'Two weeks' },
+            figures: { day: 'Day', week: 'Week', fortnight: '2\u00a0weeks' },
             sections: {
                 scope: {
                     title: 'Who they cover',

@@ -125,7 +125,8 @@ export default {
         too_short_for_weekly_rest: 'Too short for a weekly rest',
         counted_for_other_week: 'Counts for another week',
         regular_weekly_rest: 'Counts, but two weeks need two weekly rests',
-        too_short_to_compensate: 'Too short to make up the missing time',
+        too_short_to_compensate:
+            'Too little beyond the rest that was due anyway',
     },
     notes: {
         no_extension_left:

@@ -40,9 +40,9 @@ export default {
             title: 'Normas del tiempo de conducción',
             summary: 'Límites por día, semana y dos semanas',
             figures: {
-                day: 'Un día',
-                week: 'Una semana',
-                fortnight: 'Dos semanas',
+                day: 'Día',
+                week: 'Semana',
+                fortnight: '2\u00a0semanas',
             },
             sections: {
                 scope: {

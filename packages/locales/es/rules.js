@@ -122,7 +122,8 @@ export default {
         counted_for_other_week: 'Cuenta para otra semana',
         regular_weekly_rest:
             'Cuenta, pero dos semanas exigen dos descansos semanales',
-        too_short_to_compensate: 'No basta para compensar el tiempo que falta',
+        too_short_to_compensate:
+            'No sobra bastante tras el descanso que ya era obligatorio',
     },
     notes: {
         no_extension_left:

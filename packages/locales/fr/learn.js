@@ -36,9 +36,9 @@ export default {
             title: 'Les durées de conduite',
             summary: 'Les limites sur un jour, une semaine et deux semaines',
             figures: {
-                day: 'Un jour',
-                week: 'Une semaine',
-                fortnight: 'Deux semaines',
+                day: 'Jour',
+                week: 'Semaine',
+                fortnight: '2\u00a0semaines',
             },
             sections: {
                 scope: {

@@ -127,7 +127,8 @@ export default {
         counted_for_other_week: 'Compte pour une autre semaine',
         regular_weekly_rest:
             'Compte, mais deux semaines exigent deux repos hebdomadaires',
-        too_short_to_compensate: 'Trop court pour compenser le temps manquant',
+        too_short_to_compensate:
+            'Trop peu de temps en plus du repos déjà obligatoire',
     },
     notes: {
         no_extension_left:

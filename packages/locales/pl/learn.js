@@ -42,7 +42,7 @@ export default {
             figures: {
                 day: 'Dzień',
                 week: 'Tydzień',
-                fortnight: 'Dwa tygodnie',
+                fortnight: '2\u00a0tygodnie',
             },
             sections: {
                 scope: {
@@ -59,7 +59,7 @@ export default {
                 },
                 work: {
                     title: 'Czas pracy ma własne limity',
-                    text: 'Jazda i inna praca nie mogą razem przekroczyć 60 godzin w tygodniu ani średnio 48 w okresie czterech miesięcy. Przy pracy w porze nocnej limit to 10 godzin na dobę. Przepisy krajowe bywają różne.',
+                    text: 'Jazda i inna praca nie mogą razem przekroczyć 60 godzin w tygodniu ani średnio 48 w okresie czterech miesięcy. Przy pracy w porze nocnej limit to 10 godzin w ciągu 24. Przepisy krajowe bywają różne.',
                 },
             },
             questions: {
@@ -101,7 +101,7 @@ export default {
             },
         },
         rest: {
-            title: 'Odpoczynek dzienny i tygodniowy',
+            title: 'Odpoczynek dzienny i\u00a0tygodniowy',
             summary: 'Ile odpoczywać i kiedy najpóźniej zacząć',
             figures: { daily: 'Dzienny', weekly: 'Tygodniowy' },
             sections: {
@@ -114,7 +114,7 @@ export default {
                     text: 'Zacznij go najpóźniej po sześciu okresach 24-godzinnych od końca poprzedniego. Regularny tygodniowy okres odpoczynku trwa co najmniej 45 godzin i nie wolno go spędzić w pojeździe. Jeśli potrzebujesz noclegu, płaci pracodawca.',
                 },
                 reduced: {
-                    title: 'Skrócenie trzeba zrekompensować',
+                    title: 'Rekompensata za skrócenie',
                     text: 'W każdych dwóch kolejnych tygodniach potrzebne są dwa odpoczynki tygodniowe, a jeden z nich można skrócić do 24 godzin. Brakujące godziny dołącz w całości do odpoczynku trwającego co najmniej 9 godzin, przed końcem trzeciego tygodnia po tygodniu skrócenia.',
                 },
             },

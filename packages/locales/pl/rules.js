@@ -125,7 +125,8 @@ export default {
         counted_for_other_week: 'Zaliczony do innego tygodnia',
         regular_weekly_rest:
             'Liczy się, ale dwa tygodnie wymagają dwóch odpoczynków tygodniowych',
-        too_short_to_compensate: 'Za krótko, by zrekompensować brakujący czas',
+        too_short_to_compensate:
+            'Za mało czasu ponad odpoczynek, który i tak był wymagany',
     },
     notes: {
         no_extension_left:

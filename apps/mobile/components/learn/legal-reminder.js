@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Icon, roomFor, Text } from '../design-system';
+import { Card, hasLargeText, Icon, roomFor, Text } from '../design-system';
+import { Prose } from './prose';
 
 function Duty({ icon, subject, period }) {
     return (
@@ -34,10 +35,12 @@ export function LegalReminder() {
                 />
             </View>
             <View className="bg-soon/10 flex-row items-center gap-2.5 rounded-sm px-3 py-2">
-                <Icon name="triangle-alert" size={18} color="soon" />
-                <Text variant="label" tone="soon" className="flex-1">
+                {!hasLargeText() && (
+                    <Icon name="triangle-alert" size={18} color="soon" />
+                )}
+                <Prose variant="label" tone="soon" className="flex-1">
                     {t('learn.reminder.penalty')}
-                </Text>
+                </Prose>
             </View>
         </Card>
     );

@@ -26,9 +26,9 @@ function Section({ lessonId, section: { id, mode, examples } }) {
         <Card>
             <View className="flex-row items-center gap-2.5">
                 {mode && <ModeSign mode={mode} />}
-                <Text variant="heading" level={2} className="flex-1">
+                <Prose variant="heading" level={2} className="min-w-0 flex-1">
                     {t(`${texts}.title`)}
-                </Text>
+                </Prose>
             </View>
             <Prose>{t(`${texts}.text`)}</Prose>
             {examples?.map((example) => (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Icon, Text, Touchable } from '../design-system';
+import { Card, hasLargeText, Icon, Text, Touchable } from '../design-system';
 import { ANSWERS } from './lessons';
 import { Prose } from './prose';
 import { useProgress } from './use-progress';
@@ -22,8 +22,8 @@ function Answer({ state, onPress, children }) {
             onPress={onPress}
             className={`min-h-12 flex-row items-center gap-3 rounded-md border px-3.5 py-2.5 ${frame}`}
         >
-            <Icon name={icon} color={color} />
-            <Text className="flex-1">{children}</Text>
+            {!hasLargeText() && <Icon name={icon} color={color} />}
+            <Prose className="min-w-0 flex-1">{children}</Prose>
         </Touchable>
     );
 }
