@@ -7,8 +7,7 @@ import { useColors, useFormat } from '../design-system';
 import { CHART_HEIGHT, barsPath } from './geometry';
 import { Grow } from './grow';
 import { Hatch } from './hatch';
-
-const GRID = ['0%', '25%', '50%', '75%'];
+import { quartersOf } from './ticks';
 
 /** The chart in words, for screen readers: "Driving: 8 h 43 min, Rest: 15 h 17 min". */
 function useDescription(activities) {
@@ -25,7 +24,14 @@ function useDescription(activities) {
     return t('analysis.timeline', { totals });
 }
 
-export function Chart({ activities, start, end, excess = [], marks = [] }) {
+export function Chart({
+    activities,
+    start,
+    end,
+    excess = [],
+    marks = [],
+    ticks = quartersOf({ start, end }),
+}) {
     const colors = useColors();
     const description = useDescription(activities);
     const share = (minutes) => `${(100 * minutes) / (end - start)}%`;
@@ -46,13 +52,13 @@ export function Chart({ activities, start, end, excess = [], marks = [] }) {
         <View accessible aria-label={description} role="img">
             <View className="absolute inset-0">
                 <Svg height={CHART_HEIGHT} width="100%">
-                    {GRID.map((x) => (
+                    {ticks.map((minute) => (
                         <Rect
                             fill={colors.line}
                             height="100%"
-                            key={x}
+                            key={minute}
                             width={1}
-                            x={x}
+                            x={share(minute - start)}
                         />
                     ))}
                     {excess.map((span) => (

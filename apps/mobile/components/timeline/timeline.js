@@ -1,37 +1,38 @@
-import { DAY } from '@tachomira/hours';
 import { View } from 'react-native';
-import { useFormat } from '../design-system';
-import { Axis } from './axis';
+import { useDeviceTimeZone, useFormat } from '../design-system';
+import { Axis, DatesAxis } from './axis';
 import { Chart } from './chart';
 import { visibleActivities } from './geometry';
-
-function tickLabels({ start, end }, format) {
-    const length = end - start;
-    const dayLabel =
-        length > 4 * DAY
-            ? format.shortDate
-            : (minute) => format.weekdayTime(minute).replace(' ', '\n');
-    const label = length > 2 * DAY ? dayLabel : format.time;
-    return [0, 1, 2, 3, 4].map((quarter) =>
-        label(start + Math.round((length * quarter) / 4)),
-    );
-}
+import { midnightsOf, quartersOf, spansDays } from './ticks';
 
 /** Any stretch of time. `excess` spans turn red, and each of `marks` is a red line. */
 export function Timeline({ activities, start, end, excess, marks, timeZone }) {
     const format = useFormat(timeZone);
-    const visible = visibleActivities(activities, { start, end });
+    const deviceZone = useDeviceTimeZone();
+    const span = { start, end };
+    const isDated = spansDays(span);
+    const ticks = isDated
+        ? midnightsOf(span, timeZone ?? deviceZone)
+        : quartersOf(span);
 
     return (
         <View className="gap-1">
             <Chart
-                activities={visible}
-                end={end}
+                activities={visibleActivities(activities, span)}
                 excess={excess}
                 marks={marks}
-                start={start}
+                ticks={ticks}
+                {...span}
             />
-            <Axis labels={tickLabels({ start, end }, format)} />
+            {isDated ? (
+                <DatesAxis
+                    label={format.shortDate}
+                    midnights={ticks}
+                    {...span}
+                />
+            ) : (
+                <Axis labels={[...ticks, end].map(format.time)} />
+            )}
         </View>
     );
 }
