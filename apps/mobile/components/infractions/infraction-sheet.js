@@ -2,6 +2,7 @@ import { routes } from '@tachomira/contract';
 import { bindUnits, describeInfraction } from '@tachomira/locales';
 import { useTranslation } from 'react-i18next';
 import { Form } from '../../lib/form';
+import { useMembership } from '../../lib/session';
 import {
     Banner,
     FormSheet,
@@ -13,7 +14,9 @@ import { RULE_LESSONS } from '../learn/lesson-links';
 import { Comments } from './comments';
 import { Explanation } from './explanation';
 import { InternationalLink } from './international-link';
+import { LessonButton } from './lesson-button';
 import { RemarkButtons } from './remark-buttons';
+import { ReviewButtons } from './review-buttons';
 import { ReviewStatus } from './review-status';
 import { SeverityBadge } from './severity-badge';
 import { useRemarkForm } from './use-remark-form';
@@ -30,6 +33,8 @@ function OpenSheet({ infraction, onClose, activities, timeZone, own }) {
         own,
     });
     const { onRecord } = infraction;
+    const mayReview = useMembership().isManager && onRecord;
+    const lessonId = RULE_LESSONS[infraction.ruleCode];
 
     const footer = (
         <>
@@ -41,14 +46,18 @@ function OpenSheet({ infraction, onClose, activities, timeZone, own }) {
                     name="text"
                 />
             )}
-            {onRecord && !draft.isOpen && (
+            {!draft.isOpen && (
                 <ReviewStatus infraction={infraction} timeZone={timeZone} />
             )}
-            <RemarkButtons
-                addLabel={onRecord && t('analysis.comments.add')}
-                draft={draft}
-                lessonId={RULE_LESSONS[infraction.ruleCode]}
-            />
+            {mayReview && !draft.isOpen ? (
+                <ReviewButtons infraction={infraction} onComment={draft.open} />
+            ) : (
+                <RemarkButtons
+                    addLabel={onRecord && t('analysis.comments.add')}
+                    draft={draft}
+                    lessonId={lessonId}
+                />
+            )}
         </>
     );
 
@@ -86,6 +95,13 @@ function OpenSheet({ infraction, onClose, activities, timeZone, own }) {
                     />
                 )}
                 <Text variant="caption">{source}</Text>
+                {mayReview && !draft.isOpen && (
+                    <LessonButton
+                        className="self-start"
+                        lessonId={lessonId}
+                        size="sm"
+                    />
+                )}
                 {infraction.unverified && (
                     <Banner icon="shield-alert" tone="soon">
                         {t('analysis.unverified.source')}

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { FormError } from '../../lib/form';
-import { useOpenScreen } from '../../lib/navigation';
 import { Button, ButtonRow, SubmitButton } from '../design-system';
+import { LessonButton } from './lesson-button';
 
 /** The lesson and, given an `addLabel`, the way into `draft`. While it is open, Cancel and Save. */
 export function RemarkButtons({ draft, addLabel, lessonId }) {
     const { t } = useTranslation();
-    const open = useOpenScreen();
 
     if (draft.isOpen) {
         return (
@@ -23,13 +22,7 @@ export function RemarkButtons({ draft, addLabel, lessonId }) {
     }
     return (
         <ButtonRow>
-            <Button
-                icon="book-open"
-                onPress={() => open('Lesson', { lessonId })}
-                variant="secondary"
-            >
-                {t(`learn.about.${lessonId}`)}
-            </Button>
+            <LessonButton lessonId={lessonId} />
             {addLabel && <Button onPress={draft.open}>{addLabel}</Button>}
         </ButtonRow>
     );
