@@ -5,7 +5,6 @@ const { spacing } = require('tailwindcss/defaultTheme');
 const REM = 16;
 const SCREEN_WIDTHS = {
     xs: 360,
-    phone: 390,
     sm: 640,
     wide: tokens.WIDE_SCREEN,
 };

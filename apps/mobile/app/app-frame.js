@@ -21,7 +21,7 @@ export function AppFrame({ state, children }) {
             {isWide && firstTab && (
                 <Sidebar current={shownTab(state) ?? firstTab.name} />
             )}
-            <View className="flex-1">
+            <View className="flex-1" role="main">
                 <UpdateBanner />
                 {children}
             </View>

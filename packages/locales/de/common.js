@@ -29,6 +29,7 @@ export default {
     hide: 'Verbergen',
     loading: 'Wird geladen',
     loadFailed: 'Laden fehlgeschlagen',
+    notAvailable: 'Nicht verfügbar',
     asOf: 'Offline. Stand der Daten: {{time}}',
     update: { ready: 'Eine neue Version ist bereit.', reload: 'Neu laden' },
     unsaved: {

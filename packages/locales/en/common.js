@@ -29,6 +29,7 @@ export default {
     hide: 'Hide',
     loading: 'Loading',
     loadFailed: 'This could not be loaded',
+    notAvailable: 'Not available',
     asOf: 'Offline. Showing data as of {{time}}.',
     update: { ready: 'A new version is ready.', reload: 'Reload' },
     unsaved: {

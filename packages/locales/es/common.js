@@ -29,6 +29,7 @@ export default {
     hide: 'Ocultar',
     loading: 'Cargando',
     loadFailed: 'No se ha podido cargar',
+    notAvailable: 'No disponible',
     asOf: 'Sin conexión. Datos del {{time}}.',
     update: { ready: 'Hay una nueva versión.', reload: 'Recargar' },
     unsaved: {

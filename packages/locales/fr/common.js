@@ -29,6 +29,7 @@ export default {
     hide: 'Masquer',
     loading: 'Chargement',
     loadFailed: 'Chargement impossible',
+    notAvailable: 'Indisponible',
     asOf: 'Hors ligne. Données du {{time}}.',
     update: { ready: 'Une nouvelle version est prête.', reload: 'Recharger' },
     unsaved: {

@@ -29,6 +29,7 @@ export default {
     hide: 'Ukryj',
     loading: 'Wczytywanie',
     loadFailed: 'Nie udało się wczytać danych',
+    notAvailable: 'Niedostępne',
     asOf: 'Brak sieci. Stan na {{time}}.',
     update: { ready: 'Nowa wersja jest gotowa.', reload: 'Odśwież' },
     unsaved: {

@@ -38,9 +38,6 @@ export function AnalysisFrame({
     const isPickerInBody = Boolean(isHeaderFull && query.data);
     const picker = from && (
         <RangePicker
-            className={
-                isPickerInBody ? '' : 'phone:max-w-[188px] sm:max-w-full'
-            }
             isUtc={view.isUtc}
             onChange={onChange}
             range={{ from, to }}

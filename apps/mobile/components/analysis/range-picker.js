@@ -108,14 +108,7 @@ function RangeSheet({ range, presets, isUtc, onChange, onClose }) {
 }
 
 /** The header's date button. `onChange` gets `{ from, to }`, or `{ isUtc }` if that is given. */
-export function RangePicker({
-    range,
-    report,
-    timeZone,
-    isUtc,
-    onChange,
-    className,
-}) {
+export function RangePicker({ range, report, timeZone, isUtc, onChange }) {
     const { t } = useTranslation();
     const format = useFormat(timeZone);
     const [isOpen, setIsOpen] = useState(false);
@@ -125,7 +118,6 @@ export function RangePicker({
         <>
             <Button
                 aria-label={t('analysis.range.button', { dates })}
-                className={className}
                 icon="calendar"
                 onPress={() => setIsOpen(true)}
                 size="sm"

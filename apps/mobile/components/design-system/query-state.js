@@ -21,6 +21,16 @@ export function AsOfBanner({ query, timeZone }) {
 
 function LoadFailure({ query: { error, isFetching, refetch } }) {
     const { t } = useTranslation();
+    if (error.isRefusal) {
+        return (
+            <EmptyState
+                icon="search"
+                message={errorMessage(error, t)}
+                title={t('common.notAvailable')}
+                tone="neutral"
+            />
+        );
+    }
 
     return (
         <EmptyState

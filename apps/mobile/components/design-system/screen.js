@@ -1,6 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
     KeyboardAvoidingView,
     RefreshControl,
@@ -8,51 +7,13 @@ import {
     View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from './button';
-import { roomFor, useIsCramped } from './room';
-import { Text } from './text';
+import { ScreenHeader } from './screen-header';
 
 const WIDTHS = {
     narrow: 'max-w-[440px]',
     normal: 'max-w-[760px]',
     full: 'max-w-[1100px]',
 };
-
-function ScreenHeader({ eyebrow, title, onBack, action, className }) {
-    const { t } = useTranslation();
-    const besideBack = useIsCramped() ? 'subheading' : 'heading';
-
-    return (
-        <View
-            className={`flex-row flex-wrap items-center justify-end gap-x-3 gap-y-2 pb-2.5 pt-5 ${className}`}
-        >
-            {onBack && (
-                <IconButton
-                    icon="arrow-left"
-                    label={t('common.back')}
-                    onPress={onBack}
-                />
-            )}
-            <View className="min-h-11 justify-center" style={roomFor(104)}>
-                {eyebrow ? <Text variant="eyebrow">{eyebrow}</Text> : null}
-                {title ? (
-                    <Text
-                        level={1}
-                        numberOfLines={3}
-                        variant={onBack ? besideBack : 'title'}
-                    >
-                        {title}
-                    </Text>
-                ) : null}
-            </View>
-            {action ? (
-                <View className="max-w-full flex-row items-center gap-2">
-                    {action}
-                </View>
-            ) : null}
-        </View>
-    );
-}
 
 /** A page: header, a body clear of the system bars and the keyboard, and a pinned footer. */
 export function Screen({

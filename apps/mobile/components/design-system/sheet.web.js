@@ -1,10 +1,22 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { hasLargeText } from './room';
 import { SheetHeader } from './sheet-header';
 import { useIsOnScreen } from './use-is-on-screen';
 
 /** Lets a sheet tell the one that it opened from to step out of a screen reader's way. */
 const CoverOuterSheet = createContext(null);
+
+/** At a desk a form is ready for typing. On a touch screen the keyboard would cover it. */
+function focusFirstField(dialog) {
+    if (matchMedia('(pointer: fine)').matches) {
+        dialog
+            ?.querySelector(
+                'input:is(:not([type]), [type=text], [type=password])',
+            )
+            ?.focus({ preventScroll: true });
+    }
+}
 
 /**
  * A dialog, at the bottom of a narrow window and in the middle of a wide one. Modal keeps the
@@ -14,6 +26,7 @@ export function Sheet({ open, onClose, footer, children, ...header }) {
     const isShown = useIsOnScreen() && open;
     const coverOuter = useContext(CoverOuterSheet);
     const [isCovered, setIsCovered] = useState(false);
+    const dialog = useRef(null);
 
     useEffect(() => {
         if (!isShown || !coverOuter) return;
@@ -23,16 +36,23 @@ export function Sheet({ open, onClose, footer, children, ...header }) {
 
     if (!isShown) return null;
 
+    // Pinned, large buttons would leave no room to read in.
+    const buttons = footer ? (
+        <View className="gap-2 px-[18px] pb-1 pt-3">{footer}</View>
+    ) : null;
+
     return (
         <Modal
             aria-hidden={isCovered}
             aria-label={header.title}
             onRequestClose={onClose}
+            onShow={() => focusFirstField(dialog.current)}
             transparent
         >
             <View className="flex-1 items-center justify-end sm:justify-center">
                 <View
                     className="border-line bg-card motion-safe:animate-rise z-10 max-h-[92%] w-full rounded-t-xl pb-4 pt-4 !outline-none sm:max-w-[520px] sm:rounded-xl sm:border"
+                    ref={dialog}
                     tabIndex={-1}
                 >
                     <SheetHeader {...header} onClose={onClose} />
@@ -42,12 +62,9 @@ export function Sheet({ open, onClose, footer, children, ...header }) {
                                 {children}
                             </CoverOuterSheet>
                         </View>
+                        {hasLargeText() && buttons}
                     </ScrollView>
-                    {footer ? (
-                        <View className="gap-2 px-[18px] pb-1 pt-3">
-                            {footer}
-                        </View>
-                    ) : null}
+                    {!hasLargeText() && buttons}
                 </View>
                 <Pressable
                     aria-hidden

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { refreshQueries } from '../../lib/api';
 import { useOwnTimeline } from '../../lib/own-timeline';
 import { useMembership } from '../../lib/session';
 import { useNow } from '../../lib/use-now';
 import { FleetAttention } from '../attention/fleet-attention';
-import { QueryState, Screen, useFormat } from '../design-system';
+import { QueryState, Screen, useFormat, useRoom } from '../design-system';
 import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
 import { Columns } from './columns';
 import { DriverColumn } from './driver-column';
@@ -32,7 +31,7 @@ export default function HomeScreen() {
     const { t } = useTranslation();
     const format = useFormat();
     const now = useNow();
-    const { width } = useWindowDimensions();
+    const { width } = useRoom();
     const { driverId, isManager } = useMembership();
     const query = useOwnTimeline();
     const { action, footer, below } = useDriverFrame(query);
