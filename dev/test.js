@@ -21,6 +21,8 @@ async function runTests(pattern) {
     const concurrency = Math.min(availableParallelism(), MOST_FILES_AT_ONCE);
     return run(
         process.execPath,
+        // The app's own modules are written for Metro, so its package.json names no type.
+        '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON',
         '--test',
         '--test-reporter=spec',
         `--test-concurrency=${concurrency}`,

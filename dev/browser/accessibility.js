@@ -3,17 +3,31 @@ import axe from 'axe-core';
 
 const BLOCKING_IMPACTS = ['serious', 'critical'];
 
+/** The themes differ only in colour, so one of them answers for all the other rules. */
+const CHECKS = {
+    dark: {
+        runOnly: ['cat.color'],
+        rules: { 'color-contrast-enhanced': { enabled: false } },
+    },
+    light: {},
+};
+
 /** Fails if axe-core finds a serious or critical violation on the page, in either theme. */
 export async function assertAccessible(page) {
-    await page.evaluate(axe.source);
-    for (const colorScheme of ['dark', 'light']) {
+    if (!(await page.evaluate(() => 'axe' in window)))
+        await page.evaluate(axe.source);
+    for (const [colorScheme, checks] of Object.entries(CHECKS)) {
         await page.emulateMedia({ colorScheme });
-        const { violations } = await page.evaluate(async () => {
+        const violations = await page.evaluate(async (options) => {
             await new Promise((painted) =>
                 requestAnimationFrame(() => setTimeout(painted)),
             );
-            return window.axe.run({ resultTypes: ['violations'] });
-        });
+            const { violations } = await window.axe.run({
+                resultTypes: ['violations'],
+                ...options,
+            });
+            return violations;
+        }, checks);
         const blocking = violations
             .filter(({ impact }) => BLOCKING_IMPACTS.includes(impact))
             .flatMap(({ id, nodes }) =>
