@@ -5,10 +5,12 @@ import { JetBrainsMono_500Medium } from '@expo-google-fonts/jetbrains-mono/500Me
 import { FONTS } from '@tachomira/theme';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { Platform, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import '../../global.css';
 import { DeviceTimeZoneProvider } from './device-time-zone';
+import { keepFocus } from './keep-focus';
 import { ToastHost } from './toast';
 
 const FONT_FILES = {
@@ -20,6 +22,7 @@ const FONT_FILES = {
 
 export function DesignProvider({ children }) {
     const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+    useEffect(keepFocus, []);
 
     // A browser redraws text when its font arrives. A phone does not, so it waits.
     if (Platform.OS !== 'web' && !fontsLoaded && !fontError) return null;
