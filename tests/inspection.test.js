@@ -64,6 +64,27 @@ test('a manager gets the fleet ready for an inspection, and a driver acknowledge
         }
     });
 
+    await t.test('driving without a card', async () => {
+        const card = page.getByRole('region', {
+            name: 'Driving without a card',
+        });
+        const lorry = card.getByRole('button', { name: '9072 LFC' });
+        await card.getByText('1 vehicle has something to explain').waitFor();
+        assert.match(
+            await lorry.innerText(),
+            /1 trip without a card.*55.km\s1 card not in the fleet/,
+        );
+
+        await lorry.press('Enter');
+        await press(page, 'Add driver: Samuel Ortega');
+        await page.getByText('is in the fleet now').waitFor();
+        await page.goBack();
+        await lorry
+            .and(page.locator(':focus'))
+            .filter({ hasNotText: 'not in the fleet' })
+            .waitFor();
+    });
+
     await t.test('hours', async () => {
         const { Hours } = await readWorkbook(
             await download(page, 'Download spreadsheet'),
@@ -79,6 +100,7 @@ test('a manager gets the fleet ready for an inspection, and a driver acknowledge
 
     await t.test('statements', async (t) => {
         await press(page, /Issue \d+ statements/);
+        await press(page, /^Issue$/);
         await page
             .getByText('No infraction is waiting for a statement')
             .waitFor();
@@ -103,6 +125,13 @@ test('a manager gets the fleet ready for an inspection, and a driver acknowledge
             printed,
             /Jürgen Köhler[^]*Marta Soler[^]*The lay-by was closed/,
         );
+
+        await page.goto('/statements');
+        await page.getByRole('searchbox').fill('soler');
+        await page.getByRole('radio', { name: 'Waiting' }).click();
+        await page.getByText('Nothing matches').waitFor();
+        await page.getByRole('radio', { name: 'Acknowledged' }).click();
+        await page.getByRole('button', { name: 'Marta Soler' }).waitFor();
     });
 });
 

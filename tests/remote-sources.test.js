@@ -34,6 +34,9 @@ test('a manager connects a portal, sees its files arrive and revokes it', async 
         { username: await shown(/^tm\w{10}$/), secret },
     );
     await assertAccessible(page);
+    await button(/^Rules/).click();
+    await button(/^Remote sources/).click();
+    assert.equal(await shown(/^[a-z2-9]{32}$/), secret);
     await button('I have saved the secret').click();
     await page.getByText('Nothing delivered yet').waitFor();
 

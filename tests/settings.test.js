@@ -1,14 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { routes } from '@tachomira/contract';
-import { assertAccessible, setUpApp } from '../dev/browser/index.js';
+import { assertAccessible, pickFiles, setUpApp } from '../dev/browser/index.js';
 import { signUpDriver, signUpManager } from '../dev/testing/index.js';
+import { writeCardFile } from '../dev/writer/index.js';
 
 const app = await setUpApp();
 
 const button = (page, name) => page.getByRole('button', { name });
 const field = (page, name) => page.getByRole('textbox', { name });
 const radio = (page, name) => page.getByRole('radio', { name });
+const focused = (control) => control.and(control.page().locator(':focus'));
 
 async function openSettings(t, options) {
     const page = await app.open(t, { width: 1280, ...options });
@@ -131,12 +133,19 @@ test('a manager invites, promotes and removes people, and runs a second company'
 
     await button(page, 'Invite codes').click();
     await button(page, 'Invite a manager').click();
-    await button(page, 'Withdraw code').waitFor();
+    await button(page, 'Copy invitation').waitFor();
     const [invite] = (await manager.call(routes.listManagerInvites)).items;
-    await page.getByText(invite.code).waitFor();
+    await page.keyboard.press('Escape');
+    await focused(button(page, 'Invite a manager')).waitFor();
+    await button(page, invite.code).press('Enter');
     await button(page, 'Withdraw code').click();
     await finishSheet(page, 'Withdraw code');
     assert.equal(await page.getByText(invite.code).count(), 0);
+
+    // The row that had the focus has gone, and Tab goes on from where it was.
+    await page.locator(':focus').waitFor();
+    await page.keyboard.press('Tab');
+    await focused(button(page, 'Invite a manager')).waitFor();
 
     await button(page, /^Members/).click();
     await button(page, driver.email).click();
@@ -188,4 +197,45 @@ test('the last manager hands the company over and deletes their account', async 
         (await driver.call(routes.getMe)).memberships[0].role,
         'manager',
     );
+});
+
+test('a driver is told of an unsent file, which goes with their account', async (t) => {
+    const driver = await signUpDriver(await signUpManager(app.server));
+    const page = await app.open(t, {
+        as: driver,
+        path: '/upload',
+        width: 1280,
+    });
+    const isQueued = () =>
+        page.evaluate(() =>
+            JSON.stringify(localStorage).includes('unsent.ddd'),
+        );
+    const sheetSays = (text) =>
+        page.getByRole('dialog').getByText(text).waitFor();
+
+    await page.route('/api/files', (request) => request.abort());
+    await pickFiles(page, button(page, 'Choose files'), [
+        { name: 'unsent.ddd', bytes: writeCardFile() },
+    ]);
+    await page.getByText('1 file is queued').waitFor();
+    await page.goto('/settings/delete-account');
+
+    await button(page, 'Sign out').click();
+    await sheetSays('is sent when you sign in here again');
+    await finishSheet(page, 'Cancel');
+
+    await button(page, 'Delete my account').click();
+    await sheetSays('1 file not sent yet');
+    await sheetSays('will not get it');
+    await page.route('/api/account', (request) => request.abort(), {
+        times: 1,
+    });
+    await button(page.getByRole('dialog'), 'Delete account').click();
+    await page.getByRole('dialog').getByRole('alert').waitFor();
+    assert.ok(await isQueued());
+
+    await finishSheet(page, 'Delete account');
+    await page.waitForURL('/sign-in');
+    assert.ok(!(await isQueued()));
+    assert.equal((await driver.send(routes.getMe)).status, 401);
 });

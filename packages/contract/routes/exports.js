@@ -1,5 +1,14 @@
 import { z } from 'zod';
-import { count, id, listOf, locale, page, period } from '../fields.js';
+import {
+    count,
+    flag,
+    id,
+    listOf,
+    locale,
+    page,
+    period,
+    search,
+} from '../fields.js';
 
 const ofDrivers = period.extend({ driverId: id.optional() });
 const ofFleet = ofDrivers.extend({ vehicleId: id.optional() });
@@ -87,6 +96,8 @@ export const exportStatements = {
         "One PDF of the statements that touch the range, each in its driver's language by default",
     query: ofDrivers.extend({
         statementId: id.optional(),
+        waiting: flag.optional(),
+        q: search,
         language: locale.optional(),
     }),
     status: 200,

@@ -12,6 +12,7 @@ import {
     orNull,
     page,
     period,
+    search,
 } from '../fields.js';
 
 const selection = period.extend({ driverId: id.optional() });
@@ -76,7 +77,9 @@ export const listStatements = {
     method: 'GET',
     path: '/statements',
     summary: 'Statements that touch the range, newest first',
-    query: selection.partial().extend({ waiting: flag.optional(), ...page }),
+    query: selection
+        .partial()
+        .extend({ waiting: flag.optional(), q: search, ...page }),
     status: 200,
     reply: listOf(summary),
 };

@@ -1,5 +1,5 @@
 export default {
-    title: 'Betriebskontrolle',
+    title: 'Betriebs\u00adkontrolle',
     open: 'Betriebskontrolle vorbereiten',
     openHint: 'Alles, was die Behörde verlangt',
     wholeFleet: 'Ganze Flotte',
@@ -21,6 +21,8 @@ export default {
         none: 'Es fehlen keine Tage',
         days_one: '{{count}} Tag',
         days_other: '{{count}} Tage',
+        further_one: 'und {{count}} weiterer Zeitraum',
+        further_other: 'und {{count}} weitere Zeiträume',
     },
     withoutCard: {
         title: 'Fahrten ohne Karte',

@@ -49,6 +49,8 @@ export default {
         openSettings: 'Telefoneinstellungen',
         blockedInBrowser:
             'Dieser Browser zeigt keine Mitteilungen von Tachomira an. Sie können sie in seinen Website-Einstellungen erlauben.',
+        needsHttps:
+            'Ein Browser zeigt Mitteilungen nur bei einer Adresse, die mit https beginnt. Wer den Server betreibt, kann das einrichten.',
     },
     reminder: {
         more_one: '{{count}} weitere Frist ist zu beachten.',
@@ -96,6 +98,7 @@ export default {
         duty: 'Sie sind gesetzlich verpflichtet, Fahrtenschreiberdateien mindestens 12 Monate aufzubewahren. Exportieren Sie sie vorher.',
         understood: 'Mir ist klar, dass sich das nicht rückgängig machen lässt',
         done: '{{company}} wurde gelöscht',
+        export: 'Dateien exportieren',
     },
     members: {
         title: 'Mitglieder',
@@ -119,18 +122,17 @@ export default {
         title: 'Einladungscodes',
         summary: 'Für Fahrer und Fuhrparkleitung',
         note: 'Ein Code gilt einmalig und 14 Tage lang.',
-        managers: 'Fuhrparkleitung',
         managersNote:
-            'Wer einen dieser Codes eingibt, kann im Unternehmen alles sehen und ändern.',
+            'Wer mit einem Code für die Fuhrparkleitung beitritt, kann im Unternehmen alles sehen und ändern.',
         inviteManager: 'In die Leitung einladen',
         validUntil: 'Gültig bis {{date}}',
         withdraw: 'Zurückziehen',
         withdrawQuestion: '{{code}} zurückziehen?',
         withdrawMessage: 'Mit diesem Code kann dann niemand mehr beitreten.',
-        drivers: 'Fahrer',
         driversNote:
-            'Alle Fahrer haben einen eigenen Code. Unter „Flotte“ legen Sie Fahrer an oder erneuern Codes.',
+            'Fahrer stehen hier mit ihrem eigenen Code, bis sie beitreten. Neue legen Sie unter „Flotte“ an.',
         openFleet: 'Zur Flotte',
+        noCode: 'Kein gültiger Code',
     },
     rules: {
         title: 'Regeln',
@@ -168,7 +170,11 @@ export default {
         title: 'Abmelden',
         question: 'Abmelden?',
         message:
-            'Gespeicherte Daten und Erinnerungen werden von diesem Gerät entfernt. Noch wartende Dateien werden bei Ihrer nächsten Anmeldung gesendet.',
+            'Gespeicherte Daten und Erinnerungen werden von diesem Gerät entfernt.',
+        unsent_one:
+            'Sie bleibt auf diesem Gerät und wird gesendet, wenn Sie sich hier wieder anmelden.',
+        unsent_other:
+            'Die Dateien bleiben auf diesem Gerät und werden gesendet, wenn Sie sich hier wieder anmelden.',
     },
     deleteAccount: {
         title: 'Konto löschen',
@@ -203,5 +209,9 @@ export default {
         warning:
             'Sie werden überall abgemeldet. Das lässt sich nicht rückgängig machen.',
         done: 'Ihr Konto wurde gelöscht',
+    },
+    people: {
+        manager: 'Fuhrparkleitung',
+        driver: 'Fahrer',
     },
 };

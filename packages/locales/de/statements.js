@@ -21,9 +21,11 @@ export default {
     notice_other: '{{count}} Belehrungen zu lesen',
     own: 'Meine Belehrungen',
     empty: {
-        title: 'Keine Belehrungen',
         message:
             'Belehrungen erscheinen hier, sobald die Fuhrparkleitung sie erstellt hat.',
+        all: 'Keine Belehrungen',
+        waiting: 'Keine Belehrung ist offen',
+        answered: 'Noch keine Belehrung bestätigt',
     },
     acknowledge: {
         action: 'Bestätigen',
@@ -59,11 +61,20 @@ export default {
         done_one: '{{count}} Belehrung erstellt',
         done_other: '{{count}} Belehrungen erstellt',
         answered: '{{answered}} von {{issued}} bestätigt',
+        confirm: 'Erstellen',
+        message:
+            'Wer einen Verstoß ohne Belehrung hat, erhält eine für diese Tage ({{dates}}). Fahrer mit der App sehen sie sofort.',
     },
     pdf: {
         acknowledgement: 'Kenntnisnahme',
         driverSignature: 'Datum und Unterschrift Fahrer/in',
         companySignature: 'Datum und Unterschrift Unternehmen',
         page: 'Seite {{page}} von {{pages}}',
+    },
+    search: 'Name des Fahrers',
+    filters: {
+        all: 'Alle',
+        waiting: 'Offen',
+        answered: 'Bestätigt',
     },
 };

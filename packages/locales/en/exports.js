@@ -21,6 +21,8 @@ export default {
         none: 'No days are missing',
         days_one: '{{count}} day',
         days_other: '{{count}} days',
+        further_one: 'and {{count}} more period',
+        further_other: 'and {{count}} more periods',
     },
     withoutCard: {
         title: 'Driving without a card',

@@ -43,6 +43,8 @@ export default {
         openSettings: 'Open phone settings',
         blockedInBrowser:
             'This browser does not show notifications for Tachomira. You can allow them in its site settings.',
+        needsHttps:
+            'A browser shows notifications only for an address that starts with https. Whoever runs the server can set that up.',
     },
     reminder: {
         more_one: '{{count}} more deadline needs attention.',
@@ -89,6 +91,7 @@ export default {
         duty: 'The law requires you to keep tachograph files for at least 12 months. Export them first.',
         understood: 'I understand that this cannot be undone',
         done: '{{company}} has been deleted',
+        export: 'Export files',
     },
     members: {
         title: 'Members',
@@ -112,18 +115,17 @@ export default {
         title: 'Invite codes',
         summary: 'For drivers and other managers',
         note: 'A code works once, and for 14 days.',
-        managers: 'Managers',
         managersNote:
-            'Whoever enters one of these codes can see and change everything in the company.',
+            'Whoever joins with a manager’s code can see and change everything in the company.',
         inviteManager: 'Invite a manager',
         validUntil: 'Valid until {{date}}',
         withdraw: 'Withdraw code',
         withdrawQuestion: 'Withdraw {{code}}?',
         withdrawMessage: 'Nobody will be able to join with this code.',
-        drivers: 'Drivers',
         driversNote:
-            'Each driver has a code of their own. Add a driver or renew a code in Fleet.',
+            'Drivers show here until they join, each with a code of their own. Add new ones in Fleet.',
         openFleet: 'Open Fleet',
+        noCode: 'No valid code',
     },
     rules: {
         title: 'Rules',
@@ -159,8 +161,11 @@ export default {
     signOut: {
         title: 'Sign out',
         question: 'Sign out?',
-        message:
-            'Saved data and reminders are removed from this device. Files that are still waiting are sent when you sign in again.',
+        message: 'Saved data and reminders are removed from this device.',
+        unsent_one:
+            'It stays on this device, and is sent when you sign in here again.',
+        unsent_other:
+            'They stay on this device, and are sent when you sign in here again.',
     },
     deleteAccount: {
         title: 'Delete account',
@@ -190,5 +195,9 @@ export default {
         question: 'Delete your account?',
         warning: 'You are signed out everywhere. This cannot be undone.',
         done: 'Your account has been deleted',
+    },
+    people: {
+        manager: 'Managers',
+        driver: 'Drivers',
     },
 };

@@ -20,8 +20,10 @@ export default {
     notice_other: '{{count}} statements to read',
     own: 'My statements',
     empty: {
-        title: 'No statements',
         message: 'Statements show here once a manager has issued them.',
+        all: 'No statements',
+        waiting: 'No statement is waiting',
+        answered: 'None is acknowledged yet',
     },
     acknowledge: {
         action: 'Acknowledge',
@@ -57,11 +59,20 @@ export default {
         done_one: '{{count}} statement issued',
         done_other: '{{count}} statements issued',
         answered: '{{answered}} of {{issued}} acknowledged',
+        confirm: 'Issue',
+        message:
+            'Each driver with an infraction that is on no statement gets one for these days ({{dates}}). Those who use the app see it at once.',
     },
     pdf: {
         acknowledgement: 'Acknowledgement',
         driverSignature: 'Date and driver’s signature',
         companySignature: 'Date and signature for the company',
         page: 'Page {{page}} of {{pages}}',
+    },
+    search: 'Driver’s name',
+    filters: {
+        all: 'All',
+        waiting: 'Waiting',
+        answered: 'Acknowledged',
     },
 };

@@ -48,6 +48,8 @@ export default {
         openSettings: 'Abrir ajustes del móvil',
         blockedInBrowser:
             'Este navegador no muestra las notificaciones de Tachomira. Puedes permitirlas en su configuración de sitios.',
+        needsHttps:
+            'Un navegador solo muestra notificaciones si la dirección empieza por https. Puede configurarlo quien administre el servidor.',
     },
     reminder: {
         more_one: '{{count}} plazo más requiere tu atención.',
@@ -95,6 +97,7 @@ export default {
         duty: 'La ley te obliga a conservar los archivos de tacógrafo al menos 12 meses. Expórtalos antes.',
         understood: 'Entiendo que no se puede deshacer',
         done: 'Se ha eliminado {{company}}',
+        export: 'Exportar archivos',
     },
     members: {
         title: 'Miembros',
@@ -118,18 +121,17 @@ export default {
         title: 'Códigos de invitación',
         summary: 'Para conductores y otros gestores',
         note: 'Un código sirve una sola vez y dura 14 días.',
-        managers: 'Gestores',
         managersNote:
-            'Quien introduzca uno de estos códigos podrá ver y modificar todo en la empresa.',
+            'Quien se una con un código de gestor podrá ver y modificar todo en la empresa.',
         inviteManager: 'Invitar a un gestor',
         validUntil: 'Válido hasta el {{date}}',
         withdraw: 'Anular código',
         withdrawQuestion: '¿Anular {{code}}?',
         withdrawMessage: 'Nadie podrá unirse con este código.',
-        drivers: 'Conductores',
         driversNote:
-            'Cada conductor tiene su propio código. Añade un conductor o renueva un código en Flota.',
+            'Los conductores aparecen aquí hasta que se unen, cada uno con su código. Añade otros en Flota.',
         openFleet: 'Ir a Flota',
+        noCode: 'Sin código válido',
     },
     rules: {
         title: 'Normas',
@@ -166,7 +168,11 @@ export default {
         title: 'Cerrar sesión',
         question: '¿Cerrar sesión?',
         message:
-            'Los datos guardados y los recordatorios se borran de este dispositivo. Los archivos en cola se enviarán cuando vuelvas a iniciar sesión.',
+            'Los datos guardados y los recordatorios se borran de este dispositivo.',
+        unsent_one:
+            'Se queda en este dispositivo y se enviará cuando vuelvas a iniciar sesión aquí.',
+        unsent_other:
+            'Se quedan en este dispositivo y se enviarán cuando vuelvas a iniciar sesión aquí.',
     },
     deleteAccount: {
         title: 'Eliminar cuenta',
@@ -198,5 +204,9 @@ export default {
         warning:
             'Se cerrará tu sesión en todos los dispositivos. No se puede deshacer.',
         done: 'Tu cuenta se ha eliminado',
+    },
+    people: {
+        manager: 'Gestores',
+        driver: 'Conductores',
     },
 };

@@ -16,8 +16,10 @@ export default {
     notice_other: '{{count}} cartas de infracciones por leer',
     own: 'Mis cartas de infracciones',
     empty: {
-        title: 'Sin cartas de infracciones',
         message: 'Las cartas aparecen aquí cuando un gestor las emite.',
+        all: 'Sin cartas de infracciones',
+        waiting: 'No hay cartas pendientes',
+        answered: 'Aún no hay cartas leídas',
     },
     acknowledge: {
         action: 'Confirmar lectura',
@@ -53,11 +55,20 @@ export default {
         done_one: '{{count}} carta emitida',
         done_other: '{{count}} cartas emitidas',
         answered: 'Leídas: {{answered}} de {{issued}}',
+        confirm: 'Emitir',
+        message:
+            'Cada conductor con una infracción que no conste en ninguna carta recibe una por estos días ({{dates}}). Quienes usan la aplicación la ven de inmediato.',
     },
     pdf: {
         acknowledgement: 'Confirmación de lectura',
         driverSignature: 'Fecha y firma del conductor',
         companySignature: 'Fecha y firma por la empresa',
         page: 'Página {{page}} de {{pages}}',
+    },
+    search: 'Nombre del conductor',
+    filters: {
+        all: 'Todas',
+        waiting: 'Pendientes',
+        answered: 'Leídas',
     },
 };

@@ -21,6 +21,8 @@ export default {
         none: 'Aucun jour manquant',
         days_one: '{{count}} jour',
         days_other: '{{count}} jours',
+        further_one: 'et {{count}} autre période',
+        further_other: 'et {{count}} autres périodes',
     },
     withoutCard: {
         title: 'Conduite sans carte',

@@ -51,6 +51,8 @@ export default {
         openSettings: 'Réglages du téléphone',
         blockedInBrowser:
             'Ce navigateur n’affiche pas les notifications de Tachomira. Vous pouvez les autoriser dans ses paramètres de site.',
+        needsHttps:
+            'Un navigateur n’affiche les notifications que si l’adresse commence par https. La personne qui gère le serveur peut le configurer.',
     },
     reminder: {
         more_one: '{{count}} autre échéance demande votre attention.',
@@ -98,6 +100,7 @@ export default {
         duty: 'La loi vous impose de conserver les fichiers de tachygraphe au moins 12 mois. Exportez-les d’abord.',
         understood: 'Je comprends que cette action est irréversible',
         done: 'L’entreprise {{company}} a été supprimée',
+        export: 'Exporter les fichiers',
     },
     members: {
         title: 'Membres',
@@ -121,19 +124,18 @@ export default {
         title: 'Codes d’invitation',
         summary: 'Pour les conducteurs et les autres gestionnaires',
         note: 'Un code est valable 14 jours et ne sert qu’une fois.',
-        managers: 'Gestionnaires',
         managersNote:
-            'Quiconque saisit l’un de ces codes peut tout voir et tout modifier dans l’entreprise.',
+            'Quiconque saisit un code de gestionnaire peut tout voir et tout modifier dans l’entreprise.',
         inviteManager: 'Inviter un gestionnaire',
         validUntil: 'Valable jusqu’au {{date}}',
         withdraw: 'Retirer le code',
         withdrawQuestion: 'Retirer {{code}}\u00a0?',
         withdrawMessage:
             'Plus personne ne pourra rejoindre l’entreprise avec ce code.',
-        drivers: 'Conducteurs',
         driversNote:
-            'Chaque conducteur a son propre code. Ajoutez un conducteur ou renouvelez un code dans Flotte.',
+            'Les conducteurs figurent ici, chacun avec son code, jusqu’à ce qu’ils vous rejoignent. Ajoutez-en dans Flotte.',
         openFleet: 'Voir la flotte',
+        noCode: 'Aucun code valable',
     },
     rules: {
         title: 'Règles',
@@ -170,7 +172,11 @@ export default {
         title: 'Se déconnecter',
         question: 'Se déconnecter\u00a0?',
         message:
-            'Les données enregistrées et les rappels sont effacés de cet appareil. Les fichiers encore en attente seront envoyés à votre prochaine connexion.',
+            'Les données enregistrées et les rappels sont effacés de cet appareil.',
+        unsent_one:
+            'Il reste sur cet appareil et sera envoyé à votre prochaine connexion ici.',
+        unsent_other:
+            'Ils restent sur cet appareil et seront envoyés à votre prochaine connexion ici.',
     },
     deleteAccount: {
         title: 'Supprimer le compte',
@@ -206,5 +212,9 @@ export default {
         warning:
             'Toutes vos sessions sont fermées. Cette action est irréversible.',
         done: 'Votre compte a été supprimé',
+    },
+    people: {
+        manager: 'Gestionnaires',
+        driver: 'Conducteurs',
     },
 };

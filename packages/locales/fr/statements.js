@@ -17,9 +17,11 @@ export default {
     notice_other: '{{count}} lettres d’infractions à lire',
     own: 'Mes lettres d’infractions',
     empty: {
-        title: 'Aucune lettre d’infractions',
         message:
             'Les lettres s’affichent ici dès qu’un gestionnaire les a émises.',
+        all: 'Aucune lettre d’infractions',
+        waiting: 'Aucune lettre en attente',
+        answered: 'Aucune lettre n’a encore été lue',
     },
     acknowledge: {
         action: 'Accuser réception',
@@ -56,11 +58,20 @@ export default {
         done_one: '{{count}} lettre émise',
         done_other: '{{count}} lettres émises',
         answered: 'Accusés de réception\u00a0: {{answered}} sur {{issued}}',
+        confirm: 'Émettre',
+        message:
+            'Chaque conducteur dont une infraction ne figure sur aucune lettre en reçoit une pour ces jours ({{dates}}). Ceux qui utilisent l’application la voient aussitôt.',
     },
     pdf: {
         acknowledgement: 'Accusé de réception',
         driverSignature: 'Date et signature du conducteur',
         companySignature: 'Date et signature pour l’entreprise',
         page: 'Page {{page}} sur {{pages}}',
+    },
+    search: 'Nom du conducteur',
+    filters: {
+        all: 'Toutes',
+        waiting: 'En attente',
+        answered: 'Lues',
     },
 };

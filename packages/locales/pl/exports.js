@@ -23,6 +23,10 @@ export default {
         days_few: '{{count}} dni',
         days_many: '{{count}} dni',
         days_other: '{{count}} dnia',
+        further_one: 'i jeszcze {{count}} okres',
+        further_few: 'i jeszcze {{count}} okresy',
+        further_many: 'i jeszcze {{count}} okresów',
+        further_other: 'i jeszcze {{count}} okresu',
     },
     withoutCard: {
         title: 'Jazda bez karty',

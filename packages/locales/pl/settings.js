@@ -49,6 +49,8 @@ export default {
         openSettings: 'Ustawienia telefonu',
         blockedInBrowser:
             'Ta przeglądarka nie pokazuje powiadomień aplikacji Tachomira. Możesz na nie zezwolić w ustawieniach witryny.',
+        needsHttps:
+            'Przeglądarka pokazuje powiadomienia tylko dla adresu zaczynającego się od https. Może to ustawić administrator serwera.',
     },
     reminder: {
         more_one: 'Jeszcze {{count}} termin wymaga uwagi.',
@@ -97,6 +99,7 @@ export default {
         duty: 'Przepisy wymagają przechowywania plików z tachografów przez co najmniej 12 miesięcy. Najpierw je wyeksportuj.',
         understood: 'Rozumiem, że tego nie można cofnąć',
         done: 'Usunięto firmę {{company}}',
+        export: 'Eksportuj pliki',
     },
     members: {
         title: 'Użytkownicy',
@@ -120,18 +123,17 @@ export default {
         title: 'Kody zaproszeń',
         summary: 'Dla kierowców i innych menedżerów',
         note: 'Kod jest jednorazowy i ważny przez 14 dni.',
-        managers: 'Menedżerowie',
         managersNote:
-            'Kto wpisze jeden z tych kodów, może widzieć i zmieniać wszystko w firmie.',
+            'Kto dołączy z kodem menedżera, może widzieć i zmieniać wszystko w firmie.',
         inviteManager: 'Zaproś menedżera',
         validUntil: 'Ważny do {{date}}',
         withdraw: 'Wycofaj kod',
         withdrawQuestion: 'Wycofać kod {{code}}?',
         withdrawMessage: 'Nikt już nie dołączy z tym kodem.',
-        drivers: 'Kierowcy',
         driversNote:
-            'Każdy kierowca ma własny kod. We Flocie dodasz kierowcę lub odnowisz kod.',
+            'Kierowcy są tu widoczni, każdy z własnym kodem, dopóki nie dołączą. Nowych dodasz we Flocie.',
         openFleet: 'Otwórz Flotę',
+        noCode: 'Brak ważnego kodu',
     },
     rules: {
         title: 'Przepisy',
@@ -164,8 +166,15 @@ export default {
     signOut: {
         title: 'Wyloguj się',
         question: 'Wylogować się?',
-        message:
-            'Zapisane dane i przypomnienia znikną z tego urządzenia. Pliki z kolejki zostaną przesłane po ponownym zalogowaniu.',
+        message: 'Zapisane dane i przypomnienia znikną z tego urządzenia.',
+        unsent_one:
+            'Zostanie na tym urządzeniu i będzie wysłany, gdy znów się tu zalogujesz.',
+        unsent_few:
+            'Zostaną na tym urządzeniu i będą wysłane, gdy znów się tu zalogujesz.',
+        unsent_many:
+            'Zostaną na tym urządzeniu i będą wysłane, gdy znów się tu zalogujesz.',
+        unsent_other:
+            'Zostaną na tym urządzeniu i będą wysłane, gdy znów się tu zalogujesz.',
     },
     deleteAccount: {
         title: 'Usuń konto',
@@ -198,5 +207,9 @@ export default {
         warning:
             'Nastąpi wylogowanie ze wszystkich urządzeń. Tego nie można cofnąć.',
         done: 'Twoje konto zostało usunięte',
+    },
+    people: {
+        manager: 'Menedżerowie',
+        driver: 'Kierowcy',
     },
 };

@@ -22,8 +22,10 @@ export default {
     notice_other: '{{count}} protokołu do przeczytania',
     own: 'Moje protokoły',
     empty: {
-        title: 'Brak protokołów',
         message: 'Protokoły pojawią się tutaj, gdy wystawi je menedżer.',
+        all: 'Brak protokołów',
+        waiting: 'Żaden protokół nie oczekuje',
+        answered: 'Nie ma jeszcze potwierdzeń',
     },
     acknowledge: {
         action: 'Potwierdź',
@@ -65,11 +67,20 @@ export default {
         done_many: 'Wystawiono {{count}} protokołów',
         done_other: 'Wystawiono {{count}} protokołu',
         answered: 'Potwierdzono {{answered}} z {{issued}}',
+        confirm: 'Wystaw',
+        message:
+            'Każdy kierowca z naruszeniem nieujętym w żadnym protokole otrzyma protokół za te dni ({{dates}}). Kto korzysta z aplikacji, zobaczy go od razu.',
     },
     pdf: {
         acknowledgement: 'Potwierdzenie',
         driverSignature: 'Data i podpis kierowcy',
         companySignature: 'Data i podpis w imieniu firmy',
         page: 'Strona {{page}} z {{pages}}',
+    },
+    search: 'Nazwisko kierowcy',
+    filters: {
+        all: 'Wszystkie',
+        waiting: 'Oczekujące',
+        answered: 'Potwierdzone',
     },
 };

@@ -10,6 +10,37 @@ import { StatementsCard } from './statements-card';
 import { useInspection, useSubjectName } from './use-inspection';
 import { WithoutCard } from './without-card';
 
+function Steps({ scope, data: { preview, missing, counts, newest } }) {
+    const isWide = useIsWide();
+    const { driverId, vehicleId } = scope;
+    const cards = [
+        <OriginalsCard
+            key="originals"
+            missing={missing}
+            preview={preview}
+            scope={scope}
+        />,
+        !driverId && <WithoutCard key="vehicles" scope={scope} />,
+        !vehicleId && (
+            <StatementsCard
+                counts={counts}
+                key="statements"
+                newest={newest}
+                scope={scope}
+            />
+        ),
+        !vehicleId && <HoursCard key="hours" scope={scope} />,
+    ].filter(Boolean);
+    const half = Math.floor(cards.length / 2);
+
+    return (
+        <Columns isSplit={isWide}>
+            <>{cards.slice(0, half)}</>
+            <>{cards.slice(half)}</>
+        </Columns>
+    );
+}
+
 /** Everything that an inspector asks for, for the fleet or for one `driverId` or `vehicleId`. */
 export default function InspectionScreen({
     route: { params = {} },
@@ -28,40 +59,31 @@ export default function InspectionScreen({
     const query = useInspection(scope);
     const name = useSubjectName(scope);
 
+    // On a phone, the dates would squeeze the title and a driver's name.
+    const dates = (
+        <RangePicker
+            onChange={navigation.setParams}
+            range={{ from, to }}
+            timeZone={timeZone}
+        />
+    );
+
     return (
         <Screen
-            action={
-                <RangePicker
-                    onChange={navigation.setParams}
-                    range={{ from, to }}
-                    timeZone={timeZone}
-                />
-            }
+            action={isWide && dates}
             eyebrow={driverId || vehicleId ? name : t('exports.wholeFleet')}
             onBack={navigation.goBack}
             title={t('exports.title')}
             width="full"
         >
+            {!isWide && dates}
             <QueryState query={query}>
-                {({ preview, missing, counts, newest }) => (
-                    <Columns isSplit={isWide} key={JSON.stringify(scope)}>
-                        <OriginalsCard
-                            missing={missing}
-                            preview={preview}
-                            scope={scope}
-                        />
-                        <>
-                            {!vehicleId && (
-                                <StatementsCard
-                                    counts={counts}
-                                    newest={newest}
-                                    scope={scope}
-                                />
-                            )}
-                            {!driverId && <WithoutCard scope={scope} />}
-                            {!vehicleId && <HoursCard scope={scope} />}
-                        </>
-                    </Columns>
+                {(data) => (
+                    <Steps
+                        data={data}
+                        key={JSON.stringify(scope)}
+                        scope={scope}
+                    />
                 )}
             </QueryState>
         </Screen>

@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { useOpenScreen } from '../../lib/navigation';
-import { Badge, ListRow, useFormat } from '../design-system';
+import { Badge, joinLines, ListRow, useFormat } from '../design-system';
 import { FirstRows } from './first-rows';
 import { StepStatus } from './step-card';
+
+const PERIODS_SHOWN = 3;
 
 function MissingRow({ item: { subjectType, subjectId, name, days, periods } }) {
     const { t } = useTranslation();
     const format = useFormat();
     const open = useOpenScreen();
     const isDriver = subjectType === 'driver';
+    const further = periods.length - PERIODS_SHOWN;
 
     return (
         <ListRow
@@ -18,9 +21,12 @@ function MissingRow({ item: { subjectType, subjectId, name, days, periods } }) {
                     ? open('Driver', { driverId: subjectId, tab: 'files' })
                     : open('Vehicle', { vehicleId: subjectId, tab: 'files' })
             }
-            subtitle={periods
-                .map(({ from, to }) => format.range(from, to))
-                .join(' · ')}
+            subtitle={joinLines(
+                ...periods
+                    .slice(0, PERIODS_SHOWN)
+                    .map(({ from, to }) => format.range(from, to)),
+                further > 0 && t('exports.missing.further', { count: further }),
+            )}
             title={name}
             trailing={
                 <Badge tone="soon">

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useOpenScreen } from '../../lib/navigation';
 import { ListRow, Rows } from '../design-system';
-import { IssueButton } from '../statements/issue-button';
+import { IssueToDriver, IssueToFleet } from '../statements/issue';
 import { StatementRow } from '../statements/statement-row';
 import { DownloadButton } from './download-button';
 import { StepCard, StepStatus } from './step-card';
@@ -24,7 +24,10 @@ export function StatementsCard({ scope, counts, newest }) {
                           count: unstated.infractions,
                       })}
             </StepStatus>
-            <IssueButton drivers={unstated.drivers} scope={scope} />
+            {scope.driverId && <IssueToDriver scope={scope} />}
+            {!scope.driverId && unstated.drivers > 0 && (
+                <IssueToFleet count={unstated.drivers} scope={scope} />
+            )}
             {issued > 0 && (
                 <>
                     <StepStatus isReady={waiting === 0}>

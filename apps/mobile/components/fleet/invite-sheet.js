@@ -63,7 +63,7 @@ export function InviteSheet({ driver, onClose }) {
             >
                 {t('fleet.invite.replace')}
             </Button>
-            <ShareInvite driver={driver} />
+            <ShareInvite code={inviteCode} expiresAt={inviteExpiresAt} />
         </ButtonRow>
     );
 

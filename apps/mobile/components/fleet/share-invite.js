@@ -10,15 +10,15 @@ import { useCompanyFormat } from '../files/use-company-format';
 const canShare = Platform.OS !== 'web' || 'share' in navigator;
 
 /** Hands a whole invitation to the share sheet, or to the clipboard in a browser that has none. */
-export function ShareInvite({ driver }) {
+export function ShareInvite({ code, expiresAt }) {
     const { t } = useTranslation();
     const format = useCompanyFormat();
     const [copied, setCopied] = useState(null);
     const message = t('fleet.invite.message', {
         company: useMembership().company.name,
         url: SERVER_URL || globalThis.location?.origin,
-        code: driver.inviteCode,
-        date: format.fullDate(driver.inviteExpiresAt),
+        code,
+        date: format.fullDate(expiresAt),
     });
 
     async function copy() {

@@ -15,6 +15,7 @@ import { NameSheet } from './name-sheet';
 import { NewSource } from './new-source';
 import { SourceRow } from './source-row';
 import { SourceSheet } from './source-sheet';
+import { useNewSource } from './use-new-source';
 
 /** A manager who sets up a portal watches here for its first file. */
 const POLL_MS = 5000;
@@ -28,11 +29,19 @@ export function RemoteSection() {
         {},
         { refetchInterval: useIsFocused() && POLL_MS },
     );
-    // Its reply holds the secret, which is forgotten with it.
-    const create = useApiMutation(routes.createRemoteSource, { gcTime: 0 });
+    const [created, setCreated] = useNewSource();
+    const create = useApiMutation(routes.createRemoteSource, {
+        onSuccess: setCreated,
+        // Its reply holds the secret, which must not linger in the cache.
+        gcTime: 0,
+    });
 
-    if (create.data)
-        return <NewSource source={create.data} onDone={create.reset} />;
+    function forgetSecret() {
+        setCreated(null);
+        create.reset();
+    }
+
+    if (created) return <NewSource source={created} onDone={forgetSecret} />;
 
     const open = sources.items.find(({ id }) => id === openId);
     const addButton = (className) => (

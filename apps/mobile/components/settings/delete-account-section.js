@@ -11,6 +11,7 @@ import {
     Text,
 } from '../design-system';
 import { DeleteAccountSheet } from './delete-account-sheet';
+import { KeepingDuty } from './keeping-duty';
 
 const WAY_ICONS = { handOver: 'users', erase: 'trash-2', leave: 'log-out' };
 
@@ -53,6 +54,7 @@ function WaysOut({ membership, plan, onChange }) {
     const { t } = useTranslation();
     const [isChoosing, setIsChoosing] = useState(false);
     const { company } = membership;
+    const isErased = plan?.way === 'erase';
 
     function handOver(heir) {
         onChange({ company, way: 'handOver', heir });
@@ -60,7 +62,7 @@ function WaysOut({ membership, plan, onChange }) {
     }
 
     return (
-        <Card title={company.name} className="pb-0">
+        <Card title={company.name} className={isErased ? '' : 'pb-0'}>
             <Text>{t('settings.deleteAccount.lastManager')}</Text>
             <OptionList
                 label={company.name}
@@ -79,6 +81,7 @@ function WaysOut({ membership, plan, onChange }) {
                         : onChange({ company, way })
                 }
             />
+            {isErased && <KeepingDuty company={company} />}
             {isChoosing && (
                 <HeirSheet
                     membership={membership}

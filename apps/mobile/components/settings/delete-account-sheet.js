@@ -3,8 +3,9 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callApi } from '../../lib/api';
 import { endSession, useMembership } from '../../lib/session';
-import { discardUploadsOf, useUploads } from '../../lib/upload-queue';
+import { discardUploadsOf } from '../../lib/upload-queue';
 import { Banner, ConfirmSheet, toast } from '../design-system';
+import { UnsentFiles } from './unsent-files';
 
 /** What can become of a company whose last manager goes. */
 const WAYS_OUT = {
@@ -22,7 +23,6 @@ const WAYS_OUT = {
 export function DeleteAccountSheet({ plans = [], onClose }) {
     const { t } = useTranslation();
     const { user } = useMembership();
-    const unsent = { count: useUploads().length };
     // A second try, after a lost connection, goes on where the first one stopped.
     const settled = useRef(new Set());
 
@@ -47,15 +47,7 @@ export function DeleteAccountSheet({ plans = [], onClose }) {
             onConfirm={remove}
             onClose={onClose}
         >
-            {unsent.count > 0 && (
-                <Banner
-                    tone="soon"
-                    icon="upload"
-                    title={t('reader.queue.title', unsent)}
-                >
-                    {t('reader.queue.discardWarning', unsent)}
-                </Banner>
-            )}
+            <UnsentFiles fate="reader.queue.discardWarning" />
             {plans.map(({ company, way, heir }) => (
                 <Banner
                     key={company.id}

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callApi } from '../../lib/api';
 import { forgetCompany } from '../../lib/session';
-import { Banner, CheckRow, ConfirmSheet, Rows, toast } from '../design-system';
+import { CheckRow, ConfirmSheet, Rows, toast } from '../design-system';
+import { KeepingDuty } from './keeping-duty';
 
 export function DeleteCompanySheet({ company, onClose }) {
     const { t } = useTranslation();
@@ -27,9 +28,7 @@ export function DeleteCompanySheet({ company, onClose }) {
             onConfirm={remove}
             onClose={onClose}
         >
-            <Banner tone="soon" icon="archive">
-                {t('settings.deleteCompany.duty')}
-            </Banner>
+            <KeepingDuty company={company} />
             <Rows>
                 <CheckRow
                     title={t('settings.deleteCompany.understood')}

@@ -1,123 +1,86 @@
 import { routes } from '@tachomira/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { errorMessage, useApiList, useApiMutation } from '../../lib/api';
 import { useOpenScreen } from '../../lib/navigation';
 import {
-    Banner,
     Button,
     Card,
-    ConfirmSheet,
-    CopyValue,
-    IconButton,
-    QueryState,
+    ListRow,
+    Rows,
     SearchableList,
     Text,
-    useFormat,
 } from '../design-system';
+import { useCompanyFormat } from '../files/use-company-format';
+import { InviteSheet } from '../fleet/invite-sheet';
+import { ManagerInvites } from './manager-invites';
 import { Note } from './parts';
 
-function DriverInvites() {
+function DriverInvite({ driver }) {
     const { t } = useTranslation();
-    const open = useOpenScreen();
+    const format = useCompanyFormat();
+    const [isOpen, setIsOpen] = useState(false);
+    const { fullName, inviteCode, inviteExpiresAt } = driver;
 
-    const renderCodes = (drivers) =>
-        drivers.map(({ id, fullName, inviteCode }) => (
-            <CopyValue key={id} label={fullName} value={inviteCode} />
-        ));
+    const code = inviteCode && (
+        <>
+            <Text tone="text" variant="mono">
+                {inviteCode}
+            </Text>
+            {' · '}
+            {t('settings.invites.validUntil', {
+                date: format.date(inviteExpiresAt),
+            })}
+        </>
+    );
 
     return (
-        <Card title={t('settings.invites.drivers')}>
-            <Text tone="muted">{t('settings.invites.driversNote')}</Text>
-            <SearchableList
-                route={routes.listDrivers}
-                query={{ sort: 'name' }}
-                isWanted={({ inviteCode }) => inviteCode}
-            >
-                {renderCodes}
-            </SearchableList>
-            <Button
-                variant="secondary"
-                icon="users"
-                className="wide:self-start"
-                onPress={() => open('Fleet')}
-            >
-                {t('settings.invites.openFleet')}{' '}
-            </Button>
-        </Card>
-    );
-}
-
-function ManagerInvites() {
-    const { t } = useTranslation();
-    const format = useFormat();
-    const invites = useApiList(routes.listManagerInvites);
-    const create = useApiMutation(routes.createManagerInvite);
-    const withdraw = useApiMutation(routes.deleteManagerInvite);
-    const [withdrawing, setWithdrawing] = useState(null);
-
-    const renderCode = (invite) => (
-        <View key={invite.id} className="flex-row items-center gap-2">
-            <View className="flex-1">
-                <CopyValue
-                    label={t('settings.invites.validUntil', {
-                        date: format.date(invite.expiresAt),
-                    })}
-                    value={invite.code}
-                />
-            </View>
-            <IconButton
-                icon="trash-2"
-                variant="ghost"
-                label={t('settings.invites.withdraw')}
-                onPress={() => setWithdrawing(invite)}
+        <>
+            <ListRow
+                title={fullName}
+                subtitle={code || t('settings.invites.noCode')}
+                onPress={() => setIsOpen(true)}
             />
-        </View>
-    );
-
-    return (
-        <Card title={t('settings.invites.managers')}>
-            <Text tone="muted">{t('settings.invites.managersNote')}</Text>
-            <QueryState query={invites}>
-                {() => invites.items.map(renderCode)}
-            </QueryState>
-            {create.error && (
-                <Banner tone="bad">{errorMessage(create.error, t)}</Banner>
+            {isOpen && (
+                <InviteSheet driver={driver} onClose={() => setIsOpen(false)} />
             )}
-            <Button
-                variant="secondary"
-                icon="user-plus"
-                className="wide:self-start"
-                loading={create.isPending}
-                onPress={() => create.mutate()}
-            >
-                {t('settings.invites.inviteManager')}
-            </Button>
-            <ConfirmSheet
-                open={Boolean(withdrawing)}
-                title={t('settings.invites.withdrawQuestion', {
-                    code: withdrawing?.code,
-                })}
-                message={t('settings.invites.withdrawMessage')}
-                confirmLabel={t('settings.invites.withdraw')}
-                onConfirm={() =>
-                    withdraw.mutateAsync({ params: { id: withdrawing.id } })
-                }
-                onClose={() => setWithdrawing(null)}
-            />
-        </Card>
+        </>
     );
 }
+
+const renderDrivers = (drivers) => (
+    <Rows>
+        {drivers.map((driver) => (
+            <DriverInvite key={driver.id} driver={driver} />
+        ))}
+    </Rows>
+);
 
 export function InvitesSection() {
     const { t } = useTranslation();
+    const open = useOpenScreen();
 
     return (
         <>
             <ManagerInvites />
-            <DriverInvites />
             <Note>{t('settings.invites.note')}</Note>
+            <Card title={t('settings.people.driver')}>
+                <Text tone="muted">{t('settings.invites.driversNote')}</Text>
+                <SearchableList
+                    route={routes.listDrivers}
+                    query={{ sort: 'name' }}
+                    isWanted={({ userId }) => !userId}
+                >
+                    {renderDrivers}
+                </SearchableList>
+                <Button
+                    variant="secondary"
+                    icon="users"
+                    className="wide:self-start"
+                    onPress={() => open('Fleet')}
+                >
+                    {t('settings.invites.openFleet')}
+                </Button>
+            </Card>
         </>
     );
 }

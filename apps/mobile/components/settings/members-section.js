@@ -5,7 +5,6 @@ import { useApiMutation } from '../../lib/api';
 import { SheetForm, useForm } from '../../lib/form';
 import { refreshSession, useMembership } from '../../lib/session';
 import {
-    Badge,
     Button,
     ConfirmSheet,
     ListRow,
@@ -15,7 +14,6 @@ import {
     Text,
 } from '../design-system';
 import { Note } from './parts';
-import { roleName } from './role-name';
 
 const ROLES = ['manager', 'driver'];
 
@@ -87,27 +85,26 @@ export function MembersSection() {
                     ? t('settings.members.you', { name: member.displayName })
                     : member.displayName
             }
-            trailing={
-                <>
-                    <Badge
-                        tone={member.role === 'manager' ? 'brand' : 'neutral'}
-                    >
-                        {roleName(member, t)}
-                    </Badge>
-                    <Text variant="caption" className="w-full">
-                        {member.email}
-                    </Text>
-                </>
-            }
-            chevron
+            subtitle={member.email}
             onPress={() => setOpen(member)}
         />
     );
 
+    function renderRole(members, role) {
+        const own = members.filter((member) => member.role === role);
+        return (
+            own.length > 0 && (
+                <RowCard key={role} title={t(`settings.people.${role}`)}>
+                    {own.map(renderRow)}
+                </RowCard>
+            )
+        );
+    }
+
     return (
         <>
             <SearchableList route={routes.listMembers}>
-                {(members) => <RowCard>{members.map(renderRow)}</RowCard>}
+                {(members) => ROLES.map((role) => renderRole(members, role))}
             </SearchableList>
             <Note>{t('settings.members.note')}</Note>
             {open && (

@@ -36,7 +36,9 @@ function PermissionBanner() {
     if (IS_WEB)
         return (
             <Banner tone="soon" icon="bell">
-                {t('settings.notifications.blockedInBrowser')}
+                {globalThis.isSecureContext
+                    ? t('settings.notifications.blockedInBrowser')
+                    : t('settings.notifications.needsHttps')}
             </Banner>
         );
 

@@ -15,6 +15,7 @@ import { useSelection } from '../navigation/use-selection';
 import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
 import { SectionView } from './section-screen';
 import { findSection, sectionsFor } from './sections';
+import { UnsentFiles } from './unsent-files';
 
 export default function SettingsScreen() {
     const { t, i18n } = useTranslation();
@@ -79,7 +80,9 @@ export default function SettingsScreen() {
                 destructive={false}
                 onConfirm={signOut}
                 onClose={() => setIsSigningOut(false)}
-            />
+            >
+                <UnsentFiles fate="settings.signOut.unsent" />
+            </ConfirmSheet>
         </Screen>
     );
 

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { matchesSearch } from '../../database/expressions.js';
 import { paginate } from '../../database/paging.js';
 import { notFound } from '../../errors.js';
 import { visibleStatements } from '../../policies/statements.js';
@@ -36,7 +37,9 @@ export function findStatements(context, caller, filters) {
         .filter(([, , value]) => value !== undefined)
         .reduce(
             (query, condition) => query.where(...condition),
-            visibleStatements(context, caller),
+            visibleStatements(context, caller).where(
+                matchesSearch(['driverName'], filters.q),
+            ),
         );
 }
 

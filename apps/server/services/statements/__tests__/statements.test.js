@@ -253,3 +253,30 @@ test("a statement prints in its driver's language, unless another is asked for",
     assert.match((await print(manager))[0], /31\. März 2026/);
     assert.match((await print(driver, { language: 'fr' }))[0], /31 mars 2026/);
 });
+
+test('a list and its printout are narrowed by name, and to those that wait', async () => {
+    const { manager, driver } = await lateDriver();
+    await manager.call(routes.createDriver, {
+        body: { fullName: 'Jürgen Köhler', cardNumber: OTHER_CARD },
+    });
+    await add(manager, cardFile(LATE_BREAK, { cardNumber: OTHER_CARD }));
+    await issue(manager);
+    const [own] = (await driver.call(routes.listStatements)).items;
+    await driver.call(routes.acknowledgeStatement, byId(own, { body: {} }));
+
+    for (const [query, name] of [
+        [{ q: 'KOHLER' }, 'Jürgen Köhler'],
+        [{ waiting: true }, 'Jürgen Köhler'],
+        [{ waiting: false }, own.driverName],
+    ]) {
+        const { items } = await manager.call(routes.listStatements, { query });
+        assert.deepEqual(
+            items.map(({ driverName }) => driverName),
+            [name],
+        );
+        const pages = await print(manager, query);
+        assert.ok(
+            pages.length > 0 && pages.every((page) => page.includes(name)),
+        );
+    }
+});
