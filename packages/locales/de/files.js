@@ -147,6 +147,8 @@ export default {
         done: 'Datei gelöscht',
     },
     deletions: {
+        final: 'Gelöschte Dateien sind endgültig entfernt',
+        remedy: 'Wird eine noch gebraucht, laden Sie eine Kopie hoch oder wiederholen Sie den Download.',
         none: 'Es wurde keine Datei gelöscht',
         by: 'Gelöscht von {{name}}, {{time}}',
         byFormerMember: 'Gelöscht von einem ehemaligen Mitglied, {{time}}',

@@ -146,6 +146,8 @@ export default {
         done: 'File deleted',
     },
     deletions: {
+        final: 'Deleted files cannot be restored',
+        remedy: 'If one is still needed, upload a copy or download it again.',
         none: 'No file has been deleted',
         by: 'Deleted by {{name}}, {{time}}',
         byFormerMember: 'Deleted by a former member, {{time}}',

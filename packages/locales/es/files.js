@@ -147,6 +147,8 @@ export default {
         done: 'Archivo eliminado',
     },
     deletions: {
+        final: 'Los archivos eliminados no se pueden recuperar',
+        remedy: 'Si aún necesitas alguno, sube una copia o repite la descarga.',
         none: 'No se ha eliminado ningún archivo',
         by: 'Eliminado por {{name}} el {{time}}',
         byFormerMember: 'Eliminado por un antiguo miembro el {{time}}',

@@ -148,6 +148,8 @@ export default {
         done: 'Fichier supprimé',
     },
     deletions: {
+        final: 'Un fichier supprimé ne peut pas être restauré',
+        remedy: 'S’il vous en faut un, importez une copie ou refaites le téléchargement.',
         none: 'Aucun fichier n’a été supprimé',
         by: 'Supprimé par {{name}} le {{time}}',
         byFormerMember: 'Supprimé par un ancien membre le {{time}}',

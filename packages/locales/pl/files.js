@@ -150,6 +150,8 @@ export default {
         done: 'Usunięto plik',
     },
     deletions: {
+        final: 'Usuniętych plików nie można przywrócić',
+        remedy: 'Jeśli któryś jest potrzebny, prześlij kopię lub pobierz dane ponownie.',
         none: 'Nie usunięto żadnego pliku',
         by: 'Usunięty przez: {{name}}, {{time}}',
         byFormerMember: 'Usunięty przez byłego użytkownika, {{time}}',

@@ -79,3 +79,17 @@ export function DeletionLog() {
         </QueryState>
     );
 }
+
+/** Stands beside the log, whose rows have no detail. */
+export function AboutDeletions() {
+    const { t } = useTranslation();
+
+    return (
+        <EmptyState
+            icon="archive"
+            tone="neutral"
+            title={t('files.deletions.final')}
+            message={`${t('files.delete.duty')} ${t('files.deletions.remedy')}`}
+        />
+    );
+}

@@ -14,7 +14,7 @@ import {
 import { useSelection } from '../navigation/use-selection';
 import { DropTarget } from '../upload/drop-target';
 import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
-import { DeletionLog } from './deletion-log';
+import { AboutDeletions, DeletionLog } from './deletion-log';
 import { FileList } from './file-list';
 import { FileView } from './file-view';
 import { FilterBar } from './filter-bar';
@@ -57,7 +57,8 @@ export default function FilesScreen({ route, navigation }) {
         q: search.trim() || undefined,
     };
     const showsDeletions = filters.filter === 'deleted';
-    const showsList = useIsWide() || !selectedId;
+    const isWide = useIsWide();
+    const showsList = isWide || !selectedId;
     const files = useFiles(toFileQuery(filters), showsList && !showsDeletions);
     const isEmpty =
         !isFiltered(filters) &&
@@ -134,10 +135,15 @@ export default function FilesScreen({ route, navigation }) {
 
     return (
         <>
-            {showsDeletions || (isEmpty && !detail) ? (
+            {isEmpty && !detail ? (
                 list
             ) : (
-                <SplitView list={list} detail={detail} />
+                <SplitView
+                    list={list}
+                    detail={
+                        isWide && showsDeletions ? <AboutDeletions /> : detail
+                    }
+                />
             )}
             <DropTarget />
         </>

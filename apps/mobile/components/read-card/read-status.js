@@ -68,7 +68,7 @@ function Progress({ share, title, caption }) {
             <Text variant="display">
                 {share.toLocaleString(i18n.language, { style: 'percent' })}
             </Text>
-            <Text className="text-center" variant="strong">
+            <Text className="text-center" role="status" variant="strong">
                 {title}
             </Text>
             <Text className="text-center" variant="caption">

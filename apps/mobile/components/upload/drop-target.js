@@ -21,12 +21,15 @@ export function DropTarget() {
     if (!isOver) return null;
 
     return (
-        <View className="border-brand bg-card/95 pointer-events-none absolute inset-3.5 rounded-xl border-[1.5px] border-dashed">
-            <EmptyState
-                icon="upload"
-                title={t('files.upload.dropTitle')}
-                message={t('files.upload.pickText')}
-            />
+        <View className="bg-page pointer-events-none absolute inset-0 p-3.5">
+            {' '}
+            <View className="border-brand bg-brand/10 grow rounded-xl border-[1.5px] border-dashed">
+                <EmptyState
+                    icon="upload"
+                    title={t('files.upload.dropTitle')}
+                    message={t('files.upload.pickText')}
+                />
+            </View>
         </View>
     );
 }
