@@ -40,7 +40,6 @@ export function AttentionCard({ tone, groups, isSolo, ...card }) {
 
         return (
             <ListRow
-                chevron
                 key={kind}
                 leading={iconOf(kind)}
                 onPress={() => open(...KINDS[kind].all)}

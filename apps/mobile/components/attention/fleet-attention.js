@@ -71,7 +71,7 @@ function Office({ attention }) {
 
 /** The manager's part of Home: what needs doing, most urgent first. */
 export function FleetAttention() {
-    const { driverId } = useMembership();
+    const { driverId, company } = useMembership();
     const query = useApiQuery(
         routes.getAttention,
         {},
@@ -81,7 +81,7 @@ export function FleetAttention() {
 
     if (!driverId) {
         return (
-            <QueryState query={query}>
+            <QueryState query={query} timeZone={company.timeZone}>
                 {() => <Office attention={attention} />}
             </QueryState>
         );

@@ -6,10 +6,20 @@ import { QueryState, Screen } from '../design-system';
 export function RosterDetail({
     kind: { recordRoute, noun, Detail },
     id,
+    list,
     ...detail
 }) {
     const { t } = useTranslation();
-    const query = useApiQuery(recordRoute, { params: { id } });
+    // Its row holds enough to open it at once, and offline.
+    const query = useApiQuery(
+        recordRoute,
+        { params: { id } },
+        {
+            initialData: () => list.items.find((record) => record.id === id),
+            initialDataUpdatedAt: list.dataUpdatedAt,
+            refetchOnMount: 'always',
+        },
+    );
     if (query.data) return <Detail record={query.data} {...detail} />;
 
     return (

@@ -60,6 +60,7 @@ export function Roster({
             id={selectedId}
             key={selectedId}
             kind={kind}
+            list={roster.list}
             onBack={onBack}
             params={params}
             setParams={navigation.setParams}

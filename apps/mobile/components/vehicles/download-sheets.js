@@ -41,7 +41,7 @@ export function MissingDaysSheet({ vehicle, onClose }) {
         >
             <Text tone="muted">{t('vehicles.missing.remedy')}</Text>
             <Rows>
-                {vehicle.missingPeriods.map(({ from, to }) => (
+                {vehicle.missingPeriods?.map(({ from, to }) => (
                     <ListRow
                         icon="calendar"
                         key={from}
