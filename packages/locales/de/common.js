@@ -31,6 +31,7 @@ export default {
     loadFailed: 'Laden fehlgeschlagen',
     notAvailable: 'Nicht verfügbar',
     asOf: 'Offline. Stand der Daten: {{time}}',
+    notRefreshed: 'Serverstörung. Stand der Daten: {{time}}',
     update: { ready: 'Eine neue Version ist bereit.', reload: 'Neu laden' },
     unsaved: {
         title: 'Eingaben verwerfen?',

@@ -31,6 +31,7 @@ export default {
     loadFailed: 'This could not be loaded',
     notAvailable: 'Not available',
     asOf: 'Offline. Showing data as of {{time}}.',
+    notRefreshed: 'The server has a problem. Showing data as of {{time}}.',
     update: { ready: 'A new version is ready.', reload: 'Reload' },
     unsaved: {
         title: 'Discard what you typed?',

@@ -31,6 +31,7 @@ export default {
     loadFailed: 'No se ha podido cargar',
     notAvailable: 'No disponible',
     asOf: 'Sin conexión. Datos del {{time}}.',
+    notRefreshed: 'El servidor tiene un problema. Datos del {{time}}.',
     update: { ready: 'Hay una nueva versión.', reload: 'Recargar' },
     unsaved: {
         title: '¿Descartar lo que has escrito?',

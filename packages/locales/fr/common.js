@@ -31,6 +31,7 @@ export default {
     loadFailed: 'Chargement impossible',
     notAvailable: 'Indisponible',
     asOf: 'Hors ligne. Données du {{time}}.',
+    notRefreshed: 'Le serveur a un problème. Données du {{time}}.',
     update: { ready: 'Une nouvelle version est prête.', reload: 'Recharger' },
     unsaved: {
         title: 'Abandonner votre saisie\u00a0?',

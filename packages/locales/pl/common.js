@@ -31,6 +31,7 @@ export default {
     loadFailed: 'Nie udało się wczytać danych',
     notAvailable: 'Niedostępne',
     asOf: 'Brak sieci. Stan na {{time}}.',
+    notRefreshed: 'Problem z serwerem. Stan na {{time}}.',
     update: { ready: 'Nowa wersja jest gotowa.', reload: 'Odśwież' },
     unsaved: {
         title: 'Odrzucić wpisane dane?',

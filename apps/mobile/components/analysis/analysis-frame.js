@@ -33,6 +33,7 @@ export function AnalysisFrame({
     const onChange = (changes) =>
         setParams(paramsFromView({ ...view, ...changes }));
 
+    const hasFailed = query.isError && !query.data;
     const fitsTwoButtons = useIsRoomy();
     const isHeaderFull = useIsCramped() || (action && !fitsTwoButtons);
     const isPickerInBody = Boolean(isHeaderFull && query.data);
@@ -63,10 +64,11 @@ export function AnalysisFrame({
             action={actions}
             eyebrow={eyebrow ?? format.zoneName()}
             onBack={onBack}
-            scroll={false}
+            scroll={hasFailed}
             title={title}
             width="full"
         >
+            {hasFailed && header}
             <QueryState query={query} timeZone={timeZone}>
                 {() =>
                     children({

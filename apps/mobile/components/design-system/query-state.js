@@ -11,10 +11,14 @@ export function AsOfBanner({ query, timeZone }) {
     const { t } = useTranslation();
     const format = useFormat(timeZone);
     if (!query.asOf) return null;
+    const time = format.dateTime(new Date(query.asOf));
+    const isOffline = query.error?.isUnreachable ?? true;
 
     return (
-        <Banner icon="wifi-off" tone="soon">
-            {t('common.asOf', { time: format.dateTime(new Date(query.asOf)) })}
+        <Banner icon={isOffline ? 'wifi-off' : undefined} tone="soon">
+            {isOffline
+                ? t('common.asOf', { time })
+                : t('common.notRefreshed', { time })}
         </Banner>
     );
 }
