@@ -153,6 +153,36 @@ test('the first application fills in what the second lacks', () => {
     assert.equal(card.recordedUntil, START + 300);
 });
 
+test('a day that differs between the applications in one respect is read from both', () => {
+    const smart = {
+        steps: [
+            ['unknown', 100],
+            ['driving', 100],
+        ],
+        km: 10,
+    };
+    const application = (number, { steps, km }) =>
+        cardBlocks({
+            generation: '2v1',
+            activities: timeline(MONDAY, steps),
+            distances: { '2024-03-04': km },
+        }).filter((block) => block.application === number);
+    const withOlder = (changes) =>
+        decodeFile(
+            joinCardFiles([
+                ...application(1, { ...smart, ...changes }),
+                ...application(2, smart),
+            ]),
+        );
+
+    assert.equal(withOlder({ km: 25 }).days[0].distanceKm, 25);
+    const steps = [
+        ['unknown', 40],
+        ['driving', 160],
+    ];
+    assert.equal(withOlder({ steps }).periodStart, START + 40);
+});
+
 test('a renewed card is the same card, and another state’s is not', () => {
     const card = { cardNumber: '1234567890ABCD00', issuingState: 'DE' };
     assert.ok(isSameCard(card, { cardNumber: '1234567890ABCD12' }));

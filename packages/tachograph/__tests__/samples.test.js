@@ -44,7 +44,11 @@ const mapValues = (object, change) =>
 function summariseCard(card, bytes) {
     const [newest] = indexApplications(readCardBlocks(bytes).blocks);
     const { days, events, faults, vehicleUses, places, borderCrossings } =
-        readApplication(newest, { latest: Infinity, warnings: new Set() });
+        readApplication(newest, {
+            latest: Infinity,
+            warnings: new Set(),
+            seenDays: new Map(),
+        });
     return {
         dayRecords: days.length,
         recoverableDayRecords: days.length,

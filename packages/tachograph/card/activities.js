@@ -39,6 +39,21 @@ function readDay({ start: dayStart, distanceKm, changes, isNewest }) {
     return { start: dayStart, distanceKm, activities, lastChange, isDamaged };
 }
 
+const isSameRecord = (a, b) =>
+    a.distanceKm === b.distanceKm &&
+    a.isNewest === b.isNewest &&
+    a.changes.length === b.changes.length &&
+    a.changes.every((change, index) => change === b.changes[index]);
+
+/** A smart tachograph writes each day to both applications, which share `seenDays`. */
+function readDayOnce(record, seenDays) {
+    const seen = seenDays.get(record.start);
+    if (seen && isSameRecord(seen.record, record)) return seen.day;
+    const day = readDay(record);
+    seenDays.set(record.start, { record, day });
+    return day;
+}
+
 /** A date repeats after a clock was set back. The later record wins. */
 const joinDays = (earlier, later) => ({
     ...later,
@@ -47,14 +62,15 @@ const joinDays = (earlier, later) => ({
 });
 
 /** The days and known activities in one application's activity file. */
-export function readActivities(file, { expiry, latest, warnings }) {
+export function readActivities(file, { expiry, latest, warnings, seenDays }) {
     const { records, isDamaged } = readActivityRing(file);
     if (isDamaged) warnings.add('damaged_days');
     const possible = keepPossibleDays(records, { expiry, latest });
     if (possible.length < records.length) warnings.add('impossible_dates');
 
     const days = [];
-    for (const day of possible.map(readDay)) {
+    for (const record of possible) {
+        const day = readDayOnce(record, seenDays);
         if (day.isDamaged) warnings.add('damaged_days');
         const repeats = days.at(-1)?.start === day.start;
         days.push(repeats ? joinDays(days.pop(), day) : day);

@@ -32,8 +32,9 @@ export function decodeCard(bytes, { latest, warnings }) {
     const missing = applications.flatMap((application) => application.missing);
     if (missing.some(({ signed }) => signed)) warnings.add('missing_blocks');
 
+    const context = { expiry, latest, warnings, seenDays: new Map() };
     const { lastChange, ...records } = applications
-        .map((each) => readApplication(each, { expiry, latest, warnings }))
+        .map((each) => readApplication(each, context))
         .reduce(mergeApplications);
     const periodEnd = records.activities.at(-1)?.end ?? null;
     return {
