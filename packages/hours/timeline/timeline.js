@@ -34,7 +34,7 @@ export function countMinutes(parts) {
         ferry: new MinuteSet(),
     };
     for (const part of parts) {
-        knownActivities(part).forEach((activity) => count(record, activity));
+        for (const activity of knownActivities(part)) count(record, activity);
     }
     return record.start < record.end ? record : null;
 }

@@ -17,8 +17,8 @@ export const unpack = (text) => unpackActivities(JSON.parse(text));
 
 /** Yields each day of `packedDays` in turn, as a list of `{ fileId, shown }`. */
 export function* unpackDays(text) {
-    const days = groupBy(JSON.parse(text), ([day]) => day);
-    for (const versions of days.values()) {
+    const rows = JSON.parse(text).sort(([a], [b]) => a - b);
+    for (const versions of groupBy(rows, ([day]) => day).values()) {
         yield versions.map(([, fileId, packed]) => ({
             fileId,
             shown: unpackActivities(packed),

@@ -14,19 +14,19 @@ const applyRules = onThreads(new URL('rules-worker.js', import.meta.url), {
 });
 
 const FIGURES = [
-    'fileId',
+    'file_id',
     'severity',
-    'euCategory',
-    'measuredMinutes',
-    'limitMinutes',
+    'eu_category',
+    'measured_minutes',
+    'limit_minutes',
     'confirmed',
-    'stretchStart',
-    'stretchEnd',
-    'liftedByInternationalGoods',
+    'stretch_start',
+    'stretch_end',
+    'lifted_by_international_goods',
 ];
 
 const figuresOf = (table = '') =>
-    sql.join(FIGURES.map((column) => sql.ref(table + column)));
+    sql.raw(FIGURES.map((column) => table + column).join());
 
 /** Makes these the driver's infractions, writing only the rows that differ. */
 async function saveInfractions({ database }, driver, findings) {

@@ -33,9 +33,8 @@ function daysAround(driverId, { start, end }) {
  * It is one text, since hundreds of rows are slow to receive and to pass to a thread.
  */
 export const packedDays = (driverId, span) => sql`(
-    select concat('[', string_agg(
-        concat('[', day, ',"', file_id, '",', coalesce(uncovered, activities), ']'),
-        ',' order by day), ']')
+    select format('[%s]', string_agg(
+        format('[%s,"%s",%s]', day, file_id, coalesce(uncovered, activities)), ','))
     from day_versions
     where driver_id = ${driverId} and uncovered is distinct from '[]'
         and ${span ? daysAround(driverId, span) : sql`true`})`;

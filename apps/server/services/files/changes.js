@@ -30,11 +30,14 @@ export async function touchDrivers(
     { ids, cardKeys = [] },
 ) {
     if (ids.length + cardKeys.length === 0) return;
+    // With an "or", PostgreSQL may read all the company's drivers.
+    const byId = sql`id = any(${ids})`;
+    const byIdOrCard = sql`(${byId} or card_key = any(${cardKeys}))`;
     const drivers = await database
         .selectFrom('drivers')
         .select('id')
         .where('companyId', '=', companyId)
-        .where(sql`(id = any(${ids}) or card_key = any(${cardKeys}))`)
+        .where(cardKeys.length > 0 ? byIdOrCard : byId)
         .orderBy('id')
         .forNoKeyUpdate()
         .execute();
