@@ -1,17 +1,25 @@
 // Calendar dates, written YYYY-MM-DD, and where they fall in a time zone.
 import { addMonths as addCalendarMonths } from 'date-fns/addMonths';
 import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
+import { cached } from './cached.js';
 import { DAY, toIso, toMinutes, weekStart } from './time.js';
 import { zoneOffset } from './zone-offset.js';
 
-const utcDate = (minute) => toIso(minute).split('T')[0];
+const MAX_CACHED_DAYS = 8192;
+
+/** Writing a date is slow, and a fleet's deadlines repeat a few hundred of them. */
+const dateOfDay = cached(
+    (day) => toIso(day * DAY).split('T')[0],
+    MAX_CACHED_DAYS,
+);
+
+const utcDate = (minute) => dateOfDay(Math.floor(minute / DAY));
 
 export const addDays = (date, days) => utcDate(toMinutes(date) + days * DAY);
 
 /** A day that the later month lacks becomes that month's last day. */
 export const addMonths = (date, months) =>
-    formatISO(addCalendarMonths(parseISO(date), months), {
+    formatISO(addCalendarMonths(`${date}T00:00`, months), {
         representation: 'date',
     });
 

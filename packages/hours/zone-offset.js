@@ -1,3 +1,4 @@
+import { cached } from './cached.js';
 import { toDate, toMinutes, WEEK, weekStart } from './time.js';
 
 const MAX_CACHED_ZONES = 32;
@@ -13,17 +14,6 @@ const CLOCK_FIELDS = {
     minute: 'numeric',
     hourCycle: 'h23',
 };
-
-function cached(compute, maxSize) {
-    const results = new Map();
-    return (key) => {
-        if (!results.has(key)) {
-            if (results.size >= maxSize) results.clear();
-            results.set(key, compute(key));
-        }
-        return results.get(key);
-    };
-}
 
 const zoneNamed = cached((timeZone) => {
     const clock = new Intl.DateTimeFormat('en-US', {

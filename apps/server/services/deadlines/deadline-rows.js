@@ -38,6 +38,22 @@ export function selectDeadlineRows(context, member, kind) {
         .orderBy('id');
 }
 
+/** All of those rows. They come as one JSON value, since thousands of rows are slow to receive. */
+export async function loadDeadlineRows(context, member, kind) {
+    const { subjectType, column } = SOURCES[kind];
+    const values = sql`json_build_array(subject_id::text, subject_name, ${sql.ref(column)})`;
+    const { rows } = await context.database
+        .selectFrom(selectDeadlineRows(context, member, kind).as('subjects'))
+        .select(sql`coalesce(json_agg(${values}), '[]')`.as('rows'))
+        .executeTakeFirstOrThrow();
+    return rows.map(([subjectId, subjectName, last]) => ({
+        subjectType,
+        subjectId,
+        subjectName,
+        [column]: last,
+    }));
+}
+
 export function lastDateOf(kind, row, { timeZone }) {
     const { column, isDate } = SOURCES[kind];
     const last = row[column];

@@ -4,7 +4,7 @@ import { calendarOf } from '../calendar.js';
 import {
     kindsFor,
     lastDateOf,
-    selectDeadlineRows,
+    loadDeadlineRows,
     toDeadline,
 } from './deadline-rows.js';
 
@@ -28,7 +28,7 @@ export async function followedDeadlines(context, user) {
 }
 
 async function loadByDate(context, member, kind, calendar) {
-    const rows = await selectDeadlineRows(context, member, kind).execute();
+    const rows = await loadDeadlineRows(context, member, kind);
     const byDate = new Map();
     for (const row of rows) {
         const date = lastDateOf(kind, row, calendar);
