@@ -1,14 +1,16 @@
 import { ActivityIndicator, View } from 'react-native';
-import { Card, Icon, Text, useColors } from '../design-system';
+import { Card, hasLargeText, Icon, Text, useColors } from '../design-system';
 
 /** One of the things that an inspector asks for. */
 export function StepCard({ icon, title, text, children }) {
     return (
         <Card aria-label={title} role="region">
             <View className="flex-row gap-3">
-                <View className="bg-brand/10 size-10 items-center justify-center rounded-full">
-                    <Icon color="brand" name={icon} />
-                </View>
+                {!hasLargeText() && (
+                    <View className="bg-brand/10 size-10 items-center justify-center rounded-full">
+                        <Icon color="brand" name={icon} />
+                    </View>
+                )}
                 <View className="flex-1 gap-0.5">
                     <Text level={2} variant="strong">
                         {title}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { errorMessage } from '../../lib/api';
+import { useIsOnline } from '../../lib/connection';
 import { useOpenScreen } from '../../lib/navigation';
 import {
     Banner,
@@ -40,9 +41,11 @@ function VehicleRow({ vehicle, scope: { from, to } }) {
 function CheckStatus({ check, lastPage }) {
     const { t } = useTranslation();
     const isComplete = lastPage?.remaining === 0;
+    // Offline, the screen's own banner dates a saved result.
+    const isSaved = !useIsOnline() && isComplete;
     const count = check.items.length;
 
-    if (check.error && !check.isFetching && !isComplete) {
+    if (check.error && !check.isFetching && !isSaved) {
         const retry = { label: t('common.retry'), onPress: check.refetch };
         return (
             <Banner action={retry} tone="bad">

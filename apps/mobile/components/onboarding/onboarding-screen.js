@@ -8,6 +8,7 @@ import { AuthPage } from '../auth/auth-page';
 import {
     Banner,
     Button,
+    hasLargeText,
     Icon,
     Text,
     Touchable,
@@ -28,9 +29,11 @@ function Choice({ name, icon, busy = false, ...props }) {
             className="border-line bg-card hover:border-brand flex-row items-center gap-3.5 rounded-lg border p-4"
             {...props}
         >
-            <View className="bg-brand/10 size-12 items-center justify-center rounded-md">
-                <Icon name={icon} color="brand" size={24} />
-            </View>
+            {!hasLargeText() && (
+                <View className="bg-brand/10 size-12 items-center justify-center rounded-md">
+                    <Icon name={icon} color="brand" size={24} />
+                </View>
+            )}
             <View className="flex-1 gap-0.5">
                 <Text variant="strong">{t(`auth.${name}.title`)}</Text>
                 <Text variant="caption">{t(`auth.${name}.summary`)}</Text>
@@ -76,6 +79,9 @@ export default function OnboardingScreen() {
                     disabled={create.isPending}
                     onPress={goSolo}
                 />
+                {create.error && (
+                    <Banner tone="bad">{errorMessage(create.error, t)}</Banner>
+                )}
                 <Choice
                     name="join"
                     icon="key-round"
@@ -89,9 +95,6 @@ export default function OnboardingScreen() {
                     onPress={() => setSheet('create')}
                 />
             </View>
-            {create.error && (
-                <Banner tone="bad">{errorMessage(create.error, t)}</Banner>
-            )}
             <View className="items-center pt-2">
                 <Text variant="caption" className="max-w-full text-center">
                     {t('auth.onboarding.signedInAs', { email: user.email })}

@@ -1,7 +1,8 @@
 import { routes } from '@tachomira/contract';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../lib/api';
-import { Card, CopyValue, QueryState, Text } from '../design-system';
+import { CopyValue, QueryState, Text } from '../design-system';
+import { Part } from './part';
 
 const BLANKS = { secret: 'SECRET', file: 'FILE.ddd' };
 
@@ -9,7 +10,7 @@ const BLANKS = { secret: 'SECRET', file: 'FILE.ddd' };
 const curlLine = (url, secret = BLANKS.secret) =>
     `curl --fail-with-body -H "Authorization: Bearer ${secret}" -F "file=@${BLANKS.file}" ${url}`;
 
-function SftpCard({ sftp, username }) {
+function SftpDetails({ sftp, username }) {
     const { t } = useTranslation();
     const values = sftp
         ? {
@@ -21,7 +22,7 @@ function SftpCard({ sftp, username }) {
         : {};
 
     return (
-        <Card title={t('remote.sftp.title')}>
+        <Part title={t('remote.sftp.title')}>
             <Text tone="muted">
                 {t(sftp ? 'remote.sftp.text' : 'remote.sftp.off')}
             </Text>
@@ -32,15 +33,15 @@ function SftpCard({ sftp, username }) {
                     value={value}
                 />
             ))}
-        </Card>
+        </Part>
     );
 }
 
-function HttpsCard({ url, secret }) {
+function HttpsDetails({ url, secret }) {
     const { t } = useTranslation();
 
     return (
-        <Card title={t('remote.https.title')}>
+        <Part title={t('remote.https.title')}>
             <Text tone="muted">
                 {t(
                     secret
@@ -53,7 +54,7 @@ function HttpsCard({ url, secret }) {
                 label={t('remote.https.command')}
                 value={curlLine(url, secret)}
             />
-        </Card>
+        </Part>
     );
 }
 
@@ -65,8 +66,8 @@ export function ConnectionDetails({ source }) {
         <QueryState query={addresses}>
             {({ sftp, uploadUrl }) => (
                 <>
-                    <SftpCard sftp={sftp} username={source.username} />
-                    <HttpsCard url={uploadUrl} secret={source.secret} />
+                    <SftpDetails sftp={sftp} username={source.username} />
+                    <HttpsDetails url={uploadUrl} secret={source.secret} />
                 </>
             )}
         </QueryState>

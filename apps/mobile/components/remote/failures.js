@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { errorMessage } from '../../lib/api';
-import { Icon, RowCard, Text } from '../design-system';
+import { Icon, Text } from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
+import { Part } from './part';
 
 export function Failures({ failures }) {
     const { t } = useTranslation();
@@ -10,12 +11,12 @@ export function Failures({ failures }) {
     if (failures.length === 0) return null;
 
     return (
-        <RowCard title={t('remote.failures.title')}>
+        <Part title={t('remote.failures.title')}>
             {failures.map(({ id, code, fileName, at, count }) => (
-                <View key={id} className="flex-row gap-2.5 px-3.5 py-[11px]">
+                <View key={id} className="flex-row gap-2.5">
                     <Icon name="circle-alert" color="bad" />
                     <View className="flex-1 gap-0.5">
-                        {fileName && <Text variant="strong">{fileName}</Text>}
+                        {fileName && <Text variant="label">{fileName}</Text>}
                         <Text>{errorMessage({ code }, t)}</Text>
                         <Text variant="caption">
                             {t('remote.failures.when', {
@@ -26,6 +27,6 @@ export function Failures({ failures }) {
                     </View>
                 </View>
             ))}
-        </RowCard>
+        </Part>
     );
 }

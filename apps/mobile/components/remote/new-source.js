@@ -18,7 +18,9 @@ export function NewSource({ source, onDone }) {
                 </Banner>
                 <CopyValue label={t('remote.secret')} value={source.secret} />
             </Card>
-            <ConnectionDetails source={source} />
+            <Card>
+                <ConnectionDetails source={source} />
+            </Card>
             <Button className="wide:self-start" onPress={onDone}>
                 {t('remote.created.done')}
             </Button>

@@ -24,7 +24,6 @@ export function SourceRow({ source, onPress }) {
             title={source.name}
             subtitle={subtitle}
             trailing={<StateBadge source={source} />}
-            chevron
             onPress={onPress}
         />
     );

@@ -1,11 +1,13 @@
 import { routes } from '@tachomira/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useApiList } from '../../lib/api';
 import { useOpenScreen } from '../../lib/navigation';
 import {
     Button,
     Card,
     ListRow,
+    QueryState,
     Rows,
     SearchableList,
     Text,
@@ -55,32 +57,45 @@ const renderDrivers = (drivers) => (
     </Rows>
 );
 
-export function InvitesSection() {
+function DriverInvites() {
     const { t } = useTranslation();
     const open = useOpenScreen();
 
     return (
-        <>
-            <ManagerInvites />
-            <Note>{t('settings.invites.note')}</Note>
-            <Card title={t('settings.people.driver')}>
-                <Text tone="muted">{t('settings.invites.driversNote')}</Text>
-                <SearchableList
-                    route={routes.listDrivers}
-                    query={{ sort: 'name' }}
-                    isWanted={({ userId }) => !userId}
-                >
-                    {renderDrivers}
-                </SearchableList>
-                <Button
-                    variant="secondary"
-                    icon="users"
-                    className="wide:self-start"
-                    onPress={() => open('Fleet')}
-                >
-                    {t('settings.invites.openFleet')}
-                </Button>
-            </Card>
-        </>
+        <Card title={t('settings.people.driver')}>
+            <Text tone="muted">{t('settings.invites.driversNote')}</Text>
+            <SearchableList
+                route={routes.listDrivers}
+                query={{ sort: 'name' }}
+                isWanted={({ userId }) => !userId}
+            >
+                {renderDrivers}
+            </SearchableList>
+            <Button
+                variant="secondary"
+                icon="users"
+                className="wide:self-start"
+                onPress={() => open('Fleet')}
+            >
+                {t('settings.invites.openFleet')}
+            </Button>
+        </Card>
+    );
+}
+
+export function InvitesSection() {
+    const { t } = useTranslation();
+    const invites = useApiList(routes.listManagerInvites);
+
+    return (
+        <QueryState query={invites}>
+            {() => (
+                <>
+                    <ManagerInvites invites={invites} />
+                    <Note>{t('settings.invites.note')}</Note>
+                    <DriverInvites />
+                </>
+            )}
+        </QueryState>
     );
 }

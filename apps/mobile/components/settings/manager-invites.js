@@ -1,7 +1,7 @@
 import { routes } from '@tachomira/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { errorMessage, useApiList, useApiMutation } from '../../lib/api';
+import { errorMessage, useApiMutation } from '../../lib/api';
 import {
     Banner,
     Button,
@@ -10,7 +10,6 @@ import {
     ConfirmSheet,
     CopyValue,
     ListRow,
-    QueryState,
     Rows,
     Sheet,
     ShowMore,
@@ -64,11 +63,10 @@ function CodeSheet({ invite: { id, code, expiresAt }, onClose }) {
     );
 }
 
-export function ManagerInvites() {
+export function ManagerInvites({ invites }) {
     const { t } = useTranslation();
     const format = useCompanyFormat();
     const [open, setOpen] = useState(null);
-    const invites = useApiList(routes.listManagerInvites);
     const create = useApiMutation(routes.createManagerInvite, {
         onSuccess: (invite) => setOpen(invite),
     });
@@ -87,13 +85,9 @@ export function ManagerInvites() {
     return (
         <Card title={t('settings.people.manager')}>
             <Text tone="muted">{t('settings.invites.managersNote')}</Text>
-            <QueryState query={invites}>
-                {() =>
-                    invites.items.length > 0 && (
-                        <Rows>{invites.items.map(renderRow)}</Rows>
-                    )
-                }
-            </QueryState>
+            {invites.items.length > 0 && (
+                <Rows>{invites.items.map(renderRow)}</Rows>
+            )}
             <ShowMore list={invites} />
             {create.error && (
                 <Banner tone="bad">{errorMessage(create.error, t)}</Banner>

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../lib/connection';
 import { useMembership } from '../../lib/session';
-import { Banner, Screen } from '../design-system';
+import { Banner, hasLargeText, Screen } from '../design-system';
 import { findSection } from './sections';
 
 export function SectionView({ id, onBack }) {
@@ -11,7 +11,7 @@ export function SectionView({ id, onBack }) {
     const membership = useMembership();
     const navigation = useNavigation();
     const isOnline = useIsOnline();
-    const { group, title, Content } = findSection(membership, id);
+    const { group, title, hasList, Content } = findSection(membership, id);
     const owner =
         group === 'company'
             ? membership.company.name
@@ -24,8 +24,13 @@ export function SectionView({ id, onBack }) {
     }, [navigation, t, title]);
 
     return (
-        <Screen key={title} eyebrow={owner} title={t(title)} onBack={onBack}>
-            {!isOnline && (
+        <Screen
+            key={title}
+            eyebrow={!hasLargeText() && owner}
+            title={t(title)}
+            onBack={onBack}
+        >
+            {!isOnline && !hasList && (
                 <Banner tone="soon" icon="wifi-off">
                     {t('settings.offline')}
                 </Banner>

@@ -13,6 +13,7 @@ import { RulesSection } from './rules-section';
 /**
  * The rows of Settings. `Content` is drawn inside a scrolling Screen that has the row's title.
  * `title` and `summary` are text keys, and `value` gives the current setting to show instead of a summary.
+ * One that `hasList` loads it from the server, and so says by itself when it is offline.
  */
 const SECTIONS = [
     {
@@ -62,6 +63,7 @@ const SECTIONS = [
         title: 'settings.members.title',
         summary: 'settings.members.summary',
         managersOnly: true,
+        hasList: true,
         Content: MembersSection,
     },
     {
@@ -71,6 +73,7 @@ const SECTIONS = [
         title: 'settings.invites.title',
         summary: 'settings.invites.summary',
         managersOnly: true,
+        hasList: true,
         Content: InvitesSection,
     },
     {
@@ -80,6 +83,7 @@ const SECTIONS = [
         title: 'remote.title',
         summary: 'remote.summary',
         managersOnly: true,
+        hasList: true,
         Content: RemoteSection,
     },
     {

@@ -4,6 +4,7 @@ import { APP_VERSION } from '../../lib/config';
 import { signOut, useMembership } from '../../lib/session';
 import {
     ConfirmSheet,
+    hasLargeText,
     ListRow,
     RowCard,
     Screen,
@@ -50,7 +51,7 @@ export default function SettingsScreen() {
 
     const list = (
         <Screen
-            eyebrow={membership.company.name}
+            eyebrow={!hasLargeText() && membership.company.name}
             title={t('common.tabs.settings')}
         >
             <UploadQueueBanner />

@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GapRow } from '../analysis/gap-row';
-import { Banner, RowCard, Text, useFormat } from '../design-system';
+import { Banner, roomFor, RowCard, Text, useFormat } from '../design-system';
 import { Remark, SeverityBadge } from '../infractions';
 import { Timeline, withMargin } from '../timeline';
 
@@ -25,8 +25,8 @@ function Infraction({ infraction, activities, timeZone }) {
 
     return (
         <View className="gap-2 p-3.5">
-            <View className="flex-row items-start gap-2.5">
-                <View className="flex-1">
+            <View className="flex-row flex-wrap items-start gap-x-2.5 gap-y-1">
+                <View style={roomFor(140)}>
                     <Text variant="strong">{title}</Text>
                     <Text variant="caption">
                         {format.dayTime(infraction.occurredAt)}

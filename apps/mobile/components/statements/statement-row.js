@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useOpenScreen } from '../../lib/navigation';
-import { Badge, ListRow, useFormat } from '../design-system';
+import {
+    Badge,
+    inOnePiece,
+    joinFacts,
+    ListRow,
+    useFormat,
+} from '../design-system';
 
 function StatusBadge({ statement: { acknowledgedAt, onPaper } }) {
     const { t } = useTranslation();
@@ -31,7 +37,11 @@ export function StatementRow({ statement, namesDriver }) {
     return (
         <ListRow
             onPress={() => open('Statement', { statementId: id })}
-            subtitle={namesDriver ? `${dates} · ${infractions}` : infractions}
+            subtitle={
+                namesDriver
+                    ? joinFacts(dates, inOnePiece(infractions))
+                    : infractions
+            }
             title={namesDriver ? driverName : dates}
             trailing={<StatusBadge statement={statement} />}
         />
