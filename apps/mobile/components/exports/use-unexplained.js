@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { routes } from '@tachomira/contract';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useApiList } from '../../lib/api';
 
 const ROWS_AT_A_TIME = 50;
 
-/** Checking reads every vehicle's days, so it runs again after a change but not at each glance. */
+/** Checking reads every vehicle's days, so a return to the screen repeats it only after a change. */
 const FRESH_MS = 5 * 60_000;
 
 const worstFirst = (a, b) => b.open - a.open || a.plate.localeCompare(b.plate);
@@ -13,6 +14,7 @@ const worstFirst = (a, b) => b.open - a.open || a.plate.localeCompare(b.plate);
 /** Checks the whole fleet, page after page. `found` is a list of the vehicles with something open. */
 export function useUnexplained({ from, to, vehicleId }) {
     const isFocused = useIsFocused();
+    const queryClient = useQueryClient();
     const [shown, setShown] = useState(ROWS_AT_A_TIME);
     const check = useApiList(
         routes.listUnexplained,
@@ -21,6 +23,7 @@ export function useUnexplained({ from, to, vehicleId }) {
             // A save on a screen above this one would otherwise wait for the whole check.
             enabled: isFocused,
             staleTime: FRESH_MS,
+            refetchOnMount: 'always',
             notifyOnChangeProps: ['data', 'error', 'isFetching'],
         },
     );
@@ -31,6 +34,12 @@ export function useUnexplained({ from, to, vehicleId }) {
     useEffect(() => {
         if (goesOn) fetchNextPage({ cancelRefetch: false });
     }, [goesOn, lastPage, fetchNextPage]);
+
+    // A check that went on meanwhile would miss what is saved there, and still count as fresh.
+    useEffect(() => {
+        if (isFocused) return;
+        queryClient.cancelQueries({ queryKey: [routes.listUnexplained.path] });
+    }, [isFocused, queryClient]);
 
     return {
         check,
