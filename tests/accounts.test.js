@@ -26,6 +26,7 @@ test('a new driver registers and continues solo in three taps', async (t) => {
     await field(page, 'Password').fill('long enough');
     await page.keyboard.press('Enter');
     await page.getByText('This address already has an account').waitFor();
+    await field(page, 'E-mail').and(page.locator(':focus')).waitFor();
     await field(page, 'E-mail').fill(' New.Driver@Example.test ');
     await button(page, 'Create account').click();
 
@@ -47,6 +48,17 @@ test('a new driver registers and continues solo in three taps', async (t) => {
         [role, company.name, company.country, company.timeZone],
         ['manager', 'New Driver', 'NL', 'Europe/Amsterdam'],
     );
+});
+
+test("the browser's Back works for a visitor after a reload", async (t) => {
+    const page = await app.open(t);
+    await button(page, 'Create an account').click();
+    await page.waitForURL('/register');
+    await page.reload();
+    await field(page, 'Your name').waitFor();
+
+    await page.goBack();
+    await page.getByRole('heading', { name: 'Sign in' }).waitFor();
 });
 
 test('a driver joins with a code as people type it, and gets no manager screens', async (t) => {

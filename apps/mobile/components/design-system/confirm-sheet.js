@@ -41,26 +41,28 @@ export function ConfirmSheet({
     }
 
     const buttons = (
-        <ButtonRow>
-            <Button onPress={close} variant="secondary">
-                {cancelLabel ?? t('common.cancel')}
-            </Button>
-            <Button
-                disabled={disabled}
-                loading={isWorking}
-                onPress={confirm}
-                variant={destructive ? 'destructive' : 'primary'}
-            >
-                {confirmLabel}
-            </Button>
-        </ButtonRow>
+        <>
+            {failure && <Banner tone="bad">{errorMessage(failure, t)}</Banner>}
+            <ButtonRow>
+                <Button onPress={close} variant="secondary">
+                    {cancelLabel ?? t('common.cancel')}
+                </Button>
+                <Button
+                    disabled={disabled}
+                    loading={isWorking}
+                    onPress={confirm}
+                    variant={destructive ? 'destructive' : 'primary'}
+                >
+                    {confirmLabel}
+                </Button>
+            </ButtonRow>
+        </>
     );
 
     return (
         <Sheet footer={buttons} onClose={close} open={open} title={title}>
             {message ? <Text>{message}</Text> : null}
             {children}
-            {failure && <Banner tone="bad">{errorMessage(failure, t)}</Banner>}
         </Sheet>
     );
 }

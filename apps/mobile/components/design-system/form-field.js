@@ -1,5 +1,5 @@
 import { FormikContext, useFormikContext } from 'formik';
-import { useContext } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './button';
 
@@ -22,6 +22,26 @@ export function useFormField({ name, ...props }) {
         onSubmit: () => form.handleSubmit(),
         ...props,
     };
+}
+
+/** The ref of an input that takes the focus, and so comes into view, if it is a refused form's first fault. */
+export function useFocusOnFault(name) {
+    const {
+        errors = {},
+        isSubmitting,
+        submitCount,
+    } = useContext(FormikContext) ?? {};
+    const input = useRef(null);
+    const answered = useRef(submitCount);
+    const isFirstFault = Boolean(name) && Object.keys(errors)[0] === name;
+
+    useEffect(() => {
+        if (isSubmitting || answered.current === submitCount) return;
+        answered.current = submitCount;
+        if (isFirstFault) input.current.focus();
+    }, [isFirstFault, isSubmitting, submitCount]);
+
+    return input;
 }
 
 export function SubmitButton(props) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from './button';
 import { Field, inputBox, inputText } from './field';
-import { useFormField } from './form-field';
+import { useFocusOnFault, useFormField } from './form-field';
 import { TextInputContext } from './text-input-context';
 import { useColors } from './theme';
 
@@ -23,6 +23,7 @@ export function TextField(fieldProps) {
     const { t } = useTranslation();
     const colors = useColors();
     const Input = useContext(TextInputContext);
+    const input = useFocusOnFault(fieldProps.name);
     const noteId = useId();
     const [isRevealed, setIsRevealed] = useState(false);
 
@@ -44,6 +45,7 @@ export function TextField(fieldProps) {
                     onChangeText={onChange}
                     onSubmitEditing={multiline ? undefined : onSubmit}
                     placeholderTextColor={colors.muted}
+                    ref={input}
                     secureTextEntry={secure && !isRevealed}
                     textAlignVertical={multiline ? 'top' : 'center'}
                     value={value ?? ''}

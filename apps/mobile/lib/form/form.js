@@ -24,14 +24,16 @@ export function FormError() {
 export function SheetForm({ form, submitLabel, children, ...sheet }) {
     const { t } = useTranslation();
     const footer = (
-        <SubmitButton>{submitLabel ?? t('common.save')}</SubmitButton>
+        <>
+            <FormError />
+            <SubmitButton>{submitLabel ?? t('common.save')}</SubmitButton>
+        </>
     );
 
     return (
         <Form form={form}>
             <FormSheet open dirty={form.dirty} footer={footer} {...sheet}>
                 {children}
-                <FormError />
             </FormSheet>
         </Form>
     );
