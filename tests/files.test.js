@@ -107,6 +107,20 @@ test('a manager looks after the files', async (t) => {
         assert.equal((await onlyDriver()).deadlines[0].dueAt, '2026-04-07');
     });
 
+    await t.test('a search finds a file, or offers the way back', async () => {
+        const row = button(/Manual upload/);
+        await filterBy('All files');
+        await row.waitFor();
+        await page.getByRole('searchbox').fill('nobody');
+        await page.getByText('No files match').waitFor();
+        await page.getByRole('searchbox').fill('holder monday');
+        await row.waitFor();
+
+        await filterBy('Failed');
+        await button('Show all files').click();
+        assert.equal(await page.getByRole('searchbox').inputValue(), '');
+    });
+
     await t.test(
         'a file from elsewhere appears without a reload, with its verdict',
         async () => {

@@ -9,14 +9,14 @@ import {
     Text,
     joinLines,
 } from '../design-system';
-import { iconOf, periodOf, shortName } from './describe-file';
+import { iconOf, periodOf, wrappingName } from './describe-file';
 import { useCompanyFormat } from './use-company-format';
 
 function DeletionRow({ deletion }) {
     const { t } = useTranslation();
     const format = useCompanyFormat();
     const { subjectName, deleterName, infractionsRemoved } = deletion;
-    const fileName = shortName(deletion.fileName);
+    const fileName = wrappingName(deletion.fileName);
     const details = joinLines(
         subjectName && fileName,
         periodOf(deletion, format),

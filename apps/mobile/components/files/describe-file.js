@@ -1,18 +1,23 @@
 import { toMinutes } from '@tachomira/hours';
+import { hasLargeText } from '../design-system';
 
 const KIND_ICONS = { card: 'id-card', vehicle: 'truck' };
 
 /** Room for the names that download tools give. */
 const NAME_LENGTH = 48;
 
-/** A file's name as a title: it may wrap at its underscores, and a very long one loses its middle. */
+/** Lets a file's name wrap at its underscores. */
+export const wrappingName = (name) => name.replace(/[_…]/g, '$&\u200b');
+
+/** A file's name as a title, in which a very long one loses its middle. */
 export function shortName(name) {
     const letters = [...name];
-    if (letters.length > NAME_LENGTH) {
-        letters.splice(NAME_LENGTH / 2, letters.length - NAME_LENGTH, '…');
+    const most = hasLargeText() ? NAME_LENGTH / 2 : NAME_LENGTH;
+    if (letters.length > most) {
+        letters.splice(most / 2, letters.length - most, '…');
     }
 
-    return letters.join('').replace(/[_…]/g, '$&\u200b');
+    return wrappingName(letters.join(''));
 }
 
 export const iconOf = ({ kind }) => KIND_ICONS[kind] ?? 'file-text';

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../lib/session';
 import { useUploads } from '../../lib/upload-queue';
@@ -8,8 +8,10 @@ import {
     CardList,
     EmptyState,
     QueryState,
+    useRoom,
 } from '../design-system';
 import { useFirstRow } from '../navigation/use-first-row';
+import { useListPosition } from '../roster/use-list-position';
 import { BulkBanner } from '../upload/bulk-banner';
 import { useBulkPhase } from '../upload/bulk-runs';
 import { UploadQueueList } from '../upload-queue/upload-queue-list';
@@ -19,6 +21,9 @@ import { isFiltered } from './filters';
 import { NoFiles } from './no-files';
 import { TidyUp } from './tidy-up';
 import { useUnassignedCount } from './use-files';
+
+/** On a shorter screen, pinned controls would leave no room for the rows. */
+const PINS_CONTROLS_FROM = 650;
 
 function NoMatches({ onClear }) {
     const { t } = useTranslation();
@@ -39,6 +44,7 @@ function NoMatches({ onClear }) {
 export function FileList({
     files,
     filters,
+    controls,
     selectedId,
     onOpen,
     onClearFilters,
@@ -49,20 +55,27 @@ export function FileList({
     const hasQueue = useUploads(() => bulkPhase !== 'sending').length > 0;
     const unassigned = useUnassignedCount();
     const [offersTidyUp, setOffersTidyUp] = useState(false);
-    const hasRows = files.items.length > 0;
-    const list = useRef(null);
-
+    // Decided once: a keyboard shortens the window, and must not move the field that opened it.
+    const [isPinned] = useState(useRoom().height >= PINS_CONTROLS_FROM);
+    const position = useListPosition(
+        { list: files, filter: JSON.stringify(filters) },
+        selectedId,
+    );
     useFirstRow({ list: files, selectedId, onOpen });
-    useEffect(() => {
-        list.current?.scrollToOffset({ offset: 0, animated: false });
-    }, [filters.filter, filters.kind, filters.source, filters.q]);
 
-    // The queue shows even when the server's list cannot be loaded.
-    const header = (bulkPhase ||
-        hasQueue ||
-        unassigned > 0 ||
-        offersTidyUp) && (
+    const top = (
         <>
+            {controls}
+            {files.items.length > 0 && (
+                <AsOfBanner query={files} timeZone={timeZone} />
+            )}
+        </>
+    );
+    // The queue shows even when the server's list cannot be loaded.
+    const hasNotices = bulkPhase || hasQueue || unassigned > 0 || offersTidyUp;
+    const header = (!isPinned || hasNotices) && (
+        <>
+            {!isPinned && top}
             <BulkBanner />
             {hasQueue && <UploadQueueList />}
             <AssignAll
@@ -75,9 +88,9 @@ export function FileList({
 
     return (
         <>
-            {hasRows && <AsOfBanner query={files} timeZone={timeZone} />}
+            {isPinned && top}
             <CardList
-                ref={list}
+                {...position}
                 query={files}
                 items={files.items}
                 header={header}

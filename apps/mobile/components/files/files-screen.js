@@ -75,6 +75,23 @@ export default function FilesScreen({ route, navigation }) {
         navigation.setParams(readFilters({}, choices));
     }
 
+    const controls = !isEmpty && (
+        <>
+            {isManager && !showsDeletions && (
+                <SearchField
+                    value={search}
+                    onChangeText={setSearch}
+                    placeholder={t('files.search')}
+                />
+            )}
+            <FilterBar
+                choices={showsDeletions ? { filter: choices.filter } : choices}
+                filters={filters}
+                onChange={(change) => navigation.setParams(change)}
+            />
+        </>
+    );
+
     const list = (
         <Screen
             eyebrow={company?.name}
@@ -91,24 +108,9 @@ export default function FilesScreen({ route, navigation }) {
                 </>
             }
         >
-            {isManager && !isEmpty && !showsDeletions && (
-                <SearchField
-                    value={search}
-                    onChangeText={setSearch}
-                    placeholder={t('files.search')}
-                />
-            )}
-            {!isEmpty && (
-                <FilterBar
-                    choices={
-                        showsDeletions ? { filter: choices.filter } : choices
-                    }
-                    filters={filters}
-                    onChange={(change) => navigation.setParams(change)}
-                />
-            )}
             {showsDeletions ? (
                 <>
+                    {controls}
                     <UploadQueueBanner />
                     <DeletionLog />
                 </>
@@ -116,6 +118,7 @@ export default function FilesScreen({ route, navigation }) {
                 <FileList
                     files={files}
                     filters={filters}
+                    controls={controls}
                     selectedId={selectedId}
                     onOpen={openFile}
                     onClearFilters={clearFilters}

@@ -22,7 +22,6 @@ export function DropTarget() {
 
     return (
         <View className="bg-page pointer-events-none absolute inset-0 p-3.5">
-            {' '}
             <View className="border-brand bg-brand/10 grow rounded-xl border-[1.5px] border-dashed">
                 <EmptyState
                     icon="upload"

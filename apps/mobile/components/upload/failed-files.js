@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenScreen } from '../../lib/navigation';
 import { Button, Icon, ListRow, RowCard } from '../design-system';
-import { shortName } from '../files/describe-file';
+import { wrappingName } from '../files/describe-file';
 import { useRefusalText } from './use-refusal-text';
 
 const PAGE_SIZE = 20;
@@ -21,7 +21,7 @@ export function FailedFiles({ outcomes }) {
                     <ListRow
                         key={index}
                         leading={<Icon name="circle-alert" color="bad" />}
-                        title={shortName(name)}
+                        title={wrappingName(name)}
                         subtitle={refusalText(code)}
                         onPress={
                             file && (() => open('File', { fileId: file.id }))

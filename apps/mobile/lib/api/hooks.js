@@ -4,7 +4,7 @@ import {
     useMutation,
     useQuery,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useIsOnline } from '../connection';
 import { useSession } from '../session/store';
@@ -44,8 +44,20 @@ function queryOptions(current, route, input = {}, options = {}) {
     };
 }
 
+/** React Query forgets a failure while it tries again, so a polled screen would blink. */
+function useLastingFailure(result) {
+    const [error, setError] = useState(null);
+    if (result.error && result.error !== error) setError(result.error);
+
+    const hasNoData = result.data === undefined || result.isPlaceholderData;
+    return error && hasNoData && result.errorUpdateCount > 0
+        ? { ...result, error, data: undefined, isPlaceholderData: false }
+        : result;
+}
+
 /** Adds `asOf`: the time of the last sync, while showing saved data that could not be refreshed. */
-function useSyncState(result) {
+function useSyncState(query) {
+    const result = useLastingFailure(query);
     const isOnline = useIsOnline();
     const data = result.error?.isRefusal ? undefined : result.data;
     const isBehind = data !== undefined && (result.isError || !isOnline);

@@ -159,6 +159,20 @@ test('a refused file stays with its reason, blocks no other, and can be sent aga
     expect(queued()).toEqual([]);
 });
 
+test('whoever sent a file that had to wait hears how it ended', async () => {
+    const onLater = jest.fn();
+    uploadFile
+        .mockRejectedValueOnce(new ApiError('timeout'))
+        .mockRejectedValueOnce(new ApiError('timeout'))
+        .mockRejectedValue(refusal(403, 'card_mismatch'));
+
+    expect(await sendFile(picked('a'), onLater)).toEqual(WAITING);
+    await pass(60_000);
+    expect(onLater.mock.calls).toEqual([
+        [{ result: 'refused', code: 'card_mismatch', file: null }],
+    ]);
+});
+
 test('a file that the server keeps as failed leaves the queue', async () => {
     uploadFile.mockRejectedValue(refusal(422, 'no_identity', { file: FILE }));
 
