@@ -64,7 +64,7 @@ test('a manager finds their way in a large fleet', async (t) => {
     );
 
     await t.test(
-        'Home sums up many of a kind, and their list keeps its first detail during a search',
+        'Home sums up many of a kind, and the detail follows a filter but not a search',
         async () => {
             for (const fullName of NAMES)
                 await manager.call(routes.createDriver, { body: { fullName } });
@@ -79,6 +79,9 @@ test('a manager finds their way in a large fleet', async (t) => {
                 .getByRole('radio', { name: 'Overdue 1', exact: true })
                 .waitFor();
             assert.ok(await heading('Driver 10').isVisible());
+
+            await page.getByRole('radio', { name: 'All' }).click();
+            await heading('OLD HAND').waitFor();
             await button('Clear').click();
         },
     );

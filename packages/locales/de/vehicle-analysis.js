@@ -45,6 +45,7 @@ export default {
     added: '{{name}} gehört jetzt zur Flotte',
     note: {
         add: 'Grund notieren',
+        another: 'Weitere Notiz',
         reason: 'Grund',
         hint: 'Wer gefahren ist und welche Belege es gibt.',
         deleteMessage:

@@ -45,6 +45,7 @@ export default {
     added: '{{name}} is in the fleet now',
     note: {
         add: 'Note the reason',
+        another: 'Add another note',
         reason: 'Reason',
         hint: 'Who drove, and any paper that shows it.',
         deleteMessage: 'What the tachograph recorded stays.',

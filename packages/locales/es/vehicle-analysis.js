@@ -45,6 +45,7 @@ export default {
     added: '{{name}} ya está en la flota',
     note: {
         add: 'Anotar el motivo',
+        another: 'Añadir otra nota',
         reason: 'Motivo',
         hint: 'Quién condujo y qué documento lo acredita, si lo hay.',
         deleteMessage: 'Lo que registró el tacógrafo se conserva.',

@@ -45,6 +45,7 @@ export default {
     added: '{{name}} fait maintenant partie de la flotte',
     note: {
         add: 'Noter le motif',
+        another: 'Ajouter une note',
         reason: 'Motif',
         hint: 'Qui a conduit, et tout document qui le prouve.',
         deleteMessage: 'Ce que le tachygraphe a enregistré est conservé.',

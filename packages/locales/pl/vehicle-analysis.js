@@ -47,6 +47,7 @@ export default {
     added: '{{name}} jest teraz we flocie',
     note: {
         add: 'Podaj powód',
+        another: 'Dodaj notatkę',
         reason: 'Powód',
         hint: 'Kto prowadził i jakie dokumenty to potwierdzają.',
         deleteMessage: 'Zapis tachografu pozostanie.',

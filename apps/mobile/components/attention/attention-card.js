@@ -1,6 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useOpenScreen } from '../../lib/navigation';
-import { Badge, Icon, ListRow, RowCard, TONES } from '../design-system';
+import {
+    Badge,
+    Icon,
+    ListRow,
+    RowCard,
+    TONES,
+    hasLargeText,
+} from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
 import { DueBadge } from '../roster';
 import { KINDS } from './kinds';
@@ -13,9 +20,10 @@ export function AttentionCard({ tone, groups, isSolo, ...card }) {
     const { t } = useTranslation();
     const format = useCompanyFormat();
     const open = useOpenScreen();
-    const iconOf = (kind) => (
-        <Icon color={TONES[tone].color} name={KINDS[kind].icon} />
-    );
+    const iconOf = (kind) =>
+        !hasLargeText() && (
+            <Icon color={TONES[tone].color} name={KINDS[kind].icon} />
+        );
 
     function drawItem(kind, item) {
         const { describe, needsNoName } = KINDS[kind];

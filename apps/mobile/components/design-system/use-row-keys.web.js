@@ -8,22 +8,22 @@ function Cell({ index, ...props }) {
     return <View dataSet={{ row: index }} {...props} />;
 }
 
-/**
- * A virtual list reuses a row without moving it in the page, whose order the Tab key and screen
- * readers follow. The rows are sorted around the focused one, since moving it would blur it.
- */
+/** A virtual list reuses a row without moving it in the page, whose order Tab and screen readers follow. */
 function putInOrder(rows) {
     rows.sort((a, b) => a.dataset.row - b.dataset.row);
-    const focused = rows.findIndex((row) => row.matches(':focus-within'));
-    const fixed = focused < 0 ? Math.floor(rows.length / 2) : focused;
+    const focused = document.activeElement;
+    // From the middle outwards, only the reused rows at either end have to move.
+    const middle = Math.floor(rows.length / 2);
 
-    for (let at = fixed; at > 0; at--) {
+    for (let at = middle; at > 0; at--) {
         if (rows[at].previousSibling !== rows[at - 1])
             rows[at].before(rows[at - 1]);
     }
-    for (let at = fixed; at < rows.length - 1; at++) {
+    for (let at = middle; at < rows.length - 1; at++) {
         if (rows[at].nextSibling !== rows[at + 1]) rows[at].after(rows[at + 1]);
     }
+    if (focused !== document.activeElement)
+        focused.focus({ preventScroll: true });
 }
 
 /** The props that let Tab, the arrows, Home and End move through the `count` rows of a FlashList. */

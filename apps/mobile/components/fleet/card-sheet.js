@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Banner, FactRow, Rows, Text } from '../design-system';
+import { Banner, FactRow, ListRow, Rows, Text } from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
 import { DownloadSheet, dueText, expiryDeadline } from '../roster';
 
@@ -20,7 +20,7 @@ function ExpiryBanner({ notice }) {
     );
 }
 
-export function CardSheet({ driver, onClose }) {
+export function CardSheet({ driver, onInvite, onClose }) {
     const { t } = useTranslation();
     const format = useCompanyFormat();
     const { cardNumber, cardExpiry, lastCardDownload } = driver;
@@ -54,6 +54,14 @@ export function CardSheet({ driver, onClose }) {
                     <FactRow
                         label={t('fleet.card.validUntil')}
                         value={format.fullDate(cardExpiry)}
+                    />
+                )}
+                {onInvite && (
+                    <ListRow
+                        icon="user-plus"
+                        onPress={onInvite}
+                        subtitle={t('fleet.invite.notJoined')}
+                        title={t('fleet.invite.title')}
                     />
                 )}
             </Rows>

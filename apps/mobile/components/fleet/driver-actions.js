@@ -1,7 +1,7 @@
 import { routes } from '@tachomira/contract';
 import { useTranslation } from 'react-i18next';
 import { useInspectionAction } from '../exports/use-inspection-action';
-import { ActionMenu, RetireSheet } from '../roster';
+import { ActionMenu, RetireSheet, swapSheet } from '../roster';
 import { CardSheet } from './card-sheet';
 import { EditDriverSheet } from './driver-form';
 import { InviteSheet } from './invite-sheet';
@@ -13,18 +13,18 @@ export function DriverActions({
 }) {
     const { t } = useTranslation();
     const { id, fullName, userId, leftAt } = driver;
+    const canJoin = !userId && !leftAt;
     const opens = (name) => () => setParams({ sheet: name });
     const onClose = opens(undefined);
     const inspection = useInspectionAction({ driverId: id, from, to });
 
     const actions = [
         { icon: 'pencil', title: t('fleet.edit'), onPress: opens('edit') },
-        !userId &&
-            !leftAt && {
-                icon: 'user-plus',
-                title: t('fleet.invite.title'),
-                onPress: opens('invite'),
-            },
+        canJoin && {
+            icon: 'user-plus',
+            title: t('fleet.invite.title'),
+            onPress: opens('invite'),
+        },
         {
             icon: 'id-card',
             title: t('fleet.card.title'),
@@ -49,7 +49,13 @@ export function DriverActions({
                 <InviteSheet driver={driver} onClose={onClose} />
             )}
             {sheet === 'card' && (
-                <CardSheet driver={driver} onClose={onClose} />
+                <CardSheet
+                    driver={driver}
+                    onClose={onClose}
+                    onInvite={
+                        canJoin && (() => swapSheet(onClose, opens('invite')))
+                    }
+                />
             )}
             {sheet === 'leave' && (
                 <RetireSheet

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../lib/api';
 import { SheetForm, useForm } from '../../lib/form';
 import { Rows, SwitchRow, TextField, toast } from '../design-system';
-import { changedFields } from '../roster';
+import { changedFields, swapSheet } from '../roster';
 import { Namesakes } from './namesakes';
 
 function DriverForm({ driver, onSubmit, onNamesake, ...sheet }) {
@@ -57,10 +57,8 @@ export function AddDriverSheet({ onAdded, onClose }) {
     const { t } = useTranslation();
     const create = useApiMutation(routes.createDriver);
 
-    function invite(driver) {
-        onClose();
-        onAdded(driver, { sheet: 'invite' });
-    }
+    const invite = (driver) =>
+        swapSheet(onClose, () => onAdded(driver, { sheet: 'invite' }));
 
     return (
         <DriverForm

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, ListRow, Text } from '../design-system';
+import { Badge, ListRow, Text, inOnePiece } from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
 import { DueBadge, dueText, expiryDeadline } from '../roster';
 
@@ -17,7 +17,7 @@ export function DriverRow({ record: driver, ...row }) {
         <>
             {driver.lastCardDownload
                 ? t('fleet.downloaded', {
-                      date: format.date(driver.lastCardDownload),
+                      date: inOnePiece(format.date(driver.lastCardDownload)),
                   })
                 : t('fleet.due.card_download.missing')}
             {count > 0 && (

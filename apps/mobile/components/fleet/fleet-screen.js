@@ -1,5 +1,4 @@
 import { routes } from '@tachomira/contract';
-import { useInspectionAction } from '../exports/use-inspection-action';
 import { Roster } from '../roster';
 import { DriverDetail } from './driver-detail';
 import { AddDriverSheet } from './driver-form';
@@ -26,7 +25,5 @@ const DRIVERS = {
 };
 
 export default function FleetScreen(props) {
-    return (
-        <Roster kind={DRIVERS} sideAction={useInspectionAction()} {...props} />
-    );
+    return <Roster kind={DRIVERS} {...props} />;
 }

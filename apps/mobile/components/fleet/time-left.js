@@ -14,6 +14,7 @@ import {
 } from '../design-system';
 import { LeftTiles } from '../home/left-tiles';
 import { DailyRestRow, WeeklyRestRow } from '../home/rest-rows';
+import { UnverifiedNotice } from '../home/unverified-notice';
 import { useMoment } from '../home/use-moment';
 import { StatusTile } from '../roster';
 
@@ -34,7 +35,7 @@ function useDriverOutlook(id, timeZone) {
         [timeline, now, timeZone],
     );
 
-    return { ...query, data };
+    return { ...query, data, timeline };
 }
 
 export function TimeLeftTile({ driver, timeZone }) {
@@ -66,6 +67,7 @@ export function TimeLeftTile({ driver, timeZone }) {
             >
                 {t('fleet.timeLeft.note')}
             </Banner>
+            <UnverifiedNotice timeline={query.timeline} />
             <LeftTiles outlook={outlook} />
             <RowCard>
                 <DailyRestRow outlook={outlook} />

@@ -13,3 +13,4 @@ export { RetireSheet } from './retire-sheet';
 export { RetiredBanner } from './retired-banner';
 export { Roster } from './roster';
 export { StatusTile } from './status-tile';
+export { swapSheet } from './swap-sheet';

@@ -22,9 +22,7 @@ export function RosterFilters({
                 <SegmentedControl
                     kind="choice"
                     label={t('common.show')}
-                    onChange={(name) =>
-                        onFilter(name === ALL ? undefined : name)
-                    }
+                    onChange={onFilter}
                     options={segments.map((name) => ({
                         value: name,
                         label: t(`fleet.filters.${name}`),
@@ -36,7 +34,7 @@ export function RosterFilters({
                 <Banner
                     action={{
                         label: t('fleet.showAll'),
-                        onPress: () => onFilter(undefined),
+                        onPress: () => onFilter(ALL),
                     }}
                     icon={icon}
                     title={t(`fleet.filters.${filter}`)}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../lib/session';
 import {
@@ -22,8 +23,9 @@ export function RosterList({ kind, roster, selectedId, onFilter, onOpen }) {
     const { area, retiredFilter, Row } = kind;
     const { list, counts, filter, isEmpty, isFromFiles } = roster;
     const position = useListPosition(roster, selectedId);
-    // On a short screen, pinned filters would leave no room for the rows.
-    const isPinned = useRoom().height >= PINS_FILTERS_FROM;
+    // On a short screen, pinned filters would leave no room for the rows. This is decided once,
+    // since a browser's keyboard shortens the screen, and a search field that moved would lose it.
+    const [isPinned] = useState(useRoom().height >= PINS_FILTERS_FROM);
 
     const filters = (
         <>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../lib/session';
 import { Button, IconButton, Screen, useIsCramped } from '../design-system';
+import { useInspectionAction } from '../exports/use-inspection-action';
 
 function Action({ title, ...button }) {
     return useIsCramped() ? (
@@ -12,16 +13,17 @@ function Action({ title, ...button }) {
     );
 }
 
-/** The screen around the list. `sideAction` stays under it, or in the header where the rows need the room. */
-export function RosterScreen({ area, sideAction, onAdd, children }) {
+/** The screen around the list. The way to an inspection stays under it, or in the header where the rows need the room. */
+export function RosterScreen({ area, hasRecords, onAdd, children }) {
     const { t } = useTranslation();
     const { company } = useMembership();
     const isCramped = useIsCramped();
-    const side = sideAction && (
+    const { icon, title, onPress } = useInspectionAction();
+    const inspection = hasRecords && (
         <Action
-            icon={sideAction.icon}
-            onPress={sideAction.onPress}
-            title={sideAction.title}
+            icon={icon}
+            onPress={onPress}
+            title={title}
             variant="secondary"
         />
     );
@@ -30,7 +32,7 @@ export function RosterScreen({ area, sideAction, onAdd, children }) {
         <Screen
             action={
                 <>
-                    {isCramped && side}
+                    {isCramped && inspection}
                     <Action
                         icon="plus"
                         onPress={onAdd}
@@ -40,7 +42,7 @@ export function RosterScreen({ area, sideAction, onAdd, children }) {
                 </>
             }
             eyebrow={!isCramped && company.name}
-            footer={!isCramped && side}
+            footer={!isCramped && inspection}
             scroll={false}
             title={t(`common.tabs.${area}`)}
         >

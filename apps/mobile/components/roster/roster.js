@@ -6,15 +6,10 @@ import { useSelection } from '../navigation/use-selection';
 import { RosterDetail } from './roster-detail';
 import { RosterList } from './roster-list';
 import { RosterScreen } from './roster-screen';
-import { useRoster } from './use-roster';
+import { ALL, useRoster } from './use-roster';
 
 /** The Fleet and Vehicles tabs: a list of one `kind`, with the chosen record beside it where there is room. */
-export function Roster({
-    kind,
-    sideAction,
-    route: { params = {} },
-    navigation,
-}) {
+export function Roster({ kind, route: { params = {} }, navigation }) {
     const { area, screen, idParam, paramsFor, AddSheet } = kind;
     const { id: selectedId, select, onBack } = useSelection(screen, idParam);
     const isWide = useIsWide();
@@ -22,33 +17,44 @@ export function Roster({
     const roster = useRoster(kind.listRoute, params.filter, {
         enabled: isWide || !selectedId,
     });
-    const [chosenUnder, setChosenUnder] = useState(roster.filter);
+    // Another filter is another pile of work: it opens on its first row, unless the manager is quicker.
+    const [newFilter, setNewFilter] = useState(null);
+    const startsOver = newFilter === roster.filter;
+
+    function onFilter(filter) {
+        setNewFilter(filter);
+        navigation.setParams({ filter: filter === ALL ? undefined : filter });
+    }
+
+    function setParams(changes) {
+        setNewFilter(null);
+        navigation.setParams(changes);
+    }
 
     function show({ id }, detailParams) {
-        const { tab, from, to } = params;
-        setChosenUnder(roster.filter);
+        const { tab, from, to } = startsOver ? {} : params;
+        setNewFilter(null);
         select(id, { tab, from, to, ...detailParams });
     }
 
     const onOpen = (record) =>
         show(record, paramsFor?.[roster.filter]?.(record, format));
 
-    // Another filter is another pile of work, which starts at its first row.
     useFirstRow({
         list: roster.list,
-        selectedId: chosenUnder === roster.filter && selectedId,
+        selectedId: !startsOver && selectedId,
         onOpen,
     });
 
     const list = (
         <RosterScreen
             area={area}
-            onAdd={() => navigation.setParams({ sheet: 'add' })}
-            sideAction={roster.hasRecords && sideAction}
+            hasRecords={roster.hasRecords}
+            onAdd={() => setParams({ sheet: 'add' })}
         >
             <RosterList
                 kind={kind}
-                onFilter={(filter) => navigation.setParams({ filter })}
+                onFilter={onFilter}
                 onOpen={onOpen}
                 roster={roster}
                 selectedId={selectedId}
@@ -63,7 +69,7 @@ export function Roster({
             list={roster.list}
             onBack={onBack}
             params={params}
-            setParams={navigation.setParams}
+            setParams={setParams}
         />
     ) : null;
 
@@ -77,7 +83,7 @@ export function Roster({
             {params.sheet === 'add' && (
                 <AddSheet
                     onAdded={show}
-                    onClose={() => navigation.setParams({ sheet: undefined })}
+                    onClose={() => setParams({ sheet: undefined })}
                 />
             )}
         </>

@@ -4,9 +4,11 @@ import { errorMessage, useApiMutation } from '../../lib/api';
 import {
     Badge,
     Button,
+    Icon,
     ListRow,
     Text,
     joinLines,
+    roomFor,
     toast,
 } from '../design-system';
 import { useWords } from './use-words';
@@ -38,7 +40,7 @@ export function YardMoves({ moves, isOpen, onPress }) {
         <ListRow
             aria-expanded={isOpen}
             chevron={false}
-            icon={isOpen ? 'chevron-down' : 'chevron-right'}
+            leading={<Icon name={isOpen ? 'chevron-down' : 'chevron-right'} />}
             onPress={onPress}
             subtitle={driven({
                 minutes: sumOf(moves, 'minutes'),
@@ -103,7 +105,7 @@ export function QuestionRow({ question, timeZone, onPress }) {
 
     return (
         <View className="flex-row flex-wrap items-center justify-end">
-            <View className="min-w-[55%] flex-1">
+            <View style={roomFor(180)}>
                 <ListRow
                     icon={ICONS[kind]}
                     onPress={onPress}

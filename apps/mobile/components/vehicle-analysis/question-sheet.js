@@ -82,7 +82,11 @@ export function QuestionSheet({ question, vehicleId, report, onClose }) {
                 eyebrow={format.period(start, end)}
                 footer={
                     <RemarkButtons
-                        addLabel={t('vehicleAnalysis.note.add')}
+                        addLabel={
+                            question.notes.length > 0
+                                ? t('vehicleAnalysis.note.another')
+                                : t('vehicleAnalysis.note.add')
+                        }
                         draft={draft}
                         lessonId="card"
                     />

@@ -228,7 +228,7 @@ test('attention lists each kind of trouble, most urgent first', async () => {
     assert.ok(!(await attention()).includes('1 files_not_valid'));
 });
 
-test('an expired card is urgent, and one that expires is not yet', async () => {
+test('an expired card is urgent, until a file of the new card comes', async () => {
     const manager = await signUpManager(server);
     const work = shift('2026-12-28');
     await addDriverWith(manager, 'A', work, { cardExpiry: '2027-02-01' });
@@ -246,6 +246,14 @@ test('an expired card is urgent, and one that expires is not yet', async () => {
             ['card_expiry', 'soon', 'A'],
         ],
     );
+
+    await manager.upload(
+        cardFile('B', shift('2027-01-04'), {
+            cardNumber: `${cardOf('B').slice(0, -1)}1`,
+            cardExpiry: '2031-12-31',
+        }),
+    );
+    assert.deepEqual(await driverNames(manager, { filter: 'expiring' }), ['A']);
 });
 
 test('a file that is not valid needs attention until a later valid one is kept', async () => {
