@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenHeader } from './screen-header';
+import { useFooterEdge } from './use-footer-edge';
 
 const WIDTHS = {
     narrow: 'max-w-[440px]',
@@ -26,6 +27,7 @@ export function Screen({
     ...header
 }) {
     const insets = useSafeAreaInsets();
+    const { edge, measures } = useFooterEdge();
     const isAboveTabs = useContext(BottomTabBarHeightContext) > 0;
     const column = `w-full self-center px-3.5 wide:px-5 ${WIDTHS[width]}`;
     const safeArea = {
@@ -55,6 +57,7 @@ export function Screen({
                             )
                         }
                         tabIndex={0}
+                        {...measures}
                     >
                         <View className={`grow gap-2.5 pb-3.5 ${column}`}>
                             {children}
@@ -66,7 +69,7 @@ export function Screen({
                     </View>
                 )}
                 {footer ? (
-                    <View className={`gap-2.5 pb-3.5 pt-2 ${column}`}>
+                    <View className={`gap-2.5 pb-3.5 pt-2.5 ${edge} ${column}`}>
                         {footer}
                     </View>
                 ) : null}

@@ -2,6 +2,7 @@ import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { hasLargeText } from './room';
 import { SheetHeader } from './sheet-header';
+import { useFooterEdge } from './use-footer-edge';
 import { useIsOnScreen } from './use-is-on-screen';
 
 /** Lets a sheet tell the one that it opened from to step out of a screen reader's way. */
@@ -26,6 +27,7 @@ export function Sheet({ open, onClose, footer, children, ...header }) {
     const isShown = useIsOnScreen() && open;
     const coverOuter = useContext(CoverOuterSheet);
     const [isCovered, setIsCovered] = useState(false);
+    const { edge, measures } = useFooterEdge();
     const dialog = useRef(null);
 
     useEffect(() => {
@@ -56,7 +58,11 @@ export function Sheet({ open, onClose, footer, children, ...header }) {
                     tabIndex={-1}
                 >
                     <SheetHeader {...header} onClose={onClose} />
-                    <ScrollView className="!-outline-offset-2" tabIndex={0}>
+                    <ScrollView
+                        className="!-outline-offset-2"
+                        tabIndex={0}
+                        {...measures}
+                    >
                         <View className="gap-3 px-[18px] py-1">
                             <CoverOuterSheet value={setIsCovered}>
                                 {children}
@@ -64,7 +70,9 @@ export function Sheet({ open, onClose, footer, children, ...header }) {
                         </View>
                         {hasLargeText() && buttons}
                     </ScrollView>
-                    {!hasLargeText() && buttons}
+                    {buttons && !hasLargeText() && (
+                        <View className={edge}>{buttons}</View>
+                    )}
                 </View>
                 <Pressable
                     aria-hidden
