@@ -28,6 +28,11 @@ export const unassignedFiles = (context, caller) =>
             .where('vehicleId', 'is', null),
     );
 
+/** Nobody can download again the card of a driver who left, or a vehicle that is gone. */
+const isNotOfRetired = sql`
+    not exists (select from drivers where id = files.driver_id and left_at is not null)
+    and not exists (select from vehicles where id = files.vehicle_id and deleted_at is not null)`;
+
 export function notValidFiles(context, caller) {
     const since = subDays(context.clock.now(), NOT_VALID_SHOWN_DAYS);
     return firstFew(
@@ -35,6 +40,7 @@ export function notValidFiles(context, caller) {
             .select('signature as reason')
             .where('signature', '<>', 'valid')
             .where('uploadedAt', '>', since)
+            .where(isNotOfRetired)
             .where(isNotReplaced(caller.companyId)),
     );
 }

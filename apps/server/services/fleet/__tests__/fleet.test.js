@@ -256,7 +256,7 @@ test('an expired card is urgent, until a file of the new card comes', async () =
     assert.deepEqual(await driverNames(manager, { filter: 'expiring' }), ['A']);
 });
 
-test('a file that is not valid needs attention until a later valid one is kept', async () => {
+test('a file that is not valid needs attention until a later valid one is kept, or its vehicle is gone', async () => {
     const manager = await signUpManager(server);
     async function countNotValid() {
         const { groups } = await manager.call(routes.getAttention);
@@ -264,7 +264,7 @@ test('a file that is not valid needs attention until a later valid one is kept',
             groups.find(({ kind }) => kind === 'files_not_valid')?.count ?? 0
         );
     }
-    await addVehicle(manager);
+    const { body: vehicle } = await addVehicle(manager);
     await manager.upload(tamper(vehicleFile('2026-12-05')));
     await manager.upload(vehicleFile('2026-12-01'));
     assert.equal(await countNotValid(), 1);
@@ -273,4 +273,7 @@ test('a file that is not valid needs attention until a later valid one is kept',
     assert.equal(await countNotValid(), 0);
     await manager.call(routes.deleteFile, { params });
     assert.equal(await countNotValid(), 1);
+
+    await manager.call(routes.deleteVehicle, { params: vehicle });
+    assert.equal(await countNotValid(), 0);
 });
