@@ -26,6 +26,8 @@ export default {
         count_other: 'Zuletzt {{count}} Fehler',
         when_one: '{{time}}',
         when_other: '{{count}}-mal, zuletzt am {{time}}',
+        otherFile:
+            'Das ist keine Fahrtenschreiberdatei. Lassen Sie das Portal nur Karten- und Fahrzeug-Downloads weiterleiten, und zwar ungepackt.',
     },
     created: {
         title: 'Schlüssel jetzt kopieren',

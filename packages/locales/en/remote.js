@@ -26,6 +26,8 @@ export default {
         count_other: '{{count}} recent failures',
         when_one: '{{time}}',
         when_other: '{{count}} times, last on {{time}}',
+        otherFile:
+            'This is not a tachograph file. Set the portal to forward only card and vehicle downloads, unzipped.',
     },
     created: {
         title: 'Copy the secret now',

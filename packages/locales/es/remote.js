@@ -26,6 +26,8 @@ export default {
         count_other: '{{count}} errores recientes',
         when_one: '{{time}}',
         when_other: '{{count}} veces, la última el {{time}}',
+        otherFile:
+            'No es un archivo de tacógrafo. Configura el portal para que reenvíe solo descargas de tarjetas y vehículos, sin comprimir.',
     },
     created: {
         title: 'Copia ahora la clave secreta',

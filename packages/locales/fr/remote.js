@@ -26,6 +26,8 @@ export default {
         count_other: '{{count}} échecs récents',
         when_one: '{{time}}',
         when_other: '{{count}} fois, la dernière le {{time}}',
+        otherFile:
+            'Ce n’est pas un fichier de tachygraphe. Réglez le portail pour qu’il ne transfère que les fichiers de carte et de véhicule, non compressés.',
     },
     created: {
         title: 'Copiez la clé secrète maintenant',

@@ -30,6 +30,8 @@ export default {
         when_few: '{{count}} razy, ostatnio {{time}}',
         when_many: '{{count}} razy, ostatnio {{time}}',
         when_other: '{{count}} raza, ostatnio {{time}}',
+        otherFile:
+            'To nie jest plik z tachografu. Ustaw portal tak, aby przesyłał tylko nieskompresowane pliki kart i pojazdów.',
     },
     created: {
         title: 'Skopiuj klucz teraz',

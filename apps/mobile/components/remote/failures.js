@@ -5,6 +5,12 @@ import { Icon, Text } from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
 import { Part } from './part';
 
+/** The usual advice for a stray file is to pick another, and here nobody picked it. */
+const describe = (code, t) =>
+    code === 'not_a_tachograph_file'
+        ? t('remote.failures.otherFile')
+        : errorMessage({ code }, t);
+
 export function Failures({ failures }) {
     const { t } = useTranslation();
     const format = useCompanyFormat();
@@ -17,7 +23,7 @@ export function Failures({ failures }) {
                     <Icon name="circle-alert" color="bad" />
                     <View className="flex-1 gap-0.5">
                         {fileName && <Text variant="label">{fileName}</Text>}
-                        <Text>{errorMessage({ code }, t)}</Text>
+                        <Text>{describe(code, t)}</Text>
                         <Text variant="caption">
                             {t('remote.failures.when', {
                                 count,

@@ -14,6 +14,7 @@ import {
     Text,
 } from '../design-system';
 import { Note } from './parts';
+import { roleName } from './role-name';
 
 const ROLES = ['manager', 'driver'];
 
@@ -36,7 +37,12 @@ function MemberSheet({ member, isSelf, onClose }) {
     });
 
     return (
-        <SheetForm form={form} title={member.displayName} onClose={onClose}>
+        <SheetForm
+            form={form}
+            eyebrow={roleName(member, t)}
+            title={member.displayName}
+            onClose={onClose}
+        >
             <Text tone="muted">{member.email}</Text>
             <OptionList
                 label={t('settings.members.role')}
