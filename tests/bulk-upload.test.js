@@ -190,10 +190,10 @@ test('an archive becomes a fleet', async (t) => {
 
             await page.getByRole('link', { name: 'Vehicles' }).click();
             for (const letter of 'ABCD')
-                await button(`LORRY ${letter}`).waitFor();
+                await button(new RegExp(`^LORRY ${letter}`)).waitFor();
             await button('1 deleted vehicle').waitFor();
 
-            await button('LORRY A').click();
+            await button(/^LORRY A/).click();
             await page.getByRole('tab', { name: 'Files' }).click();
             await button(/Analysed.*Manual upload/)
                 .nth(2)

@@ -93,7 +93,9 @@ export function createOfflineCache() {
 
         async restoreClient() {
             const pairs = await AsyncStorage.multiGet(await storedKeys());
-            const queries = pairs.map(([key, text]) => {
+            // Another browser tab may remove a value between the two reads.
+            const found = pairs.filter(([, text]) => text);
+            const queries = found.map(([key, text]) => {
                 const query = JSON.parse(text);
                 const updatedAt = query.state.dataUpdatedAt;
                 known.set(key, {
