@@ -69,12 +69,17 @@ export function createFormat({ language, timeZone = 'UTC', t, now }) {
     const day = dated('day');
     const time = (value) => write(value, 'time');
     const dateTime = (value) => `${date(value)}, ${time(value)}`;
-    const timeRange = (start, end) => `${time(start)}–${time(end)}`;
     // French groups thousands with a narrow space, which our typefaces lack.
     const number = (value, maximumFractionDigits = 0) =>
         value
             .toLocaleString(locale, { maximumFractionDigits })
             .replaceAll('\u202f', '\u00a0');
+
+    function timeRange(start, end) {
+        const endsDay =
+            time(end) === '00:00' && isoDate(end) !== isoDate(start);
+        return `${time(start)}–${endsDay ? '24:00' : time(end)}`;
+    }
 
     /** The first of two dates names its year only where the second does not imply it. */
     function firstDate(from, to, secondHasYear = needsYear(to)) {

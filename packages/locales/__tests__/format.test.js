@@ -68,6 +68,13 @@ test('the year shows only when it is not this one', () => {
     );
 });
 
+test('a time that runs to the end of its day ends at 24:00', () => {
+    const midnight = new Date('2026-04-09T22:00:00Z') / 60_000;
+    assert.equal(madrid.timeRange(midnight, midnight + 1440), '00:00–24:00');
+    assert.equal(madrid.timeRange(midnight - 60, midnight + 60), '23:00–01:00');
+    assert.equal(madrid.timeRange(midnight, midnight), '00:00–00:00');
+});
+
 test('durations drop an empty part, and hours run past a day', () => {
     assert.deepEqual([0, 45, 80, 540].map(madrid.duration), [
         '0 min',
