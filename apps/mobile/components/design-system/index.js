@@ -25,6 +25,7 @@ export { AsOfBanner, QueryState } from './query-state';
 export {
     hasLargeText,
     roomFor,
+    useHasRoomToPin,
     useIsCramped,
     useIsRoomy,
     useIsWide,

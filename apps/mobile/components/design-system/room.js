@@ -1,9 +1,11 @@
 import { WIDE_SCREEN } from '@tachomira/theme';
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { textScale } from './text-scale';
 
 const CRAMPED_BELOW = 360;
 const ROOMY_FROM = 1200;
+const PINS_FROM_HEIGHT = 650;
 const LARGE_TEXT_ABOVE = 1.3;
 
 /** With text this large, decoration gives its room to the words. */
@@ -34,3 +36,12 @@ export const useIsWide = () => useRoom().width >= WIDE_SCREEN;
 
 /** True where a detail is clearly wider than a phone, even beside its list. */
 export const useIsRoomy = () => useRoom().width >= ROOMY_FROM;
+
+/**
+ * Whether a search and its filters can stay above a list and leave room for its rows. Decided once,
+ * since a browser's keyboard shortens the window and must not move the field that opened it.
+ */
+export function useHasRoomToPin() {
+    const [hasRoom] = useState(useRoom().height >= PINS_FROM_HEIGHT);
+    return hasRoom;
+}

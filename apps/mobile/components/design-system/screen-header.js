@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from './button';
-import { useIsCramped, useRoom } from './room';
+import { hasLargeText, useIsCramped, useRoom } from './room';
 import { Text } from './text';
 
 const BACK_WIDTH = 56;
@@ -37,7 +37,14 @@ export function ScreenHeader({ eyebrow, title, onBack, action, className }) {
                     />
                 )}
                 <View className="min-h-11 flex-1 justify-center">
-                    {eyebrow ? <Text variant="eyebrow">{eyebrow}</Text> : null}
+                    {eyebrow ? (
+                        <Text
+                            numberOfLines={hasLargeText() ? 4 : 2}
+                            variant="eyebrow"
+                        >
+                            {eyebrow}
+                        </Text>
+                    ) : null}
                     {title ? (
                         <Text
                             level={1}

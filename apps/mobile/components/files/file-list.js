@@ -8,7 +8,7 @@ import {
     CardList,
     EmptyState,
     QueryState,
-    useRoom,
+    useHasRoomToPin,
 } from '../design-system';
 import { useFirstRow } from '../navigation/use-first-row';
 import { useListPosition } from '../roster/use-list-position';
@@ -21,9 +21,6 @@ import { isFiltered } from './filters';
 import { NoFiles } from './no-files';
 import { TidyUp } from './tidy-up';
 import { useUnassignedCount } from './use-files';
-
-/** On a shorter screen, pinned controls would leave no room for the rows. */
-const PINS_CONTROLS_FROM = 650;
 
 function NoMatches({ onClear }) {
     const { t } = useTranslation();
@@ -55,8 +52,7 @@ export function FileList({
     const hasQueue = useUploads(() => bulkPhase !== 'sending').length > 0;
     const unassigned = useUnassignedCount();
     const [offersTidyUp, setOffersTidyUp] = useState(false);
-    // Decided once: a keyboard shortens the window, and must not move the field that opened it.
-    const [isPinned] = useState(useRoom().height >= PINS_CONTROLS_FROM);
+    const isPinned = useHasRoomToPin();
     const position = useListPosition(
         { list: files, filter: JSON.stringify(filters) },
         selectedId,

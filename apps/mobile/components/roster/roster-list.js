@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../lib/session';
 import {
@@ -6,7 +5,7 @@ import {
     Button,
     CardList,
     QueryState,
-    useRoom,
+    useHasRoomToPin,
 } from '../design-system';
 import { TidyUp } from '../files/tidy-up';
 import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
@@ -15,17 +14,13 @@ import { RosterFilters } from './roster-filters';
 import { useListPosition } from './use-list-position';
 import { ALL } from './use-roster';
 
-const PINS_FILTERS_FROM = 650;
-
 export function RosterList({ kind, roster, selectedId, onFilter, onOpen }) {
     const { t } = useTranslation();
     const { timeZone } = useMembership().company;
     const { area, retiredFilter, Row } = kind;
     const { list, counts, filter, isEmpty, isFromFiles } = roster;
     const position = useListPosition(roster, selectedId);
-    // On a short screen, pinned filters would leave no room for the rows. This is decided once,
-    // since a browser's keyboard shortens the screen, and a search field that moved would lose it.
-    const [isPinned] = useState(useRoom().height >= PINS_FILTERS_FROM);
+    const isPinned = useHasRoomToPin();
 
     const filters = (
         <>
