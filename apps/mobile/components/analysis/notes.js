@@ -56,6 +56,7 @@ export function NoteFields({ label, reasons, nameOf, hint }) {
     return (
         <>
             <SelectField
+                autoFocus
                 label={label}
                 name="reason"
                 options={reasons.map((value) => ({

@@ -50,6 +50,8 @@ export function Field({
     );
 }
 
+const takeFocus = (button) => button?.focus();
+
 /** Looks like an input and opens a picker. */
 export function PickerButton({
     label,
@@ -57,6 +59,7 @@ export function PickerButton({
     placeholder,
     icon,
     error,
+    autoFocus,
     onPress,
 }) {
     return (
@@ -64,6 +67,7 @@ export function PickerButton({
             aria-label={`${label}: ${text || placeholder}`}
             className={`grow flex-row items-center gap-2 ${inputBox(error)}`}
             onPress={onPress}
+            ref={autoFocus ? takeFocus : undefined}
         >
             <Text className="flex-1" tone={text ? 'text' : 'muted'}>
                 {text || placeholder}

@@ -1,3 +1,4 @@
+import deburr from 'lodash/deburr';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionList } from './choice-rows';
@@ -11,11 +12,7 @@ import { Text } from './text';
 const SEARCH_FROM = 12;
 const MOST_SHOWN = 60;
 
-const fold = (text) =>
-    text
-        .normalize('NFD')
-        .replace(/[\u0300-\u036f]/g, '')
-        .toLowerCase();
+const fold = (text) => deburr(text.normalize('NFD')).toLowerCase();
 
 const labelOf = (options, value) =>
     options.find((option) => option.value === value)?.label;
@@ -80,6 +77,7 @@ export function SelectField(props) {
         error,
         placeholder,
         className,
+        autoFocus,
         options,
         value,
         onChange,
@@ -90,6 +88,7 @@ export function SelectField(props) {
     return (
         <Field className={className} error={error} hint={hint} label={label}>
             <PickerButton
+                autoFocus={autoFocus}
                 error={error}
                 icon="chevron-down"
                 label={label}

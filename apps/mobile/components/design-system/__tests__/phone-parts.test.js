@@ -10,7 +10,7 @@ import { I18nextProvider } from 'react-i18next';
 import { Modal } from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { DateField, FormSheet, TextField } from '..';
+import { DateField, FormSheet, OptionSheet, TextField } from '..';
 
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
@@ -49,4 +49,24 @@ test("the system's picker opens on the field's date and gives a calendar date ba
 
     fireEvent(picker, 'valueChange', {}, new Date('2026-03-09T12:00:00Z'));
     expect(onChange).toHaveBeenCalledWith('2026-03-09');
+});
+
+test('a long list of options is searched without regard to case or accents', () => {
+    const typed = {
+        pawel: 'Paweł',
+        soren: 'Søren',
+        STRASS: 'Straß',
+        stefan: 'Ștefan',
+        νικ: 'Νίκος',
+    };
+    const options = [...Object.values(typed), ...'1234567'].map((label) => ({
+        label,
+        value: label,
+    }));
+    show(<OptionSheet open options={options} title="Driver" />);
+
+    for (const [text, name] of Object.entries(typed)) {
+        fireEvent.changeText(screen.getByLabelText('Search'), text);
+        expect(screen.getByRole('radio')).toHaveTextContent(name);
+    }
 });
