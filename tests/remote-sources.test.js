@@ -47,7 +47,7 @@ test('a manager connects a portal, sees its files arrive and revokes it', async 
     await portal.writeFile('probe.txt', '');
     app.server.clock.advance({ days: 7 });
     await page.waitForRequest('/api/attention');
-    await page.getByText('Remote Holder').waitFor();
+    await button(/^REMOTE HOLDER/).waitFor();
 
     await goTo('Home');
     await button(/^Portal.*has sent nothing since/).click();
