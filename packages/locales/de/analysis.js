@@ -20,6 +20,7 @@ export default {
     vehicle: 'Fahrzeug {{plate}}',
     infractionCount_one: '{{count}} Verstoß',
     infractionCount_other: '{{count}} Verstöße',
+    lessStops: 'Ohne {{duration}} für kurze Stopps',
     morePeriods_one: '{{count}} weiteren Zeitraum anzeigen',
     morePeriods_other: '{{count}} weitere Zeiträume anzeigen',
     formerMember: 'Ehemaliges Mitglied',

@@ -20,6 +20,7 @@ export default {
     vehicle: 'Vehicle {{plate}}',
     infractionCount_one: '{{count}} infraction',
     infractionCount_other: '{{count}} infractions',
+    lessStops: 'Without {{duration}} of brief stops',
     morePeriods_one: 'Show {{count}} more period',
     morePeriods_other: 'Show {{count}} more periods',
     formerMember: 'Former member',

@@ -20,6 +20,7 @@ export default {
     vehicle: 'Vehículo {{plate}}',
     infractionCount_one: '{{count}} infracción',
     infractionCount_other: '{{count}} infracciones',
+    lessStops: 'Sin contar {{duration}} de paradas breves',
     morePeriods_one: 'Ver {{count}} período más',
     morePeriods_other: 'Ver {{count}} períodos más',
     formerMember: 'Antiguo miembro',

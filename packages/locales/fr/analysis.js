@@ -20,6 +20,7 @@ export default {
     vehicle: 'Véhicule {{plate}}',
     infractionCount_one: '{{count}} infraction',
     infractionCount_other: '{{count}} infractions',
+    lessStops: 'Hors {{duration}} d’arrêts brefs',
     morePeriods_one: 'Voir {{count}} autre période',
     morePeriods_other: 'Voir {{count}} autres périodes',
     formerMember: 'Ancien membre',

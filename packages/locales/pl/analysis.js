@@ -22,6 +22,7 @@ export default {
     infractionCount_few: '{{count}} naruszenia',
     infractionCount_many: '{{count}} naruszeń',
     infractionCount_other: '{{count}} naruszenia',
+    lessStops: 'Bez {{duration}} krótkich postojów',
     morePeriods_one: 'Pokaż jeszcze {{count}} okres',
     morePeriods_few: 'Pokaż jeszcze {{count}} okresy',
     morePeriods_many: 'Pokaż jeszcze {{count}} okresów',

@@ -7,6 +7,9 @@ import { PeriodRow, Timeline, withMargin } from '../timeline';
 
 const FIRST_PERIODS = 14;
 
+/** Rows of these types take in the brief stops between their parts. */
+const FOLDED_TYPES = ['driving', 'work'];
+
 /** In a longer stretch, a clock time alone does not say which day is meant. */
 const LONGEST_UNDATED = 36 * HOUR;
 
@@ -19,12 +22,18 @@ function Period({ period, isDated, format }) {
     const { t } = useTranslation();
     const { type, start, end, minutes, counted, reason, manual } = period;
     const name = t([`rules.periods.${type}`, `analysis.activity.${type}`]);
+    const hasStops =
+        FOLDED_TYPES.includes(type) && counted > 0 && counted < minutes;
 
     return (
         <PeriodRow
             dates={isDated && format.period(start, end, { withYear: false })}
             figure={counted > 0 ? format.hours(counted) : '–'}
             notes={[
+                hasStops &&
+                    t('analysis.lessStops', {
+                        duration: format.duration(minutes - counted),
+                    }),
                 reason && t(`rules.reasons.${reason}`),
                 manual &&
                     reason !== 'manual_entry' &&
