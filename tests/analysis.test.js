@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { routes } from '@tachomira/contract';
-import { assertAccessible, setUpApp } from '../dev/browser/index.js';
+import {
+    assertAccessible,
+    declineReload,
+    setUpApp,
+} from '../dev/browser/index.js';
 import { signUpManager } from '../dev/testing/index.js';
 import { parseTimeline } from '../dev/timelines/index.js';
 import { writeCardFile } from '../dev/writer/index.js';
@@ -79,6 +83,7 @@ test('acceptance check 8: 11 hours of driving with no extension left is an infra
                 .fill('<b>Road closed</b> near Burgos');
             await page.keyboard.press('Escape');
             await press(page, 'Keep editing');
+            assert.equal(await declineReload(page), 'beforeunload');
             await press(sheet, 'Save');
             await sheet.getByLabel('Comment').waitFor({ state: 'detached' });
             await sheet.getByText('<b>Road closed</b> near Burgos').waitFor();

@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { routes } from '@tachomira/contract';
 import { PLAIN_HTTP_HOST } from '../dev/browser/chromium.js';
-import { pickFiles, setUpApp, signIn } from '../dev/browser/index.js';
+import {
+    declineReload,
+    pickFiles,
+    setUpApp,
+    signIn,
+} from '../dev/browser/index.js';
 import { signUpDriver, signUpManager } from '../dev/testing/index.js';
 import { parseTimeline } from '../dev/timelines/index.js';
 import { writeCardFile } from '../dev/writer/index.js';
@@ -97,12 +102,7 @@ test('a bulk upload is never cut short in silence', async (t) => {
     await fourUnderWay;
 
     await t.test('the browser asks before it leaves the page', async () => {
-        const asked = page.waitForEvent('dialog');
-        await page.evaluate(() => setTimeout(() => window.location.reload()));
-        const question = await asked;
-
-        assert.equal(question.type(), 'beforeunload');
-        await question.dismiss();
+        assert.equal(await declineReload(page), 'beforeunload');
     });
 
     await t.test(

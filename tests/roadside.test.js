@@ -80,7 +80,11 @@ test('one tap from Home gives both verdicts, explained and shared with no connec
         async () => {
             const german = createI18n('de');
             await press(page, 'Language: English');
-            await page.getByRole('radio', { name: 'Deutsch' }).click();
+            await page
+                .getByRole('radio', { name: 'English' })
+                .press('ArrowDown');
+            await page.keyboard.press('ArrowDown');
+            await page.keyboard.press('Space');
             await heading(page, '13. März – 10. Apr.').waitFor();
             assert.match(
                 await share(page, german.t('roadside.share')),

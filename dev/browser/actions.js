@@ -44,3 +44,12 @@ export async function enlargeText(page, scale) {
         fontSizes: { standard: 16 * scale },
     });
 }
+
+/** Starts a reload, declines the browser's question, and gives its type. */
+export async function declineReload(page) {
+    const asked = page.waitForEvent('dialog');
+    await page.evaluate(() => setTimeout(() => location.reload()));
+    const question = await asked;
+    await question.dismiss();
+    return question.type();
+}

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
+import { moveAmongChoices } from './arrow-keys';
 import { Rows } from './card';
 import { Icon } from './icon';
 import { ListRow } from './list-row';
@@ -49,8 +50,11 @@ export function CheckRow({ value, onChange, ...row }) {
 }
 
 export function OptionList({ label, options, value, onChange }) {
+    const tabStop =
+        options.find((option) => option.value === value) ?? options[0];
+
     return (
-        <Rows aria-label={label} role="radiogroup">
+        <Rows aria-label={label} onKeyDown={moveAmongChoices} role="radiogroup">
             {options.map((option) => (
                 <ListRow
                     aria-checked={option.value === value}
@@ -60,6 +64,9 @@ export function OptionList({ label, options, value, onChange }) {
                     onPress={() => onChange(option.value)}
                     role="radio"
                     subtitle={option.description}
+                    tabIndex={
+                        Platform.OS === 'web' && option !== tabStop ? -1 : 0
+                    }
                     title={option.label}
                     trailing={
                         option.value === value ? (

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { askBeforeClosing } from '../../lib/ask-before-closing';
 import { ConfirmSheet } from './confirm-sheet';
 import { Sheet } from './sheet';
 
@@ -7,6 +8,11 @@ import { Sheet } from './sheet';
 export function FormSheet({ dirty, onClose, children, ...sheet }) {
     const { t } = useTranslation();
     const [isAsking, setIsAsking] = useState(false);
+    const isUnsaved = sheet.open && dirty;
+
+    useEffect(() => {
+        if (isUnsaved) return askBeforeClosing();
+    }, [isUnsaved]);
 
     return (
         <Sheet {...sheet} onClose={dirty ? () => setIsAsking(true) : onClose}>

@@ -3,9 +3,10 @@ import { Children } from 'react';
 /** Parts at which a German compound may break. iOS and some browsers hyphenate only where told. */
 // prettier-ignore
 const LATER_PARTS = [
-    'arbeitszeit', 'betrieb', 'bewegung', 'code', 'dateien', 'folgend', 'gelegenheit',
-    'kontrolle', 'lenkzeit', 'leitung', 'nummer', 'pflicht', 'ruhezeit', 'schreiber',
-    'überschreit', 'unterbrechung', 'verkehr', 'verletzung', 'versorgung',
+    'bescheinigung', 'betrieb', 'bewegung', 'code', 'dateien', 'einstellung', 'empfänger',
+    'kontrolle', 'leitung', 'lenkzeit', 'nummer', 'pflicht', 'position', 'rechnung',
+    'schreiber', 'sicherheit', 'steckplatz', 'überschreit', 'unterbrechung', 'verkehr',
+    'verletzung', 'versorgung', 'versuch',
 ];
 
 const JOINT = new RegExp(`([a-zäöüß]{4})(?=${LATER_PARTS.join('|')})`, 'g');

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
+import { moveAmongChoices } from './arrow-keys';
 import { Icon } from './icon';
 import { useRoom } from './room';
 import { Text } from './text';
@@ -53,6 +54,7 @@ export function SegmentedControl({
         <View
             aria-label={label}
             className="bg-alt flex-row flex-wrap rounded-xl px-1"
+            onKeyDown={moveAmongChoices}
             role={roles.group}
         >
             {options.map((option) => {

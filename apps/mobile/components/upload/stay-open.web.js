@@ -1,7 +1,1 @@
-/** Has the browser ask before the tab is closed or reloaded. Returns the function that ends this. */
-export function stayOpen() {
-    const ask = (event) => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-
-    return () => window.removeEventListener('beforeunload', ask);
-}
+export { askBeforeClosing as stayOpen } from '../../lib/ask-before-closing';

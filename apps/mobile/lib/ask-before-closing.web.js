@@ -1,0 +1,7 @@
+/** Has the browser ask before the tab is closed or reloaded. Returns the function that ends this. */
+export function askBeforeClosing() {
+    const ask = (event) => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+
+    return () => window.removeEventListener('beforeunload', ask);
+}
