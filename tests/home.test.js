@@ -44,7 +44,7 @@ test('acceptance check 7: 3 h 10 min since the last break and 7 h today leave 1 
     await sees(
         page,
         'Start daily rest by 21:20',
-        'Last rest 11 h 20 min · 3 reductions left',
+        'By 19:20 for the full 11 h Last rest 11 h 20 min · 3 reductions left',
         'Start weekly rest by Wed 15:00',
     );
     await sees(
@@ -81,6 +81,27 @@ test('acceptance check 7: 3 h 10 min since the last break and 7 h today leave 1 
 
     await button(page, 'My days and infractions').click();
     await page.getByRole('heading', { name: 'Analysis' }).waitFor();
+});
+
+test('a card that is taken out at night leads to a question, not to rests that are days overdue', async (t) => {
+    const days = Array(8).fill('D4:00 R0:45 D4:00').join(' U15:15 ');
+    const driver = await driverWith(cardFile(`R45:00 ${days} U60:00 D2:00`));
+    const page = await app.open(t, { as: driver, now: '2026-04-10T13:00:00Z' });
+
+    await sees(page.getByRole('timer'), '0 min');
+    await sees(
+        page,
+        'What happened from 7 Apr, 22:05 to 10:05?',
+        'Last daily rest not recorded',
+        'Last weekly rest not recorded',
+        '66 h driven since the last recorded rest',
+    );
+
+    await button(page, 'Answer').click();
+    await page.getByRole('dialog').getByRole('radio', { name: 'Rest' }).click();
+    await button(page, 'Save').click();
+    await sees(page.getByRole('timer'), '2 h 30 min');
+    await sees(page, 'What happened since 12:05?');
 });
 
 test('Home shows a rest in progress, compensation, an expiring card and a file that is not valid', async (t) => {

@@ -11,6 +11,7 @@ export const NO_RESTS_DUE = {
     dailyRest: null,
     weeklyRest: null,
     compensation: [],
+    restInGap: { daily_rest: false, weekly_rest: false },
 };
 
 /**
@@ -92,8 +93,20 @@ function compensationOwed(timeline, { internationalGoods }) {
     }));
 }
 
-export const restsDue = (timeline, options) => ({
+/** Whether the latest rest of each kind would have ended at least a night later if every gap were rest. */
+function restInGap(timeline, withGapsAsRest = timeline) {
+    const isLater = (rests) =>
+        withGapsAsRest[rests].at(-1).end - timeline[rests].at(-1).end >=
+        LIMITS.reducedDailyRest;
+    return {
+        daily_rest: isLater('dailyRests'),
+        weekly_rest: isLater('weeklyRests'),
+    };
+}
+
+export const restsDue = ([timeline, withGapsAsRest], options) => ({
     ...nextRests(timeline, options),
     lastDailyRest: lastDailyRest(timeline),
     compensation: compensationOwed(timeline, options),
+    restInGap: restInGap(timeline, withGapsAsRest),
 });

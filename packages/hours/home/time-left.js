@@ -34,7 +34,7 @@ export function timeLeft(activities, now, options = {}) {
     return {
         recordedUntil: record.end,
         ...left,
-        ...restsDue(timelines[0], options),
+        ...restsDue(timelines, options),
         current: currentActivity(record),
         pause: currentPause(timelines, left, now, options),
     };

@@ -70,7 +70,11 @@ export default {
             weekly_rest: 'Wöchentliche Ruhezeit von {{duration}}',
         },
     },
+    restInGap: 'Eine Lücke zählt nicht als Ruhezeit',
     daily_rest: {
+        unrecorded: 'Letzte tägliche Ruhezeit nicht aufgezeichnet',
+        fullBy: 'Für volle 11 h spätestens ab {{time}}',
+        onlyReduced: 'Ab jetzt ist nur eine reduzierte möglich',
         startBy: 'Tägliche Ruhezeit spätestens ab {{time}}',
         wasDue: 'Tägliche Ruhezeit war ab {{time}} fällig',
         underWay: 'Tägliche Ruhezeit seit {{time}}',
@@ -81,6 +85,7 @@ export default {
         reductions_other: 'noch {{count}} Reduzierungen',
     },
     weekly_rest: {
+        unrecorded: 'Letzte wöchentliche Ruhezeit nicht aufgezeichnet',
         startBy: 'Wöchentliche Ruhezeit spätestens ab {{time}}',
         wasDue: 'Wöchentliche Ruhezeit war ab {{time}} fällig',
         underWay: 'Wöchentliche Ruhezeit seit {{time}}',
@@ -94,6 +99,8 @@ export default {
         driven: '{{duration}} Lenkzeit seit der letzten',
     },
     dayLimit: {
+        sinceRest:
+            '{{driven}} gelenkt seit der letzten aufgezeichneten Ruhezeit',
         title: 'Tageslenkzeit: {{driven}} von {{limit}}',
         extensions_zero: 'Diese Woche keine Verlängerung von 9 h auf 10 h mehr',
         extensions_one:

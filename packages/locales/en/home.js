@@ -70,7 +70,11 @@ export default {
             weekly_rest: 'Weekly rest of {{duration}}',
         },
     },
+    restInGap: 'A gap does not count as rest',
     daily_rest: {
+        unrecorded: 'Last daily rest not recorded',
+        fullBy: 'By {{time}} for the full 11 h',
+        onlyReduced: 'A rest from now on is a reduced one',
         startBy: 'Start daily rest by {{time}}',
         wasDue: 'Daily rest was due by {{time}}',
         underWay: 'On daily rest since {{time}}',
@@ -81,6 +85,7 @@ export default {
         reductions_other: '{{count}} reductions left',
     },
     weekly_rest: {
+        unrecorded: 'Last weekly rest not recorded',
         startBy: 'Start weekly rest by {{time}}',
         wasDue: 'Weekly rest was due by {{time}}',
         underWay: 'On weekly rest since {{time}}',
@@ -94,6 +99,7 @@ export default {
         driven: '{{duration}} driven since the last one',
     },
     dayLimit: {
+        sinceRest: '{{driven}} driven since the last recorded rest',
         title: '{{driven}} driven of the day’s {{limit}}',
         extensions_zero: 'No more extensions from 9 h to 10 h this week',
         extensions_one: '{{count}} extension from 9 h to 10 h left this week',

@@ -70,8 +70,12 @@ export default {
             weekly_rest: 'Descanso semanal de {{duration}}',
         },
     },
+    restInGap: 'Un hueco no cuenta como descanso',
     daily_rest: {
-        startBy: 'Descanso diario, como tarde:  {{time}}',
+        unrecorded: 'Último descanso diario sin registrar',
+        fullBy: 'Para las 11 h completas: {{time}}',
+        onlyReduced: 'Ya solo cabe un descanso reducido',
+        startBy: 'Descanso diario, como tarde: {{time}}',
         wasDue: 'El descanso diario debía empezar: {{time}}',
         underWay: 'En descanso diario (inicio: {{time}})',
         last: 'Último descanso: {{duration}}',
@@ -81,7 +85,8 @@ export default {
         reductions_other: 'quedan {{count}} reducciones',
     },
     weekly_rest: {
-        startBy: 'Descanso semanal, como tarde:  {{time}}',
+        unrecorded: 'Último descanso semanal sin registrar',
+        startBy: 'Descanso semanal, como tarde: {{time}}',
         wasDue: 'El descanso semanal debía empezar: {{time}}',
         underWay: 'En descanso semanal (inicio: {{time}})',
         atLeast: 'Al menos {{duration}}',
@@ -94,6 +99,8 @@ export default {
         driven: '{{duration}} de conducción desde la última',
     },
     dayLimit: {
+        sinceRest:
+            '{{driven}} de conducción desde el último descanso registrado',
         title: 'Conducción del día: {{driven}} de {{limit}}',
         extensions_zero: 'No quedan ampliaciones de 9 h a 10 h esta semana',
         extensions_one: 'Queda {{count}} ampliación de 9 h a 10 h esta semana',

@@ -71,7 +71,11 @@ export default {
             weekly_rest: 'Repos hebdomadaire de {{duration}}',
         },
     },
+    restInGap: 'Une lacune ne compte pas comme repos',
     daily_rest: {
+        unrecorded: 'Dernier repos journalier non enregistré',
+        fullBy: 'Pour 11 h complètes : {{time}}',
+        onlyReduced: 'Seul un repos réduit reste possible',
         startBy: 'Repos journalier au plus tard\u00a0: {{time}}',
         wasDue: 'Repos journalier en retard (limite\u00a0: {{time}})',
         underWay: 'En repos journalier (début\u00a0: {{time}})',
@@ -82,6 +86,7 @@ export default {
         reductions_other: '{{count}} réductions restantes',
     },
     weekly_rest: {
+        unrecorded: 'Dernier repos hebdomadaire non enregistré',
         startBy: 'Repos hebdomadaire au plus tard\u00a0: {{time}}',
         wasDue: 'Repos hebdomadaire en retard (limite\u00a0: {{time}})',
         underWay: 'En repos hebdomadaire (début\u00a0: {{time}})',
@@ -95,6 +100,7 @@ export default {
         driven: '{{duration}} de conduite depuis la dernière',
     },
     dayLimit: {
+        sinceRest: '{{driven}} de conduite depuis le dernier repos enregistré',
         title: 'Conduite du jour\u00a0: {{driven}} sur {{limit}}',
         extensions_zero:
             'Aucune prolongation de 9 h à 10 h restante cette semaine',

@@ -69,7 +69,11 @@ export default {
             weekly_rest: 'Odpoczynek tygodniowy {{duration}}',
         },
     },
+    restInGap: 'Luka nie liczy się jako odpoczynek',
     daily_rest: {
+        unrecorded: 'Brak zapisu ostatniego odpoczynku dziennego',
+        fullBy: 'Na pełne 11 h najpóźniej: {{time}}',
+        onlyReduced: 'Możliwy jest już tylko odpoczynek skrócony',
         startBy: 'Zacznij odpoczynek dzienny do {{time}}',
         wasDue: 'Odpoczynek dzienny należało zacząć do {{time}}',
         underWay: 'Odpoczynek dzienny od {{time}}',
@@ -82,6 +86,7 @@ export default {
         reductions_other: 'jeszcze {{count}} skrócenia',
     },
     weekly_rest: {
+        unrecorded: 'Brak zapisu ostatniego odpoczynku tygodniowego',
         startBy: 'Zacznij odpoczynek tygodniowy do {{time}}',
         wasDue: 'Odpoczynek tygodniowy należało zacząć do {{time}}',
         underWay: 'Odpoczynek tygodniowy od {{time}}',
@@ -95,6 +100,7 @@ export default {
         driven: '{{duration}} jazdy od ostatniej przerwy',
     },
     dayLimit: {
+        sinceRest: '{{driven}} jazdy od ostatniego zapisanego odpoczynku',
         title: 'Jazda dzienna: {{driven}} z {{limit}}',
         extensions_zero:
             'Przedłużenia z 9 h do 10 h w tym tygodniu wykorzystane',

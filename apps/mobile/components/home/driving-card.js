@@ -61,10 +61,15 @@ export function DrivingCard({ timeline, outlook: { left, freshness } }) {
                     subtitle={t('home.dayLimit.extensions', {
                         count: extensionsLeft,
                     })}
-                    title={t('home.dayLimit.title', {
-                        driven: duration(driven.day),
-                        limit: duration(dailyLimit),
-                    })}
+                    title={t(
+                        left.restInGap.daily_rest
+                            ? 'home.dayLimit.sinceRest'
+                            : 'home.dayLimit.title',
+                        {
+                            driven: duration(driven.day),
+                            limit: duration(dailyLimit),
+                        },
+                    )}
                 />
             )}
         </RowCard>

@@ -1,7 +1,7 @@
-import { dateOf } from '@tachomira/hours';
+import { dateOf, LIMITS } from '@tachomira/hours';
 import { bindUnits } from '@tachomira/locales';
 import { useTranslation } from 'react-i18next';
-import { ListRow, useFormat } from '../design-system';
+import { joinLines, ListRow, useFormat } from '../design-system';
 import { useMoment } from './use-moment';
 
 function stageOf(kind, startBy, { now, holdsAt, freshness, left }) {
@@ -13,6 +13,7 @@ function stageOf(kind, startBy, { now, holdsAt, freshness, left }) {
         return { stage: 'underWay', time: current.start };
     }
     if (startBy >= now) return { stage: 'startBy', time: startBy };
+    if (left.restInGap[kind]) return { stage: 'unrecorded', tone: 'soon' };
     // Older figures cannot say whether it has been taken since.
     return {
         stage: 'wasDue',
@@ -21,25 +22,58 @@ function stageOf(kind, startBy, { now, holdsAt, freshness, left }) {
     };
 }
 
-function RestRow({ kind, icon, startBy, facts, outlook }) {
+function RestRow({ kind, icon, startBy, facts, advice, outlook }) {
     const { t } = useTranslation();
     const moment = useMoment(outlook.timeZone);
     const { stage, time, tone } = stageOf(kind, startBy, outlook);
 
+    if (stage === 'unrecorded') {
+        return (
+            <ListRow
+                icon={icon}
+                subtitle={t('home.restInGap')}
+                title={t(`home.${kind}.unrecorded`)}
+                tone={tone}
+            />
+        );
+    }
     return (
         <ListRow
             icon={icon}
-            subtitle={facts.map(bindUnits).join(' · ')}
+            subtitle={joinLines(
+                stage === 'startBy' && advice,
+                facts.map(bindUnits).join(' · '),
+            )}
             title={t(`home.${kind}.${stage}`, { time: moment(time) })}
             tone={tone}
         />
     );
 }
 
+/** The latest start counts on a reduction where one is left, so the driver is told how to keep it. */
+function useFullRestAdvice({
+    left: { dailyRest, current },
+    now,
+    timeZone,
+    freshness,
+}) {
+    const { t } = useTranslation();
+    const moment = useMoment(timeZone);
+    const { startBy, minutes, split, crew } = dailyRest;
+    if (split || crew || minutes === LIMITS.dailyRest) return null;
+
+    const fullBy = startBy + minutes - LIMITS.dailyRest;
+    if (fullBy >= now)
+        return t('home.daily_rest.fullBy', { time: moment(fullBy) });
+    const mayHaveBegun = freshness !== 'current' || current.type === 'rest';
+    return !mayHaveBegun && t('home.daily_rest.onlyReduced');
+}
+
 export function DailyRestRow({ outlook }) {
     const { t } = useTranslation();
     const format = useFormat();
     const { dailyRest, lastDailyRest, reductionsLeft } = outlook.left;
+    const advice = useFullRestAdvice(outlook);
     const facts = [
         lastDailyRest
             ? t('home.daily_rest.last', {
@@ -51,6 +85,7 @@ export function DailyRestRow({ outlook }) {
 
     return (
         <RestRow
+            advice={advice}
             facts={facts}
             icon="moon"
             kind="daily_rest"

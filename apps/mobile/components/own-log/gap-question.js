@@ -17,7 +17,11 @@ export function GapQuestion({ outlook }) {
     const { t } = useTranslation();
     const questionAbout = useGapQuestion(outlook);
     const [asked, setAsked] = useState(null);
-    const gap = outlook.longHole ?? missingNight(outlook);
+    const { longHole, left } = outlook;
+    const night = missingNight(outlook);
+    const gap = left.restInGap.daily_rest
+        ? (night ?? longHole)
+        : (longHole ?? night);
 
     return (
         <>
@@ -32,7 +36,7 @@ export function GapQuestion({ outlook }) {
                     tone="brand"
                 >
                     {t(
-                        outlook.longHole
+                        gap === longHole
                             ? 'home.log.gap.holdsUp'
                             : 'home.log.gap.notRest',
                     )}
