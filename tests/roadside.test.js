@@ -71,7 +71,7 @@ test('one tap from Home gives both verdicts, explained and shared with no connec
     );
     assert.match(
         summary,
-        /\(13 Mar – 10 Apr 2026\): 1 infraction\n- 9 Apr 2026, 12:30 · Break taken too late \(Minor\)/,
+        /\(13 Mar – 10 Apr 2026\): 1 infraction\n- 9 Apr 2026, 12:30 · Break taken too late\n.*EU category: minor/,
     );
     assert.match(summary, /\(13 Feb – 12 Mar 2026\): No infractions/);
 

@@ -48,6 +48,8 @@ export const getDriverTimeline = {
         driver: z.object({
             id,
             fullName: z.string(),
+            /** The name on the card, once a file of it is there. */
+            holderName: z.string().nullish(),
             cardNumber: z.string().nullable(),
             issuingState: z.string().nullable(),
             cardExpiry: date.nullable(),

@@ -12,10 +12,7 @@ export const describeVerdict = ({ verdict, infractions }, t) =>
 
 /** Why the period may hold more than it shows, and what to do about each reason. */
 export function describeCauses(period, check, { t, format }) {
-    const today = check.recent.to;
-    const missing = period.days.filter(
-        ({ date, state }) => state === 'no_record' && date !== today,
-    );
+    const missing = period.days.filter(({ state }) => state === 'no_record');
     const facts = {
         stale: { time: format.dateTime(check.recordedUntil) },
         missing_days: { count: missing.length },

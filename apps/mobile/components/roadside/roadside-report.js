@@ -47,7 +47,7 @@ export function RoadsideReport({ timeline: { driver, activities }, check }) {
                 <ListRow
                     icon="id-card"
                     subtitle={facts.filter(Boolean).join('\n')}
-                    title={driver.fullName}
+                    title={driver.holderName ?? driver.fullName}
                 />
             </RowCard>
             <InfractionSheet

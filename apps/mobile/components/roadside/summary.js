@@ -13,8 +13,10 @@ function infractionLine(infraction, words) {
         words,
     );
     const when = words.format.dateTime(infraction.occurredAt);
+    // An officer goes by the EU category, which the company's own grade could seem to contradict.
+    const grade = infraction.euCategory ? '' : ` (${severity})`;
 
-    return `- ${when} · ${title} (${severity})\n  ${sentence} ${source}`;
+    return `- ${when} · ${title}${grade}\n  ${sentence} ${source}`;
 }
 
 function gapLine({ start, end, minutes }, { t, format }) {
@@ -54,7 +56,7 @@ export function writeSummary({ driver, check, now }, words) {
     const heading = paragraph([
         t('roadside.labelled', {
             label: t('roadside.title'),
-            value: driver.fullName,
+            value: driver.holderName ?? driver.fullName,
         }),
         driver.cardNumber &&
             t('roadside.cardNumber', { number: driver.cardNumber }),

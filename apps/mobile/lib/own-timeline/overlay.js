@@ -45,7 +45,13 @@ export function layRead(timeline, { card, readAt }) {
 
     return {
         ...timeline,
-        driver: { ...timeline.driver, cardNumber, issuingState, cardExpiry },
+        driver: {
+            ...timeline.driver,
+            cardNumber,
+            issuingState,
+            cardExpiry,
+            holderName: card.holderName || null,
+        },
         activities,
         recordedUntil: recordedUntil(activities),
         lastCardDownload:

@@ -99,6 +99,16 @@ async function loadLastDays(context, driver) {
     return clipActivities(await loadTimeline(context, driver.id, span), span);
 }
 
+const findNameOnCard = ({ database }, { id, cardNumber }) =>
+    database
+        .selectFrom('files')
+        .select('holderName')
+        .where('driverId', '=', id)
+        .where('cardNumber', '=', cardNumber)
+        .orderBy('downloadedAt', 'desc')
+        .limit(1)
+        .executeTakeFirst();
+
 /** What the phone keeps, to work out Home and the roadside check by itself. */
 export async function describeTimeline(context, company, driver) {
     const activities = await loadLastDays(context, driver);
@@ -106,7 +116,7 @@ export async function describeTimeline(context, company, driver) {
     const unverifiedIds = new Set(unverifiedFiles.map(({ id }) => id));
 
     return {
-        driver,
+        driver: { ...driver, ...(await findNameOnCard(context, driver)) },
         isOnlyDriver: await isOnlyDriver(context, {
             companyId: company.id,
             driverId: driver.id,
