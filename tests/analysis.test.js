@@ -4,6 +4,7 @@ import { routes } from '@tachomira/contract';
 import {
     assertAccessible,
     declineReload,
+    pressBrowserBack,
     setUpApp,
 } from '../dev/browser/index.js';
 import { signUpManager } from '../dev/testing/index.js';
@@ -82,6 +83,8 @@ test('acceptance check 8: 11 hours of driving with no extension left is an infra
                 .getByLabel('Comment')
                 .fill('<b>Road closed</b> near Burgos');
             await page.keyboard.press('Escape');
+            await press(page, 'Keep editing');
+            await pressBrowserBack(page);
             await press(page, 'Keep editing');
             assert.equal(await declineReload(page), 'beforeunload');
             await press(sheet, 'Save');

@@ -53,3 +53,14 @@ export async function declineReload(page) {
     await question.dismiss();
     return question.type();
 }
+
+/** The browser's own button. Unlike `page.goBack`, it does not wait for the address to change. */
+export async function pressBrowserBack(page) {
+    const chromium = await page.context().newCDPSession(page);
+    const { entries, currentIndex } = await chromium.send(
+        'Page.getNavigationHistory',
+    );
+    await chromium.send('Page.navigateToHistoryEntry', {
+        entryId: entries[currentIndex - 1].id,
+    });
+}

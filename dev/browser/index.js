@@ -1,4 +1,10 @@
 export { assertAccessible } from './accessibility.js';
-export { declineReload, dropFiles, pickFiles, signIn } from './actions.js';
+export {
+    declineReload,
+    dropFiles,
+    pickFiles,
+    pressBrowserBack,
+    signIn,
+} from './actions.js';
 export { setUpApp, startApp } from './app.js';
 export { findClipping } from './clipping.js';

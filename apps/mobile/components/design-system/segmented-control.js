@@ -14,10 +14,10 @@ const KINDS = {
 const textOf = ({ label, count }) => (count ? `${label} ${count}` : label);
 
 /** Once a segment has moved to a second line, the two lines share the segments evenly. */
-function useEvenLines(options) {
+function useEvenLines(options, iconsAbove) {
     const { width } = useRoom();
     const [wrapped, setWrapped] = useState(null);
-    const situation = [width, ...options.map(textOf)].join();
+    const situation = [width, iconsAbove, ...options.map(textOf)].join();
     const inALine = Math.ceil(options.length / 2);
     // Just too wide for one more on the line, which leaves room for a long label.
     const share = `${Math.floor(100 / (inALine + 1)) + 1}%`;
@@ -44,7 +44,7 @@ export function SegmentedControl({
     kind = 'tabs',
     iconsAbove = false,
 }) {
-    const evenLines = useEvenLines(options);
+    const evenLines = useEvenLines(options, iconsAbove);
     const roles = KINDS[kind];
     const layout = iconsAbove
         ? 'gap-0.5 rounded-[20px] px-1 py-1.5'

@@ -2,6 +2,7 @@ import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { hasLargeText } from './room';
 import { SheetHeader } from './sheet-header';
+import { useBrowserBack } from './use-browser-back';
 import { useFooterEdge } from './use-footer-edge';
 import { useIsOnScreen } from './use-is-on-screen';
 
@@ -29,6 +30,7 @@ export function Sheet({ open, onClose, footer, children, ...header }) {
     const [isCovered, setIsCovered] = useState(false);
     const { edge, measures } = useFooterEdge();
     const dialog = useRef(null);
+    useBrowserBack(isShown && !isCovered ? onClose : null);
 
     useEffect(() => {
         if (!isShown || !coverOuter) return;
