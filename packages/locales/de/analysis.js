@@ -77,7 +77,7 @@ export default {
         open_other: '{{count}} offene Verstöße',
         start: 'Prüfen',
         title: 'Verstöße prüfen',
-        all: 'Alle wählen',
+        all: 'Alle auswählen',
         mark: 'Als geprüft markieren',
         markMany_one: '{{count}} als geprüft markieren',
         markMany_other: '{{count}} als geprüft markieren',
@@ -94,7 +94,7 @@ export default {
         atStake:
             'Falls nicht, könnten diese Regeln verletzt sein: {{rules}}. Solange das offen ist, zählt hier nichts als Verstoß.',
         nothingAtStake:
-            'Von dieser Zeit hängt kein Ergebnis ab. Bei einer Kontrolle kann trotzdem danach gefragt werden.',
+            'Von dieser Zeit hängt kein Verstoß ab. Bei einer Kontrolle kann trotzdem danach gefragt werden.',
         advice: 'Eine Lücke entsteht, wenn die Karte nicht im Fahrtenschreiber steckt und kein Nachtrag erfolgt. Der Fahrtenschreiber bietet ihn bei jedem Stecken der Karte an.',
         addNote: 'Notiz anlegen',
         reason: 'Was war in dieser Zeit?',

@@ -59,7 +59,7 @@ export default {
         title: 'Unternehmen anlegen',
         summary: 'Ich verwalte Fahrer und Fahrzeuge.',
         zoneHint:
-            'Zeitzone: {{zone}}. Sie können sie in den Einstellungen ändern.',
+            '{{zone}}. Die Zeitzone können Sie in den Einstellungen ändern.',
         submit: 'Unternehmen anlegen',
     },
 };

@@ -57,7 +57,7 @@ export default {
     empty_file:
         'Diese Datei ist leer. Lesen Sie die Karte oder das Fahrzeug erneut aus und senden Sie die neue Datei.',
     not_a_tachograph_file:
-        'Das ist keine Fahrtenschreiberdatei. Wählen Sie die Datei, die Ihr Kartenleser oder Downloadkey gespeichert hat. Der Name endet meist auf .ddd, .tgd, .c1b oder .v1b.',
+        'Das ist keine Fahrtenschreiber-Datei. Wählen Sie die Datei, die Ihr Kartenleser oder Downloadkey gespeichert hat. Der Name endet meist auf .ddd, .tgd, .c1b oder .v1b.',
     file_cut_short:
         'Der Download wurde vorzeitig abgebrochen. Wiederholen Sie ihn und lassen Sie Karte oder Downloadkey bis zum Ende stecken.',
     no_identity:

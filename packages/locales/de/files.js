@@ -1,7 +1,7 @@
 export default {
     title: 'Dateien',
     file: 'Datei',
-    readCard: 'Karte lesen',
+    readCard: 'Karte auslesen',
     noDays: 'Keine Tage aufgezeichnet',
     kind: { card: 'Fahrerkarte', vehicle: 'Fahrtenschreiber' },
     source: {
@@ -13,7 +13,7 @@ export default {
         processing: 'In Arbeit',
         parsed: 'Analysiert',
         warning: 'Mit Warnung',
-        unassigned: 'Zuzuordnen',
+        unassigned: 'Nicht zugeordnet',
         invalid: 'Signaturfehler',
         unverifiable: 'Nicht verifiziert',
         failed: 'Fehler',
@@ -22,7 +22,7 @@ export default {
         filter: {
             title: 'Status',
             all: 'Alle Dateien',
-            unassigned: 'Zuzuordnen',
+            unassigned: 'Nicht zugeordnet',
             failed: 'Fehler',
             untrusted: 'Ohne gültige Signatur',
             deleted: 'Gelöscht',
@@ -79,7 +79,7 @@ export default {
     unreadable: 'Diese Datei konnte nicht gelesen werden',
     processing: 'Die Datei ist gespeichert und wird gleich analysiert.',
     analysis: 'Zur Analyse',
-    saveOriginal: 'Original sichern',
+    saveOriginal: 'Original speichern',
     correction: {
         title: 'Download-Datum korrigieren',
         label: 'Download-Datum',
@@ -107,12 +107,12 @@ export default {
             search: 'Kennzeichen oder FIN',
             none: 'Das Unternehmen hat noch keine Fahrzeuge.',
             mismatch:
-                'Bei diesem Fahrzeug ist eine andere FIN hinterlegt. Die Datei zählt dann für seine Fristen. Ist die FIN vertippt, korrigieren Sie sie unter Fahrzeuge, damit spätere Dateien von selbst zugeordnet werden.',
+                'Bei diesem Fahrzeug ist eine andere FIN hinterlegt. Die Datei zählt dann für seine Fristen. Enthält die FIN einen Tippfehler, korrigieren Sie ihn unter „Fahrzeuge“, damit spätere Dateien von selbst zugeordnet werden.',
             match: 'Nach FIN zuordnen',
             matchHint: 'Legt das Fahrzeug an, wenn keines diese FIN hat',
         },
         text: 'Die Datei zählt erst für Zeiten und Fristen, wenn die Fuhrparkleitung sie zuordnet.',
-        question: '{{name}} zuordnen?',
+        question: 'Zuordnung zu {{name}}?',
         inFile: 'In der Datei',
         chosen: 'Ihre Auswahl',
         action: 'Zuordnen',
@@ -141,7 +141,7 @@ export default {
         text: 'Das Original wird endgültig gelöscht, mit allen Tätigkeiten und Verstößen, die nur darin stehen. Download-Fristen können dadurch früher enden.',
         textFailed:
             'Die Datei war nicht lesbar, also gehen keine Tätigkeiten verloren.',
-        duty: 'Das Unternehmen ist gesetzlich verpflichtet, Fahrtenschreiberdateien mindestens 12 Monate aufzubewahren.',
+        duty: 'Das Unternehmen ist gesetzlich verpflichtet, Fahrtenschreiber-Dateien mindestens 12 Monate aufzubewahren.',
         logged: 'Die Fuhrparkleitung sieht, wer die Datei wann gelöscht hat.',
         action: 'Datei löschen',
         done: 'Datei gelöscht',
@@ -162,7 +162,7 @@ export default {
         dropTitle: 'Dateien hier ablegen',
         pickText: 'Eine Datei, viele auf einmal oder ein ganzes ZIP-Archiv.',
         choose: 'Dateien wählen',
-        fileTypes: 'Fahrtenschreiber\u00addateien',
+        fileTypes: 'Fahrtenschreiber-Dateien',
         fileLimits: '{{extensions}}, je bis zu {{size}}',
         zip: 'ZIP-Archive',
         zipLimits:
@@ -197,7 +197,7 @@ export default {
                 'Das ist nicht Ihre Karte. Falls doch, lassen Sie Ihre Kartennummer von der Fuhrparkleitung prüfen.',
             zip_nested:
                 'Ein ZIP-Archiv in einem anderen wird nicht geöffnet. Laden Sie es einzeln hoch.',
-            no_tachograph_files: 'Keine Fahrtenschreiberdatei gefunden.',
+            no_tachograph_files: 'Keine Fahrtenschreiber-Datei gefunden.',
             cannot_open:
                 'Dieses Gerät konnte die Datei nicht öffnen. Wählen Sie sie erneut aus.',
         },
@@ -207,7 +207,7 @@ export default {
             failures: 'Dateien mit Fehlern',
             added: 'Neu',
             duplicate: 'Schon da',
-            unassigned: 'Zuzuordnen',
+            unassigned: 'Nicht zugeordnet',
             refused: 'Fehler',
             untrusted_one: '{{count}} neue Datei hat keine gültige Signatur.',
             untrusted_other:

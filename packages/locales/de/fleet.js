@@ -67,9 +67,9 @@ export default {
         cardNumber: 'Kartennummer',
         cardHint:
             'Optional. Sie steht in Feld 5b der Karte und ordnet Dateien dieser Person zu.',
-        international: 'Grenzüberschreitender Güterverkehr',
+        international: 'Internationaler Güterverkehr',
         internationalHint:
-            'Erlaubt zwei reduzierte wöchentliche Ruhezeiten in Folge. Beide müssen im Ausland beginnen, und die Analyse geht davon aus.',
+            'Erlaubt zwei reduzierte wöchentliche Ruhezeiten in Folge. Sie dürfen weder im Land des Unternehmens noch im Wohnsitzland des Fahrers beginnen. Davon geht die Analyse aus.',
     },
     invite: {
         title: 'Einladungscode',
@@ -78,12 +78,12 @@ export default {
         notJoined: 'Noch nicht beigetreten',
         joined: '{{name}} ist beigetreten und braucht keinen Code.',
         none: 'Diese Person hat keinen gültigen Code. Mit einem Code kann sie beitreten, ihre Karte selbst auslesen und ihre Zeiten sehen.',
-        validUntil: 'Einmalig gültig, bis {{date}}',
+        validUntil: 'Einmal verwendbar, bis {{date}}',
         how: 'Die Person erstellt ein Konto und tritt mit diesem Code bei. Die Dateien zählen auch ohne Beitritt.',
         share: 'Einladung teilen',
         copy: 'Einladung kopieren',
         message:
-            '{{company}} lädt Sie zu Tachomira ein.\n\nErstellen Sie unter {{url}} ein Konto und treten Sie mit diesem Einladungscode bei: {{code}}\n\nDer Code ist bis zum {{date}} einmalig gültig.',
+            '{{company}} lädt Sie zu Tachomira ein.\n\nErstellen Sie unter {{url}} ein Konto und treten Sie mit diesem Einladungscode bei: {{code}}\n\nDer Code gilt bis zum {{date}} und ist nur einmal verwendbar.',
         replace: 'Code ersetzen',
         replaceTitle: 'Diesen Code ersetzen?',
         replaceText:
@@ -105,10 +105,10 @@ export default {
         note: 'Diese Werte gelten für das Ende der Aufzeichnung. Was danach geschah, ist nicht mitgezählt.',
     },
     retire: {
-        action: 'Austragen',
+        action: 'Austritt vermerken',
         title: '{{name}} als ausgeschieden markieren?',
         goes: 'Der Eintrag in der Liste, Fristen und Erinnerungen, der Einladungscode und der Zugang als Fahrer.',
-        stays: 'Dateien, Tätigkeiten und Verstöße, denn das Gesetz verlangt Aufzeichnungen über 12 Monate. Sie können die Person jederzeit zurückholen.',
+        stays: 'Dateien, Tätigkeiten und Verstöße, denn Aufzeichnungen müssen 12 Monate aufbewahrt werden. Sie können die Person jederzeit zurückholen.',
         done: '{{name}} ist als ausgeschieden markiert',
     },
     retired: {

@@ -1,8 +1,8 @@
 export default {
     title: 'Heute',
-    cardRead: 'Gelesen {{time}}',
+    cardRead: 'Ausgelesen {{time}}',
     roadside: 'Straßenkontrolle',
-    readCard: 'Karte lesen',
+    readCard: 'Karte auslesen',
     upload: 'Hochladen',
     myDays: 'Meine Tage und Verstöße',
     recordedUntil: 'Aufgezeichnet bis {{time}}',
@@ -41,7 +41,7 @@ export default {
             weekly_rest: 'Restlenkzeit bis zur wöchentlichen Ruhezeit',
         },
         needs: {
-            break: 'Noch nötige Unterbrechung',
+            break: 'Noch nötige Pause',
             daily_rest: 'Noch nötige tägliche Ruhezeit',
             weekly_rest: 'Noch nötige wöchentliche Ruhezeit',
             new_week: 'Zeit bis zur neuen Woche',
@@ -52,10 +52,10 @@ export default {
             'Weiterfahrt ab {{time}} erlaubt, nach reduzierter Ruhezeit',
     },
     left: {
-        today: 'Heute noch',
-        thatDay: 'Am Tag noch',
-        week: 'Woche noch',
-        fortnight: '2\u00a0Wochen noch',
+        today: 'Rest heute',
+        thatDay: 'Rest am Tag',
+        week: 'Rest Woche',
+        fortnight: 'Rest 2\u00a0Wochen',
     },
     pause: {
         title: 'Ruhe seit {{duration}}',
@@ -76,7 +76,7 @@ export default {
         fullBy: 'Für volle 11 h spätestens ab {{time}}',
         onlyReduced: 'Ab jetzt ist nur eine reduzierte möglich',
         startBy: 'Tägliche Ruhezeit spätestens ab {{time}}',
-        wasDue: 'Tägliche Ruhezeit war ab {{time}} fällig',
+        wasDue: 'Tägliche Ruhezeit war spätestens {{time}} fällig',
         underWay: 'Tägliche Ruhezeit seit {{time}}',
         last: 'Letzte Ruhezeit {{duration}}',
         none: 'Keine tägliche Ruhezeit aufgezeichnet',
@@ -87,7 +87,7 @@ export default {
     weekly_rest: {
         unrecorded: 'Letzte wöchentliche Ruhezeit nicht aufgezeichnet',
         startBy: 'Wöchentliche Ruhezeit spätestens ab {{time}}',
-        wasDue: 'Wöchentliche Ruhezeit war ab {{time}} fällig',
+        wasDue: 'Wöchentliche Ruhezeit war spätestens {{time}} fällig',
         underWay: 'Wöchentliche Ruhezeit seit {{time}}',
         atLeast: 'Mindestens {{duration}}',
         nothingOwed: 'nichts auszugleichen',
@@ -121,12 +121,12 @@ export default {
         title: 'Die Werte sind veraltet',
         message:
             'Lesen Sie Ihre Karte aus, um Ihre aktuellen Restzeiten zu sehen.',
-        read: 'Jetzt lesen',
+        read: 'Jetzt auslesen',
     },
     unverified: {
         title: 'Aus einer nicht verifizierten Datei',
         message:
-            'Diese Werte können falsch sein. Lesen Sie Ihre Karte erneut aus.',
+            'Diese Werte können falsch sein. Lesen Sie die Karte erneut aus.',
         details: 'Details',
     },
     log: {
@@ -149,7 +149,7 @@ export default {
         about: 'Dieses Protokoll stammt nicht vom Fahrtenschreiber. Es bleibt auf diesem Gerät, wirkt nur auf die Startseite und ihre Warnungen und wird durch Ihre nächste Datei ersetzt.',
         empty: 'Noch keine Einträge. Tippen Sie auf der Startseite auf eine Tätigkeit.',
         since: 'Seit {{time}}',
-        alertsOff: 'Pausen- und Ruhezeitwarnungen sind aus',
+        alertsOff: 'Warnungen zu Pause und Ruhezeit sind aus',
         notSaved:
             'Das Protokoll konnte nicht gespeichert werden und geht beim Schließen der App verloren.',
         entry: {

@@ -3,7 +3,7 @@ const INSERT_DRIVER_CARD =
 
 export default {
     eyebrow: 'Fahrerkarte',
-    title: 'Karte lesen',
+    title: 'Karte auslesen',
     start: 'Starten',
     allowUsb: 'USB-Zugriff erlauben',
     uploadInstead: 'Datei hochladen',
@@ -14,8 +14,8 @@ export default {
     intro: {
         title: 'In drei Schritten zu Ihren Zeiten',
         next: 'Bereit für die nächste Karte',
-        ready: 'Bereit zum Lesen',
-        text: 'Nehmen Sie die Karte nur bei geparktem Fahrzeug aus dem Fahrtenschreiber. Das Auslesen geht auch ohne Empfang.',
+        ready: 'Bereit zum Auslesen',
+        text: 'Nehmen Sie die Karte erst nach Ende des Arbeitstags aus dem Fahrtenschreiber. Das Auslesen geht auch ohne Empfang.',
     },
     steps: {
         open: 'Schritt {{number}}',
@@ -27,7 +27,7 @@ export default {
         insert: 'Karte einstecken',
         insertHint: 'Chip voran, bis zum Anschlag',
         inserted: 'Karte eingesteckt',
-        startHint: 'Der Bildschirm bleibt beim Lesen an',
+        startHint: 'Der Bildschirm bleibt beim Auslesen an',
     },
     generations: {
         1: 'Karte der ersten Generation',
@@ -52,16 +52,16 @@ export default {
         loadOperations: 'Ladevorgänge werden gelesen',
     },
     done: {
-        title: 'Karte gelesen',
+        title: 'Karte ausgelesen',
         openAnalysis: 'Zur Analyse',
-        added: 'Karte gelesen und hochgeladen',
-        waiting: 'Karte gelesen und auf diesem Gerät gespeichert',
+        added: 'Karte ausgelesen und hochgeladen',
+        waiting: 'Karte ausgelesen und auf diesem Gerät gespeichert',
         duplicate: 'Bereits hochgeladen',
         dateMoved:
             'Bereits hochgeladen. Das Download-Datum wurde auf heute gesetzt.',
     },
     soFar: {
-        title: 'Bisher gelesen',
+        title: 'Bisher ausgelesen',
         sent: 'Gesendet',
         waiting: 'Wartet',
         refused: 'Abgelehnt',

@@ -27,7 +27,7 @@ export default {
         when_one: '{{time}}',
         when_other: '{{count}}-mal, zuletzt am {{time}}',
         otherFile:
-            'Das ist keine Fahrtenschreiberdatei. Lassen Sie das Portal nur Karten- und Fahrzeug-Downloads weiterleiten, und zwar ungepackt.',
+            'Das ist keine Fahrtenschreiber-Datei. Lassen Sie das Portal nur Karten- und Fahrzeug-Downloads weiterleiten, und zwar ungepackt.',
     },
     created: {
         title: 'Schlüssel jetzt kopieren',
@@ -57,7 +57,7 @@ export default {
         action: 'Sperren',
         question: '{{name}} sperren?',
         message:
-            'Der Schlüssel wird sofort und endgültig ungültig. Die eingegangenen Dateien bleiben erhalten.',
+            'Der Schlüssel verfällt sofort und endgültig. Die eingegangenen Dateien bleiben erhalten.',
         confirm: 'Quelle sperren',
     },
 };

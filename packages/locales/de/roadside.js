@@ -1,9 +1,9 @@
 export default {
     title: 'Straßenkontrolle',
-    cardRead: 'Karte gelesen: {{time}}',
-    cardReadToday: 'Heute gelesen, {{time}}',
+    cardRead: 'Download: {{time}}',
+    cardReadToday: 'Download heute, {{time}}',
     language: 'Sprache für die Kontrolle',
-    recent: 'Heute und die vorherigen 28 Tage',
+    recent: 'Heute und die vorherigen 28\u00a0Tage',
     earlier: 'Die 28 Tage davor',
     officerMayCheck: 'Bei einer Kontrolle können 56 Tage geprüft werden.',
     verdict: {

@@ -39,14 +39,14 @@ export default {
             calibration: 'Alle 2 Jahre fällig',
         },
         onTheRoad: 'Unterwegs',
-        breaks: 'Pausen- und Ruhezeitwarnungen',
+        breaks: 'Warnungen zu Pause und Ruhezeit',
         breaksNote:
             '30 und 5 Minuten vorher, solange Sie auf der Startseite weiterzählen',
         notAllowedYet: 'Dieses Gerät zeigt noch keine Mitteilungen an.',
         allow: 'Erlauben',
         blocked:
             'Mitteilungen von Tachomira sind auf diesem Telefon ausgeschaltet.',
-        openSettings: 'Telefoneinstellungen',
+        openSettings: 'Einstellungen öffnen',
         blockedInBrowser:
             'Dieser Browser zeigt keine Mitteilungen von Tachomira an. Sie können sie in seinen Website-Einstellungen erlauben.',
         needsHttps:
@@ -95,7 +95,7 @@ export default {
         question: '{{company}} löschen?',
         message:
             'Alle Fahrer, Fahrzeuge, Dateien und Verstöße werden gelöscht, und alle Mitglieder verlieren den Zugang.',
-        duty: 'Sie sind gesetzlich verpflichtet, Fahrtenschreiberdateien mindestens 12 Monate aufzubewahren. Exportieren Sie sie vorher.',
+        duty: 'Sie sind gesetzlich verpflichtet, Fahrtenschreiber-Dateien mindestens 12 Monate aufzubewahren. Exportieren Sie sie vorher.',
         understood: 'Mir ist klar, dass sich das nicht rückgängig machen lässt',
         done: '{{company}} wurde gelöscht',
         export: 'Dateien exportieren',
@@ -121,7 +121,7 @@ export default {
     invites: {
         title: 'Einladungscodes',
         summary: 'Für Fahrer und Fuhrparkleitung',
-        note: 'Ein Code gilt einmalig und 14 Tage lang.',
+        note: 'Ein Code gilt 14 Tage und ist nur einmal verwendbar.',
         managersNote:
             'Wer mit einem Code für die Fuhrparkleitung beitritt, kann im Unternehmen alles sehen und ändern.',
         inviteManager: 'In die Leitung einladen',
@@ -179,13 +179,13 @@ export default {
     deleteAccount: {
         title: 'Konto löschen',
         message:
-            'Ihr Konto und Ihre Mitgliedschaft in allen Unternehmen werden gelöscht. Fahrtenschreiberdateien und Verstöße bleiben beim Unternehmen, bis die Fuhrparkleitung sie löscht.',
+            'Ihr Konto und Ihre Mitgliedschaft in allen Unternehmen werden gelöscht. Fahrtenschreiber-Dateien und Verstöße bleiben beim Unternehmen, bis die Fuhrparkleitung sie löscht.',
         lastManager:
             'Nur Sie leiten dieses Unternehmen. Was soll damit geschehen?',
         handOver: {
             title: 'An ein Mitglied übergeben',
             summary:
-                'Es übernimmt die Fuhrparkleitung, und alles bleibt erhalten',
+                'Diese Person übernimmt die Fuhrparkleitung, und alles bleibt erhalten',
             outcome: '{{name}} übernimmt bei {{company}} die Fuhrparkleitung.',
         },
         erase: {

@@ -12,7 +12,7 @@ export default {
         stranger: 'Nicht in der Flotte',
         workshop: 'Werkstattkarte',
         unnamed: 'Karte ohne Namen',
-        coDriver: 'Beifahrersteckplatz',
+        coDriver: 'Steckplatz des Beifahrers',
     },
     kinds: {
         driving: {

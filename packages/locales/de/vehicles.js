@@ -46,7 +46,7 @@ export default {
         action: 'Fahrzeug löschen',
         title: '{{name}} löschen?',
         goes: 'Der Eintrag in der Liste, die Fristen für Download und Kalibrierung und die Erinnerungen daran.',
-        stays: 'Die Dateien und die Tätigkeiten der Fahrer darin, denn das Gesetz verlangt Aufzeichnungen über 12 Monate. Sie können das Fahrzeug jederzeit zurückholen.',
+        stays: 'Die Dateien und die Tätigkeiten der Fahrer darin, denn Aufzeichnungen müssen 12 Monate aufbewahrt werden. Sie können das Fahrzeug jederzeit zurückholen.',
         done: '{{name}} ist gelöscht',
     },
     retired: {

@@ -94,7 +94,7 @@ export default {
         atStake:
             'If it was not, these rules may have been broken: {{rules}}. Until that is known, nothing here counts as an infraction.',
         nothingAtStake:
-            'No finding hangs on this time, but an officer can still ask what it was.',
+            'No infraction depends on this time, but an officer can still ask what it was.',
         advice: 'A gap is left when the card is out of the tachograph and no manual entry is made. The tachograph offers one each time the card goes back in.',
         addNote: 'Add a note',
         reason: 'What was it?',
@@ -109,7 +109,7 @@ export default {
         deleteNote: 'Delete note',
         deleteTitle: 'Delete this note?',
         deleteMessage:
-            'It goes from Analysis and from new statements. The gap stays.',
+            'It is removed from Analysis and from new statements. The gap stays.',
     },
     empty: {
         noDataMessage:

@@ -139,7 +139,7 @@ export default {
     too_many_at_once: 'Too many files at once. Send fewer at a time.',
     invalid_path: 'The name of this file or folder is too long or not allowed.',
     invalid_upload:
-        'Send one file, as the part named "file" of a multipart form.',
+        'Send one file, as the part named “file” of a multipart form.',
     nothing_to_explain:
         'The vehicle’s record no longer shows this, so it needs no note.',
     not_a_gap: 'There is no gap at that time. A newer file may have filled it.',

@@ -70,7 +70,7 @@ export default {
             'Optional. It is field 5b on the card, and matches files to this driver.',
         international: 'International goods transport',
         internationalHint:
-            'Allows two reduced weekly rests in a row. Both must begin abroad, and the analysis assumes that they did.',
+            'Allows two reduced weekly rests in a row. Both must begin outside the company’s country and the one where the driver lives, and the analysis assumes that they did.',
     },
     invite: {
         title: 'Invite code',
@@ -96,7 +96,7 @@ export default {
         validUntil: 'Valid until',
         renew: 'The driver must apply for a new card at least 15 working days before this one expires. Download the old card one last time.',
         expired:
-            'Nobody may drive on an expired card. Read or upload the new card, and this warning goes.',
+            'Nobody may drive with an expired card. Read or upload the new card, and this warning disappears.',
     },
     timeLeft: {
         title: 'Time left',

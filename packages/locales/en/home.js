@@ -122,7 +122,7 @@ export default {
     },
     unverified: {
         title: 'From a file that is not verified',
-        message: 'These figures may be wrong. Read your card again.',
+        message: 'These figures may be wrong. Read the card again.',
         details: 'Details',
     },
     log: {
@@ -170,7 +170,7 @@ export default {
             answer: 'Answer',
             what: 'What was it?',
             until: 'Until',
-            hint: 'If you did several things, set when the first one ended. The next is asked for after it.',
+            hint: 'If you did several things, set when the first one ended. You are then asked about the next.',
         },
         earlier: '{{duration}} earlier',
         later: '{{duration}} later',

@@ -15,7 +15,7 @@ export default {
         title: 'Three steps to your hours',
         next: 'Ready for the next card',
         ready: 'Ready to read',
-        text: 'Take the card out of the tachograph only when parked. Reading works without a signal.',
+        text: 'Take the card out of the tachograph only after your working day. Reading works without a signal.',
     },
     steps: {
         open: 'Step {{number}}',

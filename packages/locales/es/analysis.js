@@ -4,7 +4,7 @@ export default {
     activity: {
         driving: 'Conducción',
         work: 'Trabajo',
-        available: 'Disponible',
+        available: 'Disponibilidad',
         rest: 'Descanso',
         unknown: 'Sin datos',
     },
@@ -15,7 +15,7 @@ export default {
         out: 'Fuera de ámbito',
     },
     timeline: 'Cronología. {{totals}}',
-    driven: '{{time}} conduc.',
+    driven: '{{time}} al volante',
     noRecord: 'Sin registro',
     vehicle: 'Vehículo {{plate}}',
     infractionCount_one: '{{count}} infracción',
@@ -25,7 +25,7 @@ export default {
     morePeriods_other: 'Ver {{count}} períodos más',
     formerMember: 'Antiguo miembro',
     week: {
-        title: 'Semana del {{dates}}',
+        title: 'Semana: {{dates}}',
         driving: 'Conducción',
         fortnight: 'Con la semana anterior',
     },

@@ -58,7 +58,7 @@ export default {
     create: {
         title: 'Crear una empresa',
         summary: 'Gestiono conductores y vehículos.',
-        zoneHint: 'Zona horaria: {{zone}}. Puedes cambiarla en Ajustes.',
+        zoneHint: '{{zone}}. Puedes cambiar la zona horaria en Ajustes.',
         submit: 'Crear empresa',
     },
 };

@@ -143,7 +143,7 @@ export default {
     invalid_path:
         'El nombre de este archivo o carpeta es demasiado largo o no está permitido.',
     invalid_upload:
-        'Envía un solo archivo, en la parte llamada "file" de un formulario multipart.',
+        'Envía un solo archivo, en la parte llamada «file» de un formulario multipart.',
     nothing_to_explain:
         'Esto ya no figura en el registro del vehículo, así que no necesita nota.',
     not_a_gap:

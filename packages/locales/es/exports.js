@@ -21,8 +21,8 @@ export default {
         none: 'No falta ningún día',
         days_one: '{{count}} día',
         days_other: '{{count}} días',
-        further_one: 'y {{count}} periodo más',
-        further_other: 'y {{count}} periodos más',
+        further_one: 'y {{count}} período más',
+        further_other: 'y {{count}} períodos más',
     },
     withoutCard: {
         title: 'Conducción sin tarjeta',

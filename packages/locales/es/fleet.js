@@ -69,7 +69,7 @@ export default {
             'Opcional. Es el campo 5b de la tarjeta y sirve para asignarle sus archivos.',
         international: 'Transporte internacional de mercancías',
         internationalHint:
-            'Permite dos descansos semanales reducidos seguidos. Ambos deben empezar en el extranjero, y el análisis supone que así fue.',
+            'Permite dos descansos semanales reducidos seguidos. Ambos deben empezar fuera del país de la empresa y del de residencia del conductor, y el análisis supone que así fue.',
     },
     invite: {
         title: 'Código de invitación',
@@ -108,7 +108,7 @@ export default {
         action: 'Dar de baja',
         title: '¿Dar de baja a {{name}}?',
         goes: 'Su lugar en la lista, sus plazos y recordatorios, su código de invitación y su acceso como conductor.',
-        stays: 'Sus archivos, actividades e infracciones, porque la ley exige 12 meses de registros. Puedes reactivar su ficha cuando quieras.',
+        stays: 'Sus archivos, actividades e infracciones, porque la ley exige conservar los registros 12 meses. Puedes reactivar su ficha cuando quieras.',
         done: 'Se ha dado de baja a {{name}}',
     },
     retired: {

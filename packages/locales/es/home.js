@@ -55,8 +55,8 @@ export default {
     left: {
         today: 'Queda hoy',
         thatDay: 'Quedaba ese día',
-        week: 'Queda, semana',
-        fortnight: 'Queda, 2\u00a0semanas',
+        week: 'Queda en la\u00a0semana',
+        fortnight: 'Queda en 2\u00a0semanas',
     },
     pause: {
         title: 'En descanso desde hace {{duration}}',
@@ -123,7 +123,7 @@ export default {
     },
     unverified: {
         title: 'De un archivo sin verificar',
-        message: 'Estas cifras pueden ser erróneas. Vuelve a leer tu tarjeta.',
+        message: 'Estas cifras pueden ser erróneas. Vuelve a leer la tarjeta.',
         details: 'Detalles',
     },
     log: {

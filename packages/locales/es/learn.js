@@ -103,7 +103,7 @@ export default {
         rest: {
             title: 'Descanso diario y semanal',
             summary: 'Cuánto descansar y cuándo empezar',
-            figures: { daily: 'Descanso diario', weekly: 'Descanso semanal' },
+            figures: { daily: 'Diario', weekly: 'Semanal' },
             sections: {
                 daily: {
                     title: 'Once horas de cada 24',

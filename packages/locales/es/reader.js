@@ -15,7 +15,7 @@ export default {
         title: 'Tus horas en tres pasos',
         next: 'Todo listo para la siguiente tarjeta',
         ready: 'Todo listo para leer',
-        text: 'Saca la tarjeta del tacógrafo solo con el vehículo estacionado. La lectura funciona sin cobertura.',
+        text: 'Saca la tarjeta del tacógrafo solo al terminar la jornada. La lectura funciona sin cobertura.',
     },
     steps: {
         open: 'Paso {{number}}',

@@ -61,7 +61,7 @@ export default {
     },
     companies: {
         title: 'Tus empresas',
-        summary: 'Cambiar, unirte o crear',
+        summary: 'Cambiar, unirse o crear',
         note: 'Las empresas no comparten nada. Tu tarjeta se envía a cada empresa para la que conduces.',
     },
     company: {

@@ -57,7 +57,7 @@ export default {
         answered: 'Leídas: {{answered}} de {{issued}}',
         confirm: 'Emitir',
         message:
-            'Cada conductor con una infracción que no conste en ninguna carta recibe una por estos días ({{dates}}). Quienes usan la aplicación la ven de inmediato.',
+            'Cada conductor con una infracción que no conste en ninguna carta recibe una por estos días ({{dates}}). Quienes usan la app la ven de inmediato.',
     },
     pdf: {
         acknowledgement: 'Confirmación de lectura',

@@ -46,7 +46,7 @@ export default {
         action: 'Eliminar vehículo',
         title: '¿Eliminar {{name}}?',
         goes: 'Su lugar en la lista, sus plazos de descarga y calibrado, y sus recordatorios.',
-        stays: 'Sus archivos y las actividades de los conductores que contienen, porque la ley exige 12 meses de registros. Puedes reactivarlo cuando quieras.',
+        stays: 'Sus archivos y las actividades de los conductores que contienen, porque la ley exige conservar los registros 12 meses. Puedes reactivarlo cuando quieras.',
         done: 'Se ha eliminado {{name}}',
     },
     retired: {

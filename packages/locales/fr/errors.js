@@ -134,7 +134,7 @@ export default {
     file_not_parsed:
         'Ce fichier n’a pas pu être lu et ne peut donc pas être modifié. Vous pouvez le supprimer.',
     file_too_large:
-        'Ce fichier dépasse 5 Mo. Téléchargez une période plus courte et envoyez-la.',
+        'Ce fichier dépasse 5 Mo. Téléchargez une période plus courte et envoyez le nouveau fichier.',
     file_unreadable:
         'Ce fichier n’a pas pu être lu. Téléchargez à nouveau la carte ou le véhicule.',
     wrong_secret: 'La clé secrète est incorrecte ou sa source a été révoquée.',
@@ -145,7 +145,7 @@ export default {
     invalid_path:
         'Le nom de ce fichier ou de ce dossier est trop long ou n’est pas autorisé.',
     invalid_upload:
-        'Envoyez un seul fichier, dans la partie nommée "file" d’un formulaire multipart.',
+        'Envoyez un seul fichier, dans la partie nommée «\u00a0file\u00a0» d’un formulaire multipart.',
     nothing_to_explain:
         'Cet élément ne figure plus dans les données du véhicule\u00a0: aucune note n’est nécessaire.',
     not_a_gap:

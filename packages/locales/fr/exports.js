@@ -1,6 +1,6 @@
 export default {
-    title: 'Inspection',
-    open: 'Préparer une inspection',
+    title: 'Contrôle en entreprise',
+    open: 'Préparer un contrôle',
     openHint: 'Tout ce que demande un contrôleur',
     wholeFleet: 'Toute la flotte',
     showAll: 'Tout voir ({{total}})',
@@ -9,8 +9,8 @@ export default {
     originals: {
         title: 'Fichiers originaux',
         text: 'Intacts, avec leurs signatures, et nommés comme l’attendent les contrôleurs de votre pays.',
-        cardFiles: 'Fichiers de carte',
-        vehicleFiles: 'Fichiers de véhicule',
+        cardFiles: 'Fichiers carte',
+        vehicleFiles: 'Fichiers véhicule',
         size: 'Taille',
         none: 'Aucun fichier ne couvre ces jours',
         download: 'Télécharger le ZIP',
@@ -26,7 +26,7 @@ export default {
     },
     withoutCard: {
         title: 'Conduite sans carte',
-        text: 'Un contrôleur demande compte de chaque kilomètre qu’aucune carte de vos conducteurs ne justifie. Ouvrez un véhicule pour noter le motif.',
+        text: 'Un contrôleur demande de justifier chaque kilomètre absent des cartes de vos conducteurs. Ouvrez un véhicule pour noter le motif.',
         checking: 'Vérification des fichiers de véhicule…',
         noFiles: 'Aucun fichier de véhicule ne couvre ces jours',
         none: 'Il ne reste rien à justifier dans les fichiers',

@@ -69,7 +69,7 @@ export default {
             'Facultatif. Il figure au champ 5b de la carte et sert à attribuer les fichiers à ce conducteur.',
         international: 'Transport international de marchandises',
         internationalHint:
-            'Autorise deux repos hebdomadaires réduits consécutifs. Tous deux doivent commencer à l’étranger, ce que l’analyse suppose.',
+            'Autorise deux repos hebdomadaires réduits consécutifs. Tous deux doivent commencer hors du pays de l’entreprise et du pays de résidence du conducteur, ce que l’analyse suppose.',
     },
     invite: {
         title: 'Code d’invitation',

@@ -1,7 +1,7 @@
 // A {{time}} may be "14:05" or "dim. 14:05", so no "à" or "le" comes before one that can be either.
 export default {
     // "Aujourd’hui" does not fit beside the card's badge on a small phone.
-    title: 'Ce jour',
+    title: 'Aujourd’hui',
     cardRead: 'Carte lue\u00a0: {{time}}',
     roadside: 'Contrôle routier',
     readCard: 'Lire la carte',
@@ -17,7 +17,7 @@ export default {
         canDrive: 'Conduite restante',
         had: 'À {{time}}, il restait',
         hadOn: 'Le {{date}} à {{time}}, il restait',
-        ownLog: 'Suivi perso, hors tachygraphe',
+        ownLog: 'Votre suivi, hors tachygraphe',
         next: {
             break: 'Ensuite, pause de {{duration}}',
             day: 'Ensuite, les {{dailyLimit}} du jour sont épuisées',
@@ -54,10 +54,10 @@ export default {
             'Reprise de la conduite possible après un repos réduit\u00a0: {{time}}',
     },
     left: {
-        today: 'Reste, ce\u00a0jour',
-        thatDay: 'Reste, ce\u00a0jour-là',
-        week: 'Reste, semaine',
-        fortnight: 'Reste, 2\u00a0semaines',
+        today: 'Solde du\u00a0jour',
+        thatDay: 'Solde ce\u00a0jour-là',
+        week: 'Solde semaine',
+        fortnight: 'Solde 2\u00a0semaines',
     },
     pause: {
         title: 'En repos depuis {{duration}}',
@@ -116,7 +116,8 @@ export default {
         hasExpired: 'Expirée',
         expiry: 'Carte de conducteur',
         expires: 'Expire le {{date}}\u00a0: demandez-en une nouvelle.',
-        expired: 'Valable jusqu’au {{date}}\u00a0: ne conduisez plus avec.',
+        expired:
+            'Elle était valable jusqu’au {{date}}\u00a0: ne l’utilisez plus pour conduire.',
     },
     stale: {
         title: 'Les chiffres ne sont plus à jour',
@@ -125,12 +126,12 @@ export default {
     },
     unverified: {
         title: 'D’après un fichier non vérifié',
-        message: 'Ces chiffres peuvent être faux. Relisez votre carte.',
+        message: 'Ces chiffres peuvent être faux. Relisez la carte.',
         details: 'Détails',
     },
     log: {
         start: 'Continuer le décompte',
-        title: 'Votre suivi perso',
+        title: 'Votre suivi personnel',
         doing: 'Que faites-vous maintenant\u00a0?',
         taps: {
             driving: 'Conduite',
@@ -158,7 +159,7 @@ export default {
         },
         clear: {
             button: 'Effacer le suivi',
-            title: 'Effacer votre suivi perso\u00a0?',
+            title: 'Effacer votre suivi personnel\u00a0?',
             message:
                 'Le décompte et les alertes s’arrêtent, et l’accueil revient au dernier enregistrement du tachygraphe.',
         },
@@ -187,6 +188,6 @@ export default {
         fortnight: 'Limite de conduite sur deux semaines dans {{duration}}',
         daily_rest: 'Repos journalier dans {{duration}}',
         weekly_rest: 'Repos hebdomadaire dans {{duration}}',
-        body: 'Arrêtez-vous à {{time}} au plus tard. Cette alerte vient de votre suivi perso, pas du tachygraphe.',
+        body: 'Arrêtez-vous à {{time}} au plus tard. Cette alerte vient de votre suivi personnel, pas du tachygraphe.',
     },
 };

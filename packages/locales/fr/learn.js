@@ -99,7 +99,7 @@ export default {
         rest: {
             title: 'Repos journalier et hebdomadaire',
             summary: 'Combien de temps se reposer, et quand',
-            figures: { daily: 'Repos journalier', weekly: 'Repos hebdo' },
+            figures: { daily: 'Journalier', weekly: 'Hebdomadaire' },
             sections: {
                 daily: {
                     title: 'Onze heures sur 24',

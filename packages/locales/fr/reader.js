@@ -15,7 +15,7 @@ export default {
         title: 'Vos heures en trois étapes',
         next: 'Prêt pour la carte suivante',
         ready: 'Tout est prêt',
-        text: 'Ne retirez la carte du tachygraphe qu’une fois le véhicule garé. La lecture fonctionne sans réseau.',
+        text: 'Ne retirez la carte du tachygraphe qu’à la fin de votre journée de travail. La lecture fonctionne sans réseau.',
     },
     steps: {
         open: 'Étape {{number}}',

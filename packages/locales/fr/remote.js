@@ -4,7 +4,7 @@ export default {
     note: 'Les fichiers d’une source sont attribués et analysés comme les autres. Une source qui n’envoie rien pendant une semaine est signalée sur l’accueil.',
     empty: {
         title: 'Pas encore de sources distantes',
-        text: 'Si un boîtier télématique télécharge vos véhicules et vos cartes, son portail peut transférer les fichiers ici. Ajoutez une source pour lui obtenir des identifiants.',
+        text: 'Si un boîtier télématique télécharge vos véhicules et vos cartes, son portail peut transférer les fichiers ici. Ajoutez une source pour obtenir ses identifiants.',
     },
     add: 'Ajouter une source',
     name: 'Nom',

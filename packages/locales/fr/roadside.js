@@ -1,7 +1,7 @@
 export default {
     title: 'Contrôle routier',
     cardRead: 'Carte lue le {{time}}',
-    cardReadToday: 'Carte lue ce jour à {{time}}',
+    cardReadToday: 'Lue ce jour à {{time}}',
     language: 'Langue pour l’agent',
     recent: 'Aujourd’hui et les 28 jours précédents',
     earlier: 'Les 28 jours antérieurs',

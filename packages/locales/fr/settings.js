@@ -29,7 +29,7 @@ export default {
             'Dans un navigateur, seulement si l’application est ouverte',
         schedule:
             'Les rappels arrivent 7 jours avant, 1 jour avant et le jour même, puis chaque lundi tant que dure le retard.',
-        remindOf: 'Me rappeler',
+        remindOf: 'Objet des rappels',
         kinds: {
             card_download: 'Téléchargement de la carte',
             vu_download: 'Téléchargement du véhicule',
@@ -135,7 +135,7 @@ export default {
         driversNote:
             'Les conducteurs figurent ici, chacun avec son code, jusqu’à ce qu’ils vous rejoignent. Ajoutez-en dans Flotte.',
         openFleet: 'Voir la flotte',
-        noCode: 'Aucun code valable',
+        noCode: 'Aucun code valide',
     },
     rules: {
         title: 'Règles',

@@ -33,11 +33,11 @@ export default {
     language: 'Langue de cette lettre',
     download: 'Télécharger le PDF',
     paper: {
-        action: 'Marquer signée sur papier',
+        action: 'Noter la signature sur papier',
         title: 'Le conducteur a-t-il signé\u00a0?',
         message:
-            'Gardez l’exemplaire signé en cas d’inspection. Cette action est irréversible.',
-        confirm: 'Marquer signée',
+            'Gardez l’exemplaire signé en cas de contrôle. Cette action est irréversible.',
+        confirm: 'Noter la signature',
     },
     withdraw: {
         action: 'Retirer',

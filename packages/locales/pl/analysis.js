@@ -81,10 +81,10 @@ export default {
         count_other: '{{count}} komentarza',
     },
     review: {
-        open_one: '{{count}} otwarte naruszenie',
-        open_few: '{{count}} otwarte naruszenia',
-        open_many: '{{count}} otwartych naruszeń',
-        open_other: '{{count}} otwartego naruszenia',
+        open_one: '{{count}} naruszenie do przejrzenia',
+        open_few: '{{count}} naruszenia do przejrzenia',
+        open_many: '{{count}} naruszeń do przejrzenia',
+        open_other: '{{count}} naruszenia do przejrzenia',
         start: 'Przejrzyj',
         title: 'Przejrzyj naruszenia',
         all: 'Zaznacz wszystkie',
@@ -99,7 +99,7 @@ export default {
         marked_other: '{{count}} naruszenia oznaczono jako przejrzane',
         reviewed: 'Przejrzane',
         by: 'Przejrzano {{date}}: {{name}}',
-        reopen: 'Otwórz znów',
+        reopen: 'Otwórz ponownie',
     },
     gaps: {
         title: '{{duration}} bez zapisu',

@@ -7,7 +7,7 @@ export default {
     pitch: {
         title: 'Twój tachograf prostym językiem',
         timeLeft: 'Sprawdź, ile jeszcze możesz jechać',
-        infractions: 'Znajdź naruszenia przed inspektorem',
+        infractions: 'Wykryj naruszenia przed kontrolą',
         deadlines: 'Pilnuj odczytów i kalibracji',
     },
     signIn: {

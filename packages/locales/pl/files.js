@@ -1,7 +1,7 @@
 export default {
     title: 'Pliki',
     file: 'Plik',
-    readCard: 'Odczyt karty',
+    readCard: 'Odczytaj kartę',
     noDays: 'Brak zapisanych dni',
     kind: { card: 'Karta kierowcy', vehicle: 'Tachograf pojazdu' },
     source: {
@@ -122,7 +122,7 @@ export default {
         title_few: '{{count}} nieprzypisane pliki',
         title_many: '{{count}} nieprzypisanych plików',
         title_other: '{{count}} nieprzypisanego pliku',
-        text: 'Nazwiska oraz numery kart, rejestracyjne i VIN zostaną uzupełnione z plików.',
+        text: 'Nazwiska, numery kart, numery rejestracyjne i VIN zostaną uzupełnione z plików.',
         action: 'Dodaj kierowców i pojazdy',
         done: 'Dodani kierowcy: {{drivers}}. Dodane pojazdy: {{vehicles}}.',
     },
@@ -151,7 +151,7 @@ export default {
     },
     deletions: {
         final: 'Usuniętych plików nie można przywrócić',
-        remedy: 'Jeśli któryś jest potrzebny, prześlij kopię lub pobierz dane ponownie.',
+        remedy: 'Jeśli któryś jest potrzebny, prześlij kopię lub powtórz odczyt.',
         none: 'Nie usunięto żadnego pliku',
         by: 'Usunięty przez: {{name}}, {{time}}',
         byFormerMember: 'Usunięty przez byłego użytkownika, {{time}}',

@@ -2,7 +2,7 @@ export default {
     title: 'Dziś',
     cardRead: 'Odczyt {{time}}',
     roadside: 'Kontrola drogowa',
-    readCard: 'Odczyt karty',
+    readCard: 'Odczytaj kartę',
     upload: 'Prześlij plik',
     myDays: 'Moje dni i naruszenia',
     recordedUntil: 'Koniec zapisu: {{time}}',
@@ -54,8 +54,8 @@ export default {
     left: {
         today: 'Zostało dziś',
         thatDay: 'Zostało tego dnia',
-        week: 'Zostało, tydzień',
-        fortnight: 'Zostało, 2\u00a0tyg.',
+        week: 'Zostało w\u00a0tyg.',
+        fortnight: 'Zostało w\u00a02\u00a0tyg.',
     },
     pause: {
         title: 'Odpoczynek trwa {{duration}}',
@@ -91,7 +91,7 @@ export default {
         wasDue: 'Odpoczynek tygodniowy należało zacząć do {{time}}',
         underWay: 'Odpoczynek tygodniowy od {{time}}',
         atLeast: 'Co najmniej {{duration}}',
-        nothingOwed: 'brak rekompensaty do odebrania',
+        nothingOwed: 'nic do rekompensaty',
         owed: 'odbierz {{duration}} rekompensaty do {{date}}',
     },
     nextBreak: {
@@ -189,6 +189,6 @@ export default {
         fortnight: 'Dwutygodniowy limit jazdy za {{duration}}',
         daily_rest: 'Odpoczynek dzienny za {{duration}}',
         weekly_rest: 'Odpoczynek tygodniowy za {{duration}}',
-        body: 'Zatrzymaj się do {{time}}. To wynika z Twojego dziennika, nie z tachografu.',
+        body: 'Zatrzymaj się najpóźniej o {{time}}. To wynika z Twojego dziennika, nie z tachografu.',
     },
 };

@@ -15,7 +15,7 @@ export default {
         title: 'Twoje godziny w trzech krokach',
         next: 'Gotowe na następną kartę',
         ready: 'Gotowe do odczytu',
-        text: 'Wyjmuj kartę z tachografu tylko na postoju. Odczyt działa bez zasięgu.',
+        text: 'Wyjmuj kartę z tachografu dopiero po zakończeniu dnia pracy. Odczyt działa bez zasięgu.',
     },
     steps: {
         open: 'Krok {{number}}',
@@ -63,7 +63,7 @@ export default {
         title: 'Odczytane do tej pory',
         sent: 'Przesłano',
         waiting: 'W kolejce',
-        refused: 'Odrzucono',
+        refused: 'Nie przyjęto',
     },
     warnings: {
         not_marked:

@@ -1,7 +1,7 @@
 export default {
     title: 'Kontrola drogowa',
-    cardRead: 'Odczyt karty: {{time}}',
-    cardReadToday: 'Odczyt karty: dziś, {{time}}',
+    cardRead: 'Odczyt: {{time}}',
+    cardReadToday: 'Odczyt: dziś, {{time}}',
     language: 'Język dla inspektora',
     recent: 'Dziś i poprzednie 28 dni',
     earlier: 'Wcześniejsze 28 dni',

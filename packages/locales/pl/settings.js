@@ -168,13 +168,13 @@ export default {
         question: 'Wylogować się?',
         message: 'Zapisane dane i przypomnienia znikną z tego urządzenia.',
         unsent_one:
-            'Zostanie na tym urządzeniu i będzie wysłany, gdy znów się tu zalogujesz.',
+            'Zostanie na tym urządzeniu i będzie przesłany, gdy znów się tu zalogujesz.',
         unsent_few:
-            'Zostaną na tym urządzeniu i będą wysłane, gdy znów się tu zalogujesz.',
+            'Zostaną na tym urządzeniu i będą przesłane, gdy znów się tu zalogujesz.',
         unsent_many:
-            'Zostaną na tym urządzeniu i będą wysłane, gdy znów się tu zalogujesz.',
+            'Zostaną na tym urządzeniu i będą przesłane, gdy znów się tu zalogujesz.',
         unsent_other:
-            'Zostaną na tym urządzeniu i będą wysłane, gdy znów się tu zalogujesz.',
+            'Zostaną na tym urządzeniu i będą przesłane, gdy znów się tu zalogujesz.',
     },
     deleteAccount: {
         title: 'Usuń konto',
@@ -203,7 +203,7 @@ export default {
         chooseHeir: 'Kto przejmie firmę?',
         noHeir: 'W firmie nie ma innych użytkowników. Najpierw zaproś kogoś w sekcji „Kody zaproszeń”.',
         submit: 'Usuń moje konto',
-        question: 'Usunąć Twoje konto?',
+        question: 'Usunąć konto?',
         warning:
             'Nastąpi wylogowanie ze wszystkich urządzeń. Tego nie można cofnąć.',
         done: 'Twoje konto zostało usunięte',

@@ -31,7 +31,7 @@ export default {
     },
     calibration: {
         title: 'Zapisz kalibrację',
-        duty: 'Zatwierdzony warsztat musi co 2 lata wykonać przegląd i kalibrację tachografu. Potem wpisz ich datę.',
+        duty: 'Zatwierdzony warsztat musi co 2 lata wykonać przegląd i kalibrację tachografu. Potem wpisz datę.',
     },
     missing: {
         title: 'Brakujące dni',
@@ -50,7 +50,7 @@ export default {
         action: 'Usuń pojazd',
         title: 'Usunąć pojazd {{name}}?',
         goes: 'Miejsce na liście, terminy odczytu i kalibracji oraz przypomnienia o nich.',
-        stays: 'Pliki i zapisane w nich czynności kierowców, bo przepisy wymagają zapisów z 12 miesięcy. Pojazd możesz w każdej chwili przywrócić.',
+        stays: 'Pliki i zapisane w nich czynności kierowców, bo przepisy wymagają przechowywania zapisów przez 12 miesięcy. Pojazd możesz w każdej chwili przywrócić.',
         done: 'Usunięto pojazd {{name}}',
     },
     retired: {
