@@ -74,7 +74,7 @@ export default {
     daily_rest: {
         unrecorded: 'Letzte tägliche Ruhezeit nicht aufgezeichnet',
         fullBy: 'Für volle 11 h spätestens ab {{time}}',
-        onlyReduced: 'Ab jetzt ist nur eine reduzierte möglich',
+        onlyReduced: 'Nur noch eine reduzierte Ruhezeit möglich',
         startBy: 'Tägliche Ruhezeit spätestens ab {{time}}',
         wasDue: 'Tägliche Ruhezeit war spätestens {{time}} fällig',
         underWay: 'Tägliche Ruhezeit seit {{time}}',

@@ -4,7 +4,7 @@ export default {
     activity: {
         driving: 'Conducción',
         work: 'Trabajo',
-        available: 'Disponibilidad',
+        available: 'Disponible',
         rest: 'Descanso',
         unknown: 'Sin datos',
     },
