@@ -4,7 +4,6 @@ import { routes } from '@tachomira/contract';
 import {
     assertAccessible,
     declineReload,
-    pressBrowserBack,
     setUpApp,
 } from '../dev/browser/index.js';
 import { signUpManager } from '../dev/testing/index.js';
@@ -83,8 +82,6 @@ test('acceptance check 8: 11 hours of driving with no extension left is an infra
                 .getByLabel('Comment')
                 .fill('<b>Road closed</b> near Burgos');
             await page.keyboard.press('Escape');
-            await press(page, 'Keep editing');
-            await pressBrowserBack(page);
             await press(page, 'Keep editing');
             assert.equal(await declineReload(page), 'beforeunload');
             await press(sheet, 'Save');

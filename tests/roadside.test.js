@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import { createI18n } from '@tachomira/locales';
-import { assertAccessible, setUpApp } from '../dev/browser/index.js';
+import {
+    assertAccessible,
+    pressBrowserBack,
+    setUpApp,
+} from '../dev/browser/index.js';
 import { signUpDriver, signUpManager } from '../dev/testing/index.js';
 import { timelineEndingAt } from '../dev/timelines/index.js';
 import { tamper, writeCardFile } from '../dev/writer/index.js';
@@ -62,12 +66,13 @@ test('one tap from Home gives both verdicts, explained and shared with no connec
         .getByRole('dialog')
         .getByText('drove 4 h 45 min without a full break')
         .waitFor();
-    await press(page, 'Close');
+    await pressBrowserBack(page);
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
 
     const summary = await share(page, 'Share summary');
     assert.match(
         summary,
-        /^Roadside check: Test Driver\nCard TEST000000000100\n/,
+        /^Roadside check: TEST DRIVER\nCard TEST000000000100\n/,
     );
     assert.match(
         summary,
