@@ -28,7 +28,7 @@ export function DriverDetail({ record: driver, onBack, ...chosen }) {
 
     return (
         <AnalysisView
-            action={<DriverActions driver={driver} {...address} />}
+            action={<DriverActions driver={driver} {...chosen} />}
             driverId={id}
             extraTabs={extraTabs}
             eyebrow={
