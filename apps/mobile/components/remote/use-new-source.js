@@ -1,16 +1,21 @@
 import { create } from 'zustand';
-import { useSession } from '../../lib/session';
+import { useMembership, useSession } from '../../lib/session';
 
-const useStore = create(() => ({ source: null }));
+const useSources = create(() => ({}));
 
-const setSource = (source) => useStore.setState({ source });
-
-useSession.subscribe(({ companyId }, before) => {
-    if (companyId !== before.companyId) setSource(null);
+useSession.subscribe(({ user }) => {
+    if (!user) useSources.setState({}, true);
 });
 
 /**
- * The source whose secret is still to be saved. It outlasts a look at another screen, in memory
- * only, and goes with signing out or a change of company.
+ * The source whose secret is still to be saved, kept for the membership that added it. It outlasts
+ * a look at another screen, in memory only, and goes with signing out.
  */
-export const useNewSource = () => [useStore().source, setSource];
+export function useNewSource() {
+    const id = useMembership().membership?.id;
+
+    return [
+        useSources((sources) => sources[id]),
+        (source) => useSources.setState({ [id]: source }),
+    ];
+}
