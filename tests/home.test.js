@@ -104,6 +104,14 @@ test('a card that is taken out at night leads to a question, not to rests that a
     await sees(page, 'What happened since 12:05?');
 });
 
+test('a rest that is overdue even if the gap was rest shows as overdue', async (t) => {
+    const longDay = 'D4:00 R0:45 W4:00 R0:45 W4:00 R0:45 D2:00';
+    const driver = await driverWith(cardFile(`R45:00 D4:00 U20:00 ${longDay}`));
+    const page = await app.open(t, { as: driver, now: NOW });
+
+    await sees(page, 'Daily rest was due by 10:50');
+});
+
 test('Home shows a rest in progress, compensation, an expiring card and a file that is not valid', async (t) => {
     const longDay =
         'R45:00 D4:00 R20:00 D4:00 R30:00 D4:30 R0:45 D4:30 R0:45 D1:00 R2:00';

@@ -11,7 +11,7 @@ export const NO_RESTS_DUE = {
     dailyRest: null,
     weeklyRest: null,
     compensation: [],
-    restInGap: { daily_rest: false, weekly_rest: false },
+    restInGap: {},
 };
 
 /**
@@ -93,20 +93,28 @@ function compensationOwed(timeline, { internationalGoods }) {
     }));
 }
 
-/** Whether the latest rest of each kind would have ended at least a night later if every gap were rest. */
-function restInGap(timeline, withGapsAsRest = timeline) {
-    const isLater = (rests) =>
-        withGapsAsRest[rests].at(-1).end - timeline[rests].at(-1).end >=
-        LIMITS.reducedDailyRest;
+/** For each kind of rest whose last one may lie in a gap, when the next would then have to start. */
+function restInGap(recorded, withGapsAsRest, options) {
+    if (!withGapsAsRest) return {};
+    const assumed = nextRests(withGapsAsRest, options);
+    const ifANightLater = (rest) =>
+        assumed[rest].startBy - recorded[rest].startBy >=
+        LIMITS.reducedDailyRest
+            ? { startBy: assumed[rest].startBy }
+            : null;
+
     return {
-        daily_rest: isLater('dailyRests'),
-        weekly_rest: isLater('weeklyRests'),
+        daily_rest: ifANightLater('dailyRest'),
+        weekly_rest: ifANightLater('weeklyRest'),
     };
 }
 
-export const restsDue = ([timeline, withGapsAsRest], options) => ({
-    ...nextRests(timeline, options),
-    lastDailyRest: lastDailyRest(timeline),
-    compensation: compensationOwed(timeline, options),
-    restInGap: restInGap(timeline, withGapsAsRest),
-});
+export function restsDue([timeline, withGapsAsRest], options) {
+    const next = nextRests(timeline, options);
+    return {
+        ...next,
+        lastDailyRest: lastDailyRest(timeline),
+        compensation: compensationOwed(timeline, options),
+        restInGap: restInGap(next, withGapsAsRest, options),
+    };
+}

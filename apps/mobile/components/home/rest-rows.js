@@ -13,11 +13,12 @@ function stageOf(kind, startBy, { now, holdsAt, freshness, left }) {
         return { stage: 'underWay', time: current.start };
     }
     if (startBy >= now) return { stage: 'startBy', time: startBy };
-    if (left.restInGap[kind]) return { stage: 'unrecorded', tone: 'soon' };
+    const dueAtBest = left.restInGap[kind]?.startBy;
+    if (dueAtBest > holdsAt) return { stage: 'unrecorded', tone: 'soon' };
     // Older figures cannot say whether it has been taken since.
     return {
         stage: 'wasDue',
-        time: startBy,
+        time: dueAtBest ?? startBy,
         tone: isCurrent ? 'bad' : 'neutral',
     };
 }
