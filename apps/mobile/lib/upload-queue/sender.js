@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { reportError } from '../crash-reports';
 import { useSession } from '../session';
 import { attemptUpload, isOnServer } from './attempt';
+import { connectTabs } from './other-tabs';
 import { isStored, removeUpload, updateUpload, useUploadStore } from './store';
 
 export const MAX_IN_FLIGHT = 4;
@@ -61,6 +62,9 @@ function report(id, outcome) {
     }
 }
 
+/** Tabs share the queue, so a file may be sent by another than the one that awaits it. */
+const tellOtherTabs = connectTabs(({ id, outcome }) => report(id, outcome));
+
 async function send(upload, token) {
     inFlight.add(upload.id);
 
@@ -70,6 +74,7 @@ async function send(upload, token) {
         return WAITING;
     });
 
+    if (isOnServer(outcome)) tellOtherTabs({ id: upload.id, outcome });
     await record(upload, outcome).catch(reportError);
     inFlight.delete(upload.id);
     report(upload.id, outcome.result === 'waiting' ? WAITING : outcome);
