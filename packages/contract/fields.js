@@ -24,6 +24,9 @@ const oneLine = typed.overwrite((value) => value.replace(/\s+/g, ' ').trim());
 export const tidyCode = (value) =>
     value.replace(/[\s\p{Pd}\p{Cf}]/gu, '').toUpperCase();
 
+/** Such characters come along with text that is copied from a page. */
+const dropInvisible = (value) => value.replace(/\p{Cf}/gu, '');
+
 const code = (length, error) =>
     typed
         .overwrite(tidyCode)
@@ -66,7 +69,7 @@ export const count = z.int().min(0);
 export const flag = z.union([z.boolean(), z.stringbool()], 'invalid');
 
 export const email = typed
-    .overwrite((value) => value.replace(/\p{Cf}/gu, ''))
+    .overwrite(dropInvisible)
     .trim()
     .toLowerCase()
     .min(1, 'required')
@@ -101,7 +104,10 @@ export const locale = text(35)
     .overwrite((value) => value.replaceAll('_', '-'))
     .regex(/^[a-z]{2,3}(-[a-z0-9]+)*$/i, 'invalid');
 
-export const search = oneLine.max(200, 'too_long').optional();
+export const search = oneLine
+    .overwrite(dropInvisible)
+    .max(200, 'too_long')
+    .optional();
 
 export const span = z.object({ start: instant, end: instant });
 

@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../lib/api';
+import { useSearch } from '../../lib/use-search';
 import { QueryState } from './query-state';
 import { SearchField } from './search-field';
 import { ShowMore } from './show-more';
@@ -22,8 +22,7 @@ export function SearchableList({
     children,
 }) {
     const { t } = useTranslation();
-    const [search, setSearch] = useState(null);
-    const q = search?.trim() || undefined;
+    const { search, setSearch, q } = useSearch(null);
     const list = useApiList(route, { companyId, query: { ...query, q } });
     const items = list.items.filter(isWanted);
     const isLong = items.length >= SEARCH_FROM || list.hasNextPage;

@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenScreen } from '../../lib/navigation';
 import { useMembership } from '../../lib/session';
+import { useSearch } from '../../lib/use-search';
 import {
     Button,
     IconButton,
@@ -51,11 +51,8 @@ export default function FilesScreen({ route, navigation }) {
     } = useSelection('File', 'fileId');
 
     const choices = filterChoices(isManager);
-    const [search, setSearch] = useState('');
-    const filters = {
-        ...readFilters(route.params, choices),
-        q: search.trim() || undefined,
-    };
+    const { search, setSearch, q } = useSearch();
+    const filters = { ...readFilters(route.params, choices), q };
     const showsDeletions = filters.filter === 'deleted';
     const isWide = useIsWide();
     const showsList = isWide || !selectedId;

@@ -22,7 +22,15 @@ function usePolling(isWanted) {
 }
 
 export function useFiles(query, isShown = true) {
-    const files = useApiList(routes.listFiles, { query }, usePolling(isShown));
+    const files = useApiList(
+        routes.listFiles,
+        { query },
+        {
+            ...usePolling(isShown),
+            // A search may read every file of the company.
+            ...(query.q && { refetchInterval: false }),
+        },
+    );
 
     /** A row holds the whole record, so its detail can open at once, and offline. */
     const prepareDetail = (file) =>

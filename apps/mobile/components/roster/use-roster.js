@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useApiList } from '../../lib/api';
+import { useSearch } from '../../lib/use-search';
 
 export const ALL = 'all';
 
@@ -8,9 +9,8 @@ const PAGE_SIZE = 100;
 
 /** The records of `route` under the search, and the filter that the address asks for if it exists. */
 export function useRoster(route, wantedFilter, options) {
-    const [search, setSearch] = useState('');
+    const { search, setSearch, q } = useSearch();
     const [isFromFiles, setIsFromFiles] = useState(false);
-    const q = search.trim() || undefined;
     const filter = route.query.shape.filter.catch(ALL).parse(wantedFilter);
     const list = useApiList(
         route,

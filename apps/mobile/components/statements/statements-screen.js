@@ -1,8 +1,8 @@
 import { routes } from '@tachomira/contract';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiList } from '../../lib/api';
 import { useMembership } from '../../lib/session';
+import { useSearch } from '../../lib/use-search';
 import { rangeProblem } from '../analysis/ranges';
 import {
     CardList,
@@ -50,7 +50,7 @@ export default function StatementsScreen({
     const { t } = useTranslation();
     const format = useFormat();
     const { isManager, driverId: ownId } = useMembership();
-    const [search, setSearch] = useState('');
+    const { search, setSearch, q } = useSearch();
 
     const driverId = isManager ? params.driverId : ownId;
     const filter = Object.hasOwn(FILTERS, params.filter)
@@ -59,7 +59,6 @@ export default function StatementsScreen({
     const period = rangeProblem(params)
         ? null
         : { from: params.from, to: params.to };
-    const q = search.trim() || undefined;
     const query = { driverId, ...period, waiting: FILTERS[filter], q };
     const list = useApiList(routes.listStatements, { query });
     const name = useSubjectName({ driverId });
