@@ -1,21 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOpenScreen } from '../../lib/navigation';
-import { useMembership } from '../../lib/session';
-import { EmptyState, toast } from '../design-system';
-import { useBulkPhase } from './bulk-runs';
-import { startBulkUpload } from './bulk-upload';
+import { EmptyState } from '../design-system';
+import { droppedFiles } from './dropped-files';
 import { useFileDrop } from './use-file-drop';
 
 /** Lets files be dropped on the screen that holds it, and carries on in Upload. */
 export function DropTarget() {
     const { t } = useTranslation();
     const open = useOpenScreen();
-    const { membership } = useMembership();
-    const isBusy = useBulkPhase() === 'sending';
     const { isOver } = useFileDrop((files) => {
-        if (!isBusy) startBulkUpload(membership.id, files);
-        else toast(t('files.upload.busy'), { tone: 'soon' });
+        droppedFiles.current = files;
         open('Upload');
     });
     if (!isOver) return null;

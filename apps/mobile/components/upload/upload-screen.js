@@ -8,6 +8,7 @@ import { forgetFinishedRun, useBulkPhase, useBulkRun } from './bulk-runs';
 import { BulkSummary } from './bulk-summary';
 import { startBulkUpload } from './bulk-upload';
 import { DropZone } from './drop-zone';
+import { droppedFiles } from './dropped-files';
 import { KindSheet } from './kind-sheet';
 import { isZipName } from './limits';
 import { pickFiles } from './pick-files';
@@ -51,6 +52,9 @@ export default function UploadScreen({ navigation }) {
     const pick = () =>
         pickFiles().then(take, () => single.refuse('cannot_open'));
     const drop = useFileDrop(take);
+    useEffect(() => {
+        take(droppedFiles.current.splice(0));
+    });
 
     const action = isSendingMany ? (
         <Button
