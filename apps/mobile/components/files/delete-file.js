@@ -2,11 +2,26 @@ import { routes } from '@tachomira/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { callApi, refreshAfterDeleting } from '../../lib/api';
-import { Banner, Button, ConfirmSheet, Text, toast } from '../design-system';
+import {
+    Banner,
+    Button,
+    ConfirmSheet,
+    joinLines,
+    ListRow,
+    RowCard,
+    Text,
+    toast,
+} from '../design-system';
+import { iconOf, periodOf, shortName, subjectOf } from './describe-file';
+import { useCompanyFormat } from './use-company-format';
 
-export function DeleteFile({ file: { id, status }, onDeleted }) {
+export function DeleteFile({ file, onDeleted }) {
+    const { id, status } = file;
+    const format = useCompanyFormat();
     const { t } = useTranslation();
     const [isAsking, setIsAsking] = useState(false);
+    const name = shortName(file.name);
+    const subject = subjectOf(file);
     const hasData = status !== 'failed';
 
     async function deleteFile() {
@@ -35,6 +50,16 @@ export function DeleteFile({ file: { id, status }, onDeleted }) {
                 confirmLabel={t('files.delete.action')}
                 onConfirm={deleteFile}
             >
+                <RowCard>
+                    <ListRow
+                        icon={iconOf(file)}
+                        title={subject}
+                        subtitle={joinLines(
+                            periodOf(file, format),
+                            name !== subject && name,
+                        )}
+                    />
+                </RowCard>
                 {hasData && (
                     <Banner tone="soon">{t('files.delete.duty')}</Banner>
                 )}
