@@ -19,6 +19,7 @@ export function DateField(props) {
         value,
         onChange,
         onBlur,
+        onSubmit,
         min,
         max = LATEST,
         className,
@@ -44,6 +45,7 @@ export function DateField(props) {
                     min={min}
                     onBlur={() => onBlur?.()}
                     onChange={(event) => onChange(event.target.value)}
+                    onKeyDown={({ key }) => key === 'Enter' && onSubmit?.()}
                     type="date"
                     value={value ?? ''}
                 />

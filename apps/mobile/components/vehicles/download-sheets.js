@@ -1,6 +1,14 @@
 import { daysBetween } from '@tachomira/hours';
 import { useTranslation } from 'react-i18next';
-import { FactRow, ListRow, Rows, Text, useFormat } from '../design-system';
+import { useIsOnline } from '../../lib/connection';
+import {
+    Banner,
+    FactRow,
+    ListRow,
+    Rows,
+    Text,
+    useFormat,
+} from '../design-system';
 import { useCompanyFormat } from '../files/use-company-format';
 import { DownloadSheet } from '../roster';
 
@@ -32,6 +40,7 @@ export function VehicleDownloadSheet({ vehicle, onClose }) {
 export function MissingDaysSheet({ vehicle, onClose }) {
     const { t } = useTranslation();
     const format = useFormat();
+    const lacksDates = !useIsOnline() && !vehicle.missingPeriods;
 
     return (
         <DownloadSheet
@@ -40,6 +49,11 @@ export function MissingDaysSheet({ vehicle, onClose }) {
             title={t('vehicles.missing.title')}
         >
             <Text tone="muted">{t('vehicles.missing.remedy')}</Text>
+            {lacksDates && (
+                <Banner icon="wifi-off" tone="soon">
+                    {t('errors.offline')}
+                </Banner>
+            )}
             <Rows>
                 {vehicle.missingPeriods?.map(({ from, to }) => (
                     <ListRow

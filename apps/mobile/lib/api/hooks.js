@@ -1,4 +1,5 @@
 import {
+    hashKey,
     keepPreviousData,
     useInfiniteQuery,
     useMutation,
@@ -45,9 +46,12 @@ function queryOptions(current, route, input = {}, options = {}) {
 }
 
 /** React Query forgets a failure while it tries again, so a polled screen would blink. */
-function useLastingFailure(result) {
-    const [error, setError] = useState(null);
-    if (result.error && result.error !== error) setError(result.error);
+function useLastingFailure(result, queryKey) {
+    const key = hashKey(queryKey);
+    const [errors, setErrors] = useState({});
+    const error = errors[key];
+    if (result.error && result.error !== error)
+        setErrors({ [key]: result.error });
 
     const hasNoData = result.data === undefined || result.isPlaceholderData;
     return error && hasNoData && result.errorUpdateCount > 0
@@ -56,8 +60,8 @@ function useLastingFailure(result) {
 }
 
 /** Adds `asOf`: the time of the last sync, while showing saved data that could not be refreshed. */
-function useSyncState(query) {
-    const result = useLastingFailure(query);
+function useSyncState(query, { queryKey }) {
+    const result = useLastingFailure(query, queryKey);
     const isOnline = useIsOnline();
     const data = result.error?.isRefusal ? undefined : result.data;
     const isBehind = data !== undefined && (result.isError || !isOnline);
@@ -75,7 +79,7 @@ function useSyncState(query) {
 export function useApiQuery(route, input, options) {
     const settings = queryOptions(useScope(), route, input, options);
     useRefreshOnReturn(settings.queryKey);
-    return useSyncState(useQuery(settings));
+    return useSyncState(useQuery(settings), settings);
 }
 
 /** Reads a list a page at a time. */
@@ -88,7 +92,7 @@ export function useApiList(route, input, options) {
         ...options,
     });
     useRefreshOnReturn(settings.queryKey);
-    const list = useSyncState(useInfiniteQuery(settings));
+    const list = useSyncState(useInfiniteQuery(settings), settings);
     const pages = list.data?.pages;
     const items = useMemo(
         () => pages?.flatMap((page) => page.items) ?? [],
