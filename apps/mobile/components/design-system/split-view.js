@@ -7,7 +7,7 @@ const FOCUS_RING =
     'web:after:pointer-events-none web:after:absolute web:after:inset-0 web:after:border-brand web:focus-visible:after:border-2 web:!outline-none';
 
 /** A list with its detail beside it. A phone has room for one of the two. */
-export function SplitView({ list, detail, placeholder }) {
+export function SplitView({ list, detail }) {
     const isWide = useIsWide();
     const { scale } = useRoom();
     const paneKeys = usePaneKeys();
@@ -26,7 +26,7 @@ export function SplitView({ list, detail, placeholder }) {
             )}
             {(isWide || Boolean(detail)) && (
                 <View className={`flex-1 ${FOCUS_RING}`} {...paneKeys.detail}>
-                    {detail || placeholder}
+                    {detail}
                 </View>
             )}
         </View>

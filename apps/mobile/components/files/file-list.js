@@ -11,7 +11,7 @@ import {
     useHasRoomToPin,
 } from '../design-system';
 import { useFirstRow } from '../navigation/use-first-row';
-import { useListPosition } from '../roster/use-list-position';
+import { useListPosition } from '../navigation/use-list-position';
 import { BulkBanner } from '../upload/bulk-banner';
 import { useBulkPhase } from '../upload/bulk-runs';
 import { UploadQueueList } from '../upload-queue/upload-queue-list';
@@ -53,10 +53,7 @@ export function FileList({
     const unassigned = useUnassignedCount();
     const [offersTidyUp, setOffersTidyUp] = useState(false);
     const isPinned = useHasRoomToPin();
-    const position = useListPosition(
-        { list: files, filter: JSON.stringify(filters) },
-        selectedId,
-    );
+    const position = useListPosition({ list: files, filters, selectedId });
     useFirstRow({ list: files, selectedId, onOpen });
 
     const top = (

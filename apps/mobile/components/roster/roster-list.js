@@ -8,18 +8,22 @@ import {
     useHasRoomToPin,
 } from '../design-system';
 import { TidyUp } from '../files/tidy-up';
+import { useListPosition } from '../navigation/use-list-position';
 import { UploadQueueBanner } from '../upload-queue/upload-queue-banner';
 import { EmptyRoster } from './empty-roster';
 import { RosterFilters } from './roster-filters';
-import { useListPosition } from './use-list-position';
 import { ALL } from './use-roster';
 
 export function RosterList({ kind, roster, selectedId, onFilter, onOpen }) {
     const { t } = useTranslation();
     const { timeZone } = useMembership().company;
     const { area, retiredFilter, Row } = kind;
-    const { list, counts, filter, isEmpty, isFromFiles } = roster;
-    const position = useListPosition(roster, selectedId);
+    const { list, counts, filter, search, isEmpty, isFromFiles } = roster;
+    const position = useListPosition({
+        list,
+        filters: { filter, search },
+        selectedId,
+    });
     const isPinned = useHasRoomToPin();
 
     const filters = (
