@@ -46,6 +46,14 @@ test('a manager finds their way in a large fleet', async (t) => {
             await page.waitForURL(/\/fleet\/\d+\?tab=infractions$/);
             await button('Tidy up').click();
             await button(/Break taken too late.*Reviewed/).waitFor();
+
+            await button('Actions').click();
+            await page
+                .getByRole('dialog')
+                .getByRole('button', { name: /^Prepare for an inspection/ })
+                .click();
+            await button(/^OLD HAND.*27 days/).waitFor();
+            await page.goBack();
         },
     );
 

@@ -121,3 +121,15 @@ test('a bulk upload is never cut short in silence', async (t) => {
         },
     );
 });
+
+test('files that another tab sends count as added in the tab that queued them', async (t) => {
+    const manager = await signUpManager(app.server);
+    const page = await app.open(t, { as: manager, path: '/upload' });
+    await page.route('/api/files', (each) => each.abort());
+    await choose(page, cardFiles(3));
+    await page.getByText('Added0', { exact: true }).waitFor();
+
+    const otherTab = await page.context().newPage();
+    await otherTab.goto('/');
+    await page.getByText('Added3', { exact: true }).waitFor();
+});

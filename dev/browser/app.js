@@ -38,7 +38,7 @@ export async function startApp(serverOptions) {
         textScale,
         ...device
     } = {}) {
-        const page = await browser.newPage({
+        const context = await browser.newContext({
             baseURL: server.url,
             viewport: { width, height },
             locale: 'en-GB',
@@ -47,6 +47,8 @@ export async function startApp(serverOptions) {
             serviceWorkers: 'block',
             ...device,
         });
+        const page = await context.newPage();
+        page.on('close', () => context.close());
         ignoreHidden(page);
         page.setDefaultTimeout(PATIENCE_MS);
         page.on('pageerror', (error) => errors.push(error.stack));

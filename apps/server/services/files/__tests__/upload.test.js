@@ -346,6 +346,7 @@ test('the list filters and pages, newest first', async () => {
         [{ status: 'failed' }, [failed]],
         [{ q: OTHER_CARD.toLowerCase() }, [edited]],
         [{ q: `${vehicle.plate} .ddd` }, [vehicle]],
+        [{ q: `${vehicle.plate} .\u200bddd` }, [vehicle]],
         [{ q: vehicle.vin, kind: 'card' }, []],
     ];
     for (const [query, files] of cases) {
