@@ -91,7 +91,7 @@ test('a card that is taken out at night leads to a question, not to rests that a
     await sees(page.getByRole('timer'), '0 min');
     await sees(
         page,
-        'What happened from 7 Apr, 22:05 to 10:05?',
+        'What happened from 7 Apr, 22:05 to 10 Apr, 10:05?',
         'Last daily rest not recorded',
         'Last weekly rest not recorded',
         '66 h driven since the last recorded rest',

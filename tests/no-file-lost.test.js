@@ -127,7 +127,7 @@ test('files that another tab sends count as added in the tab that queued them', 
     const page = await app.open(t, { as: manager, path: '/upload' });
     await page.route('/api/files', (each) => each.abort());
     await choose(page, cardFiles(3));
-    await page.getByText('Added0', { exact: true }).waitFor();
+    await page.getByRole('heading', { name: 'Saved on this device' }).waitFor();
 
     const otherTab = await page.context().newPage();
     await otherTab.goto('/');

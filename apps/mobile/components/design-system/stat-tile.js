@@ -23,7 +23,7 @@ export function StatTile({
     return (
         <View
             accessible
-            className={`border-line bg-card justify-between rounded-lg border py-3 pr-1.5 ${compact ? 'web:min-w-fit web:basis-0 max-xs:!basis-2/5 min-w-[22%] grow pl-2' : 'web:min-w-min pl-3'}`}
+            className={`border-line bg-card justify-between rounded-lg border py-3 pr-1.5 ${compact ? 'web:min-w-fit web:basis-0 max-xs:!basis-2/5 max-xs:pl-3 min-w-[22%] grow pl-2' : 'web:min-w-min pl-3'}`}
             style={compact ? undefined : roomFor(88)}
             {...props}
         >

@@ -73,14 +73,16 @@ function useFullRestAdvice({
 export function DailyRestRow({ outlook }) {
     const { t } = useTranslation();
     const format = useFormat();
-    const { dailyRest, lastDailyRest, reductionsLeft } = outlook.left;
+    const { dailyRest, lastDailyRest, reductionsLeft, restInGap } =
+        outlook.left;
     const advice = useFullRestAdvice(outlook);
+    const last = lastDailyRest
+        ? t('home.daily_rest.last', {
+              duration: format.duration(lastDailyRest.minutes),
+          })
+        : t('home.daily_rest.none');
     const facts = [
-        lastDailyRest
-            ? t('home.daily_rest.last', {
-                  duration: format.duration(lastDailyRest.minutes),
-              })
-            : t('home.daily_rest.none'),
+        restInGap.daily_rest ? t('home.daily_rest.unrecorded') : last,
         t('home.daily_rest.reductions', { count: reductionsLeft }),
     ];
 

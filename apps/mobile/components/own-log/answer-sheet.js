@@ -1,3 +1,4 @@
+import { DAY } from '@tachomira/hours';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { answerGap } from '../../lib/own-log';
@@ -9,14 +10,17 @@ import { useSaveLog } from './use-save-log';
 export function useGapQuestion({ now }) {
     const { t } = useTranslation();
     const moment = useMoment();
+    const { dateTime } = useFormat();
 
-    return ({ start, end }) =>
-        end >= now
-            ? t('home.log.gap.since', { time: moment(start) })
-            : t('home.log.gap.between', {
-                  from: moment(start),
-                  to: moment(end),
-              });
+    return ({ start, end }) => {
+        if (end >= now) return t('home.log.gap.since', { time: moment(start) });
+        // Beside a date, a bare time would read as the same night.
+        const write = end - start > DAY ? dateTime : moment;
+        return t('home.log.gap.between', {
+            from: write(start),
+            to: write(end),
+        });
+    };
 }
 
 /** Asks what a gap was, one activity after another, until it is filled. Mount it while it is open. */
