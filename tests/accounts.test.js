@@ -63,7 +63,7 @@ test("the browser's Back works for a visitor after a reload", async (t) => {
 
 test('a driver joins with a code as people type it, and gets no manager screens', async (t) => {
     const manager = await signUpManager(app.server);
-    const { inviteCode } = await manager.call(routes.createDriver, {
+    const { id, inviteCode } = await manager.call(routes.createDriver, {
         body: { fullName: 'Invited Driver' },
     });
     const page = await app.open(t, { as: await signUp(app.server) });
@@ -81,6 +81,17 @@ test('a driver joins with a code as people type it, and gets no manager screens'
     await button(page, 'Company details').waitFor();
     assert.equal(await tab(page, /Fleet|Vehicles/).count(), 0);
     assert.equal(await button(page, /Members|Invite codes|Rules/).count(), 0);
+
+    await t.test(
+        'once marked as left, they are told why the app is empty',
+        async () => {
+            await manager.call(routes.markDriverLeft, { params: { id } });
+            await page.reload();
+            await page
+                .getByText('You no longer belong to Test Haulage.')
+                .waitFor();
+        },
+    );
 });
 
 test('a mailed code resets the password, and the other session returns to Sign-in', async (t) => {

@@ -41,6 +41,8 @@ export default {
         title: 'Wie möchten Sie Tachomira nutzen?',
         message:
             'In den Einstellungen können Sie später weitere Unternehmen anlegen oder ihnen beitreten.',
+        lostCompany:
+            'Sie gehören nicht mehr zu {{company}}. Die Fuhrparkleitung kann Sie erneut einladen.',
         signedInAs: 'Angemeldet als {{email}}',
     },
     solo: {

@@ -38,6 +38,8 @@ export default {
     onboarding: {
         title: 'How will you use Tachomira?',
         message: 'You can join or create other companies later, in Settings.',
+        lostCompany:
+            'You no longer belong to {{company}}. Its manager can invite you again.',
         signedInAs: 'Signed in as {{email}}',
     },
     solo: {

@@ -41,6 +41,8 @@ export default {
         title: '¿Cómo vas a usar Tachomira?',
         message:
             'Más adelante podrás crear otras empresas o unirte a ellas en Ajustes.',
+        lostCompany:
+            'Ya no perteneces a {{company}}. Su gestor puede volver a invitarte.',
         signedInAs: 'Sesión iniciada como {{email}}',
     },
     solo: {

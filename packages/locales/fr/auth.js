@@ -40,6 +40,8 @@ export default {
         title: 'Comment allez-vous utiliser Tachomira\u00a0?',
         message:
             'Vous pourrez rejoindre ou créer d’autres entreprises plus tard, dans Réglages.',
+        lostCompany:
+            'Vous ne faites plus partie de l’entreprise {{company}}. Son gestionnaire peut vous réinviter.',
         signedInAs: 'Compte utilisé\u00a0: {{email}}',
     },
     solo: {

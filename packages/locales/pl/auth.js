@@ -39,6 +39,8 @@ export default {
         title: 'Jak chcesz używać aplikacji Tachomira?',
         message:
             'Później w Ustawieniach możesz tworzyć inne firmy lub do nich dołączać.',
+        lostCompany:
+            'Nie należysz już do firmy {{company}}. Jej menedżer może zaprosić Cię ponownie.',
         signedInAs: 'Zalogowano jako {{email}}',
     },
     solo: {

@@ -3,7 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { errorMessage, useApiMutation } from '../../lib/api';
-import { enterCompany, signOut, useMembership } from '../../lib/session';
+import {
+    enterCompany,
+    signOut,
+    useMembership,
+    useSession,
+} from '../../lib/session';
 import { AuthPage } from '../auth/auth-page';
 import {
     Banner,
@@ -50,6 +55,7 @@ function Choice({ name, icon, busy = false, ...props }) {
 export default function OnboardingScreen() {
     const { t } = useTranslation();
     const { user } = useMembership();
+    const lostCompany = useSession((session) => session.lostCompany);
     const [sheet, setSheet] = useState(null);
     const create = useApiMutation(routes.createCompany, {
         onSuccess: enterCompany,
@@ -71,6 +77,11 @@ export default function OnboardingScreen() {
                 </Button>
             }
         >
+            {lostCompany && (
+                <Banner tone="soon">
+                    {t('auth.onboarding.lostCompany', { company: lostCompany })}
+                </Banner>
+            )}
             <View className="gap-2.5">
                 <Choice
                     name="solo"

@@ -34,6 +34,7 @@ export function startFirstSession({ token, user }) {
 export function enterCompany({ company, membership }) {
     useSession.setState(({ memberships }) => ({
         companyId: company.id,
+        lostCompany: null,
         memberships: [
             ...memberships.filter((each) => each.companyId !== company.id),
             { ...membership, company },
@@ -63,8 +64,13 @@ export async function refreshSession({ signal } = {}) {
     const profile = await callApi(routes.getMe, { companyId: null, signal });
 
     const now = useSession.getState();
-    if (now.token === token)
-        useSession.setState(toState(profile, now.companyId));
+    if (now.token !== token) return profile;
+
+    const lost = profile.memberships.length === 0 && now.memberships[0];
+    useSession.setState({
+        ...toState(profile, now.companyId),
+        ...(lost && { lostCompany: lost.company.name }),
+    });
     return profile;
 }
 

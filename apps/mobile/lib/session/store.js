@@ -8,6 +8,8 @@ export const SIGNED_OUT = {
     companyId: null,
     /** Set when the server ended the session, so that Sign-in can say why and fill it in. */
     expiredEmail: null,
+    /** Set when the user turns out to have lost their last company, so that Onboarding can say so. */
+    lostCompany: null,
 };
 
 export const useSession = create(() => ({ ...SIGNED_OUT, isRestored: false }));
