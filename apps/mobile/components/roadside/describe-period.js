@@ -18,13 +18,19 @@ export function describeCauses(period, check, { t, format }) {
         missing_days: { count: missing.length },
     };
 
-    return CAUSES.filter((cause) => period.causes.includes(cause)).map(
-        (cause) => ({
-            cause,
-            title: t(`roadside.causes.${cause}.title`, facts[cause]),
-            advice: t(`roadside.causes.${cause}.advice`),
-        }),
-    );
+    // A stale record is said once, unless the earlier period has no other reason to give.
+    const isSaid = (cause) =>
+        cause === 'stale' &&
+        period === check.earlier &&
+        period.causes.length > 1;
+
+    return CAUSES.filter(
+        (cause) => period.causes.includes(cause) && !isSaid(cause),
+    ).map((cause) => ({
+        cause,
+        title: t(`roadside.causes.${cause}.title`, facts[cause]),
+        advice: t(`roadside.causes.${cause}.advice`),
+    }));
 }
 
 export const statesIn = (days) =>
