@@ -69,9 +69,12 @@ export function useRowKeys(list, count) {
     return {
         CellRendererComponent: Cell,
         onCommitLayoutEffect() {
-            putInOrder(find(ROW));
+            // Moving rows would slow a scroll by finger or wheel, which has no use for their order.
+            if (find(':focus-visible').length > 0) putInOrder(find(ROW));
             if (awaited.current !== null) focusAwaited();
         },
+        onFocus: ({ target }) =>
+            target.matches(':focus-visible') && putInOrder(find(ROW)),
         onKeyDown,
     };
 }

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useIsWide } from '../design-system';
 
 /**
@@ -7,13 +7,12 @@ import { useIsWide } from '../design-system';
  * chosen like any other, so the detail stays while the list is searched, filtered or reordered.
  */
 export function useFirstRow({ list, selectedId, onOpen }) {
-    const isWide = useIsWide();
-    const isFocused = useIsFocused();
-    const isWanted =
-        isWide && isFocused && !selectedId && !list.isPlaceholderData;
+    const isWanted = useIsWide() && !selectedId && !list.isPlaceholderData;
     const first = isWanted && list.items[0];
 
-    useEffect(() => {
-        if (first) onOpen(first);
-    }, [first, onOpen]);
+    useFocusEffect(
+        useCallback(() => {
+            if (first) onOpen(first);
+        }, [first, onOpen]),
+    );
 }
