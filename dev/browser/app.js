@@ -48,7 +48,6 @@ export async function startApp(serverOptions) {
             ...device,
         });
         const page = await context.newPage();
-        page.on('close', () => context.close());
         ignoreHidden(page);
         page.setDefaultTimeout(PATIENCE_MS);
         page.on('pageerror', (error) => errors.push(error.stack));
@@ -93,7 +92,7 @@ export async function setUpApp(serverOptions) {
     async function open(test, options) {
         const page = await newPage(options);
         test.after(async () => {
-            await page.close();
+            await page.context().close();
             assert.deepEqual(errors.splice(0), []);
         });
         return page;
