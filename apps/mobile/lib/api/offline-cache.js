@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { APP_VERSION } from '../config';
+import { fitsContract } from './fits-contract';
 
 const PREFIX = 'cache/';
 
@@ -28,6 +30,9 @@ const toEntry = (query, buster) => ({
         isInvalidated: true,
     },
 });
+
+/** An update must not cost a driver with no signal their record, so what still fits is kept. */
+const isUsable = (query) => query.buster === APP_VERSION || fitsContract(query);
 
 const storedKeys = async () =>
     (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
@@ -105,12 +110,14 @@ export function createOfflineCache() {
                 });
                 return query;
             });
-            if (!queries.length) return undefined;
 
             return {
                 timestamp: Date.now(),
-                buster: queries[0].buster,
-                clientState: { queries, mutations: [] },
+                buster: APP_VERSION,
+                clientState: {
+                    queries: queries.filter(isUsable),
+                    mutations: [],
+                },
             };
         },
 

@@ -1,9 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { routes } from '@tachomira/contract';
 import {
     MAX_ENTRY_LENGTH,
     MAX_TOTAL_LENGTH,
     createOfflineCache,
 } from '../offline-cache';
+
+jest.mock('../../config', () => ({ APP_VERSION: '1' }));
 
 const query = (
     name,
@@ -70,6 +73,47 @@ test('data that could not be refreshed comes back with the time of its last sync
         error: null,
         dataUpdatedAt: 5,
     });
+});
+
+test('an update keeps the replies that the new version understands', async () => {
+    const timeline = {
+        driver: {
+            id: '1',
+            fullName: 'Test Driver',
+            cardNumber: null,
+            issuingState: null,
+            cardExpiry: null,
+        },
+        isOnlyDriver: true,
+        lastCardDownload: null,
+        recordedUntil: null,
+        options: { timeZone: 'UTC', internationalGoods: false },
+        activities: [],
+    };
+    const saved = (name, path, data, paged = false) => ({
+        ...query(name, { data }),
+        queryKey: [path, { paged }],
+    });
+    const queries = [
+        saved('record', routes.getDriverTimeline.path, timeline),
+        saved(
+            'list',
+            routes.listFiles.path,
+            { pages: [{ items: [], nextCursor: null }] },
+            true,
+        ),
+        saved('outdated', routes.getDriverTimeline.path, {
+            ...timeline,
+            activities: 'D4:30',
+        }),
+        saved('withdrawn', '/no-such-route', {}),
+    ];
+    await createOfflineCache().persistClient({
+        buster: '0',
+        clientState: { queries },
+    });
+
+    expect(await namesAfterRestart()).toEqual(['list', 'record']);
 });
 
 test('clearing also drops a write that was on its way, and spares other keys', async () => {
